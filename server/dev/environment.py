@@ -1,0 +1,22 @@
+"""Default environment for development and tests. Import it before `config.settings`."""
+
+import os
+from pathlib import Path
+
+import environ
+
+SERVER_DIR = Path(__file__).resolve().parent.parent
+DEFAULT_VARIABLES = {
+    "ALLOWED_HOSTS": "*",
+    "DATABASE_URL": "postgres://localhost:5432/leemark",
+    "EMAIL_FROM": "Leemark <no-reply@localhost>",
+    "EMAIL_URL": "consolemail://",
+    "MEDIA_DIR": str(SERVER_DIR / "var" / "media"),
+    "REDIS_URL": "redis://localhost:6379/0",
+    "SECRET_KEY": "development-secret-key-that-must-not-be-deployed",
+    "WEATHER_IMPORT_DIR": str(SERVER_DIR / "var" / "weather_import"),
+}
+
+environ.Env.read_env(SERVER_DIR.parent / ".env")
+for name, value in DEFAULT_VARIABLES.items():
+    os.environ.setdefault(name, value)

@@ -1,0 +1,30 @@
+"""Development settings: the production settings with local defaults and stand-ins."""
+
+import dev.environment  # noqa: F401
+
+# isort: split
+from config.settings import *  # noqa: F403
+from config.settings import INSTALLED_APPS, MIDDLEWARE
+
+DEBUG = True
+
+INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
+MIDDLEWARE = [
+    "corsheaders.middleware.CorsMiddleware",
+    "dev.clock.ClockOffsetMiddleware",
+    *MIDDLEWARE,
+]
+
+# The browser preview has another origin than the API.
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_HEADERS = ["*", "authorization"]
+CORS_EXPOSE_HEADERS = ["*"]
+
+FALLBACK_WEATHER_SOURCE = "dev.sample_weather.SampleWeatherSource"
+RECEIPT_VERIFIER = "dev.fake_receipts.FakeReceiptVerifier"
+ROOT_URLCONF = "dev.urls"
+
+SECURE_SSL_REDIRECT = False
+SECURE_HSTS_SECONDS = 0
+SESSION_COOKIE_SECURE = False
+CSRF_COOKIE_SECURE = False

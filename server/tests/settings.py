@@ -1,0 +1,16 @@
+"""Test settings: the production settings on the development environment, without stand-ins."""
+
+import uuid
+
+import dev.environment  # noqa: F401
+
+# isort: split
+from config.settings import *  # noqa: F403
+from config.settings import CHANNEL_LAYERS
+
+SECURE_SSL_REDIRECT = False
+CELERY_TASK_ALWAYS_EAGER = True
+CELERY_TASK_EAGER_PROPAGATES = True
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+
+CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = f"test-{uuid.uuid4()}"
