@@ -24,6 +24,18 @@ class Tier(models.TextChoices):
     PRO = "pro"
 
 
+def get_default_units() -> dict[str, str]:
+    return {
+        "height": "m",
+        "distance": "km",
+        "speed": "kn",
+        "temperature": "c",
+        "pressure": "hpa",
+        "length": "cm",
+        "weight": "kg",
+    }
+
+
 class UserManager(BaseUserManager["User"]):
     def create_superuser(self, email: str, password: str) -> "User":
         user = self.model(email=email.lower(), is_staff=True, is_superuser=True)
@@ -42,6 +54,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     style = models.CharField(max_length=5, choices=FishingStyle, default=FishingStyle.SHORE)
     fishes_at_night = models.BooleanField(default=False)
     language = models.CharField(max_length=2, choices=settings.LANGUAGES, default="en")
+    units = models.JSONField(default=get_default_units)
     home_lat = models.FloatField(null=True, blank=True)
     home_lon = models.FloatField(null=True, blank=True)
     # Not a foreign key, because `areas` is a higher layer than `accounts`.
@@ -67,3 +80,29 @@ class User(AbstractBaseUser, PermissionsMixin):
     @property
     def tier(self) -> Tier:
         return Tier.PRO if self.is_pro else Tier.FREE
+
+
+class RefreshToken(models.Model):
+    """The sign-in of one device. Only the SHA-256 digest of the token is stored."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="refresh_tokens")
+    token_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Refresh token of user {self.user_id}"
+
+
+class SignInCode(models.Model):
+    """The newest code sent to an email address, and that address's request counter."""
+
+    email = models.EmailField(unique=True)
+    code_hash = models.CharField(max_length=64)
+    expires_at = models.DateTimeField()
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    is_used = models.BooleanField(default=False)
+    request_count = models.PositiveSmallIntegerField(default=0)
+    request_count_resets_at = models.DateTimeField()
+
+    def __str__(self) -> str:
+        return f"Sign-in code for {self.email}"
