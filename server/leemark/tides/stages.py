@@ -1,0 +1,45 @@
+"""Tide stage and relative current strength, from the rate of change of the height curve."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+from leemark.core.time_series import Floats
+from leemark.tides.extremes import Extremes
+from leemark.tides.harmonics import Curve
+
+SLACK_RATE_RATIO = 0.35
+# A rise or fall under this fraction of an adjacent one is part of a double high, low or stand.
+STAND_RANGE_RATIO = 0.2
+
+
+@dataclass(frozen=True)
+class Stages:
+    """Stage `names[i]` lasts from `start_times[i]` until `start_times[i + 1]`."""
+
+    start_times: Floats
+    names: NDArray[np.str_]
+
+    def get_indices(self, times: ArrayLike) -> NDArray[np.intp]:
+        return np.maximum(np.searchsorted(self.start_times, np.asarray(times), "right") - 1, 0)
+
+
+def find_stages(curve: Curve, extremes: Extremes) -> Stages:
+    """A flood or ebb lasts from the first to the last sample above `SLACK_RATE_RATIO` of its peak."""
+    rates = np.abs(np.gradient(curve.values))
+    bounds = np.searchsorted(curve.times, extremes.times)
+    rates, times = rates[bounds[0] : bounds[-1] + 1], curve.times[bounds[0] : bounds[-1] + 1]
+    tide_starts = bounds[:-1] - bounds[0]
+
+    peak_rates = np.maximum.reduceat(rates, tide_starts)
+    sample_counts = np.diff(tide_starts, append=rates.size)
+    is_running = rates >= SLACK_RATE_RATIO * np.repeat(peak_rates, sample_counts)
+    run_starts = np.minimum.reduceat(np.where(is_running, times, np.inf), tide_starts)
+    run_ends = np.maximum.reduceat(np.where(is_running, times, -np.inf), tide_starts)
+
+    ranges = np.pad(np.abs(np.diff(extremes.heights)), 1)
+    is_tide = ranges[1:-1] >= STAND_RANGE_RATIO * np.maximum(ranges[:-2], ranges[2:])
+    is_falling = extremes.is_high[:-1, np.newaxis]
+    names = np.where(is_falling, ["ebb", "low"], ["flood", "high"])
+    return Stages(np.column_stack([run_starts, run_ends])[is_tide].ravel(), names[is_tide].ravel())
