@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.maps.views import ChartTileView
+
+urlpatterns = [path("chart-tiles/<int:zoom>/<int:x>/<int:y>", ChartTileView.as_view())]
