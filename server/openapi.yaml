@@ -654,7 +654,7 @@ components:
       - depthM
       - isApproximate
       - lines
-    Distance:
+    DistanceUnit:
       enum:
       - km
       - mi
@@ -696,6 +696,12 @@ components:
       required:
       - code
       - detail
+    FishingStyle:
+      enum:
+      - shore
+      - boat
+      - both
+      type: string
     Health:
       type: object
       description: Validate a field with `validators=[...]` or in `validate`, not
@@ -718,7 +724,7 @@ components:
       - redis
       - weatherAgeHours
       - weatherRunTime
-    Height:
+    HeightUnit:
       enum:
       - m
       - ft
@@ -731,7 +737,7 @@ components:
       - it
       - pt
       type: string
-    Length:
+    LengthUnit:
       enum:
       - cm
       - in
@@ -752,7 +758,7 @@ components:
         level:
           $ref: '#/components/schemas/Level'
         style:
-          $ref: '#/components/schemas/Style'
+          $ref: '#/components/schemas/FishingStyle'
         fishesAtNight:
           type: boolean
         language:
@@ -774,7 +780,7 @@ components:
         homeAreaId:
           type: string
           format: uuid
-    Pressure:
+    PressureUnit:
       enum:
       - hpa
       - inhg
@@ -853,20 +859,14 @@ components:
           default: en
       required:
       - email
-    Speed:
+    SpeedUnit:
       enum:
       - kn
       - kmh
       - mph
       - ms
       type: string
-    Style:
-      enum:
-      - shore
-      - boat
-      - both
-      type: string
-    Temperature:
+    TemperatureUnit:
       enum:
       - c
       - f
@@ -882,19 +882,19 @@ components:
         in `validate_<name>`.
       properties:
         height:
-          $ref: '#/components/schemas/Height'
+          $ref: '#/components/schemas/HeightUnit'
         distance:
-          $ref: '#/components/schemas/Distance'
+          $ref: '#/components/schemas/DistanceUnit'
         speed:
-          $ref: '#/components/schemas/Speed'
+          $ref: '#/components/schemas/SpeedUnit'
         temperature:
-          $ref: '#/components/schemas/Temperature'
+          $ref: '#/components/schemas/TemperatureUnit'
         pressure:
-          $ref: '#/components/schemas/Pressure'
+          $ref: '#/components/schemas/PressureUnit'
         length:
-          $ref: '#/components/schemas/Length'
+          $ref: '#/components/schemas/LengthUnit'
         weight:
-          $ref: '#/components/schemas/Weight'
+          $ref: '#/components/schemas/WeightUnit'
       required:
       - distance
       - height
@@ -909,19 +909,19 @@ components:
         in `validate_<name>`.
       properties:
         height:
-          $ref: '#/components/schemas/Height'
+          $ref: '#/components/schemas/HeightUnit'
         distance:
-          $ref: '#/components/schemas/Distance'
+          $ref: '#/components/schemas/DistanceUnit'
         speed:
-          $ref: '#/components/schemas/Speed'
+          $ref: '#/components/schemas/SpeedUnit'
         temperature:
-          $ref: '#/components/schemas/Temperature'
+          $ref: '#/components/schemas/TemperatureUnit'
         pressure:
-          $ref: '#/components/schemas/Pressure'
+          $ref: '#/components/schemas/PressureUnit'
         length:
-          $ref: '#/components/schemas/Length'
+          $ref: '#/components/schemas/LengthUnit'
         weight:
-          $ref: '#/components/schemas/Weight'
+          $ref: '#/components/schemas/WeightUnit'
       required:
       - distance
       - height
@@ -940,7 +940,7 @@ components:
         level:
           $ref: '#/components/schemas/Level'
         style:
-          $ref: '#/components/schemas/Style'
+          $ref: '#/components/schemas/FishingStyle'
         fishesAtNight:
           type: boolean
         language:
@@ -997,7 +997,7 @@ components:
       - trialEndsAt
       - trialUsed
       - units
-    Weight:
+    WeightUnit:
       enum:
       - kg
       - lb
