@@ -1,6 +1,14 @@
-import config.urls
+from django.urls import path, re_path
 
-urlpatterns = [*config.urls.urlpatterns]
+import config.urls
+from dev.account_views import LastSignInCodeView, ProGrantView, TestLoginView
+
+urlpatterns = [
+    *config.urls.urlpatterns,
+    re_path(r"^dev/test-logins/(?P<tier>free|pro)$", TestLoginView.as_view()),
+    path("dev/pro", ProGrantView.as_view()),
+    path("dev/sign-in-code", LastSignInCodeView.as_view()),
+]
 
 handler404 = config.urls.handler404
 handler500 = config.urls.handler500

@@ -62,6 +62,7 @@ class User(AbstractBaseUser, PermissionsMixin):
     alerts_on = models.BooleanField(default=False)
     pro_until = models.DateTimeField(null=True, blank=True)
     trial_used = models.BooleanField(default=False)
+    trial_ends_at = models.DateTimeField(null=True, blank=True)
     is_staff = models.BooleanField(default=False)
     is_active = models.BooleanField(default=True)
     created_at = models.DateTimeField(auto_now_add=True)

@@ -46,6 +46,7 @@ class UserSerializer(PreferencesSerializer):
     tier = serializers.ChoiceField(Tier.choices)
     pro_until = serializers.DateTimeField(allow_null=True)
     trial_used = serializers.BooleanField()
+    trial_ends_at = serializers.DateTimeField(allow_null=True)
 
 
 class CredentialsSerializer(ApiSerializer):

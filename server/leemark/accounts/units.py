@@ -1,4 +1,4 @@
-"""The display unit of each quantity. The API's own values are always metric, with speed in knots."""
+"""The display unit of each quantity. API values are always metric, with speed in knots."""
 
 from django.db import models
 

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.profiles.views import EmailView, ProfileView
+
+urlpatterns = [
+    path("me", ProfileView.as_view()),
+    path("me/email", EmailView.as_view()),
+]

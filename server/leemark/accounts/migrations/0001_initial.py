@@ -49,6 +49,7 @@ class Migration(migrations.Migration):
                 ('alerts_on', models.BooleanField(default=False)),
                 ('pro_until', models.DateTimeField(blank=True, null=True)),
                 ('trial_used', models.BooleanField(default=False)),
+                ('trial_ends_at', models.DateTimeField(blank=True, null=True)),
                 ('is_staff', models.BooleanField(default=False)),
                 ('is_active', models.BooleanField(default=True)),
                 ('created_at', models.DateTimeField(auto_now_add=True)),

@@ -1,0 +1,35 @@
+from typing import Any
+
+from django.db import transaction
+
+from leemark.accounts.models import SignInCode, User
+
+# PENDING from leemark.areas.selectors import get_area, get_nearest_area
+
+
+def resolve_home(changes: dict[str, Any]) -> dict[str, Any]:
+    """Return the home fields that `changes` implies: the area or the position sets the other."""
+    if "home_area_id" in changes:
+        area = get_area(changes["home_area_id"])
+        return {"home_lat": area.lat, "home_lon": area.lon}
+    if "home_lat" in changes:
+        return {"home_area_id": get_nearest_area(changes["home_lat"], changes["home_lon"]).area.id}
+    return {}
+
+
+def update_profile(*, user: User, changes: dict[str, Any]) -> User:
+    """Write only the given fields, so that a concurrent purchase or edit is not overwritten."""
+    values = resolve_home(changes) | changes
+    if "units" in changes:
+        values["units"] = user.units | changes["units"]
+    for name, value in values.items():
+        setattr(user, name, value)
+    user.save(update_fields=values)
+    return user
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete `user`. Its rows cascade, and each app deletes its own files on `post_delete`."""
+    SignInCode.objects.filter(email=user.email).delete()
+    user.delete()
