@@ -6,8 +6,7 @@ from leemark.accounts.sign_in_codes import redeem_code
 from leemark.accounts.tokens import Credentials, issue_credentials
 from leemark.billing.services import move_entitlement
 from leemark.core.errors import ApiError
-
-# PENDING from leemark.sync.services import move_records
+from leemark.sync.services import move_records
 
 
 class EmailAlreadySetError(ApiError):

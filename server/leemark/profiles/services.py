@@ -3,8 +3,7 @@ from typing import Any
 from django.db import transaction
 
 from leemark.accounts.models import SignInCode, User
-
-# PENDING from leemark.areas.selectors import get_area, get_nearest_area
+from leemark.areas.selectors import get_area, get_nearest_area
 
 
 def resolve_home(changes: dict[str, Any]) -> dict[str, Any]:
