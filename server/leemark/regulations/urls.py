@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.regulations.views import RegulationListView
+
+urlpatterns = [path("regulations", RegulationListView.as_view())]
