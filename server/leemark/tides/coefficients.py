@@ -1,20 +1,21 @@
 """Tidal coefficients: Brest's on Europe's ocean coasts, and the scaled local range elsewhere."""
 
-from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import cache
 
 import numpy as np
 from numpy.typing import NDArray
 
-from leemark.core.time_series import Floats
+from leemark.core.time_series import Floats, find_nearest_indices
 from leemark.tides.constituents import load_constituents
 from leemark.tides.harmonics import Curve, compute_phasors
 from leemark.tides.stations import TideStation, get_station
-from leemark.tides.water_levels import WaterLevels, compute_water_levels
+from leemark.tides.water_levels import compute_water_levels
 
 BREST_STATION_ID = "ticon/brest-3-fra-refmar"
 BREST_UNIT_HEIGHT_M = 3.05
+# A tide reaches Iberia up to 3 hours before Brest, and the Strait of Dover 8 hours after it.
+MEAN_BREST_LAG_S = 3 * 3600
 MEAN_SPRING_COEFFICIENT = 95
 MIN_COEFFICIENT = 20
 MAX_COEFFICIENT = 120
@@ -26,28 +27,22 @@ SPRING_CYCLE_COUNT = 12
 SPRING_SAMPLE_START = datetime(2020, 1, 3, tzinfo=UTC).timestamp()
 
 
-@dataclass(frozen=True)
-class Coefficients:
-    """One coefficient per high water. An instant takes that of the nearest high water."""
-
-    high_water_times: Floats
-    values: NDArray[np.int64]
-
-
-def compute_brest_coefficients(start: float, end: float) -> Coefficients:
+def compute_brest_coefficients(high_water_times: Floats) -> NDArray[np.int64]:
     """Apply Shom's definition: the semi-diurnal amplitude at Brest over its unit of height."""
     brest = get_station(BREST_STATION_ID)
-    extremes = compute_water_levels(brest, start, end).extremes
-    times = extremes.times[extremes.is_high]
+    extremes = compute_water_levels(brest, high_water_times[0], high_water_times[-1]).extremes
+    brest_times = extremes.times[extremes.is_high]
+    times = brest_times[find_nearest_indices(brest_times, high_water_times - MEAN_BREST_LAG_S)]
     species = load_constituents().doodson_numbers[brest.harmonics.constituent_indices, 0]
     amplitudes = np.abs(compute_phasors(brest.harmonics, times)[:, species == 2].sum(axis=1))
-    return Coefficients(times, limit_coefficients(100 * amplitudes / BREST_UNIT_HEIGHT_M))
+    return limit_coefficients(100 * amplitudes / BREST_UNIT_HEIGHT_M)
 
 
-def compute_local_coefficients(station: TideStation, levels: WaterLevels) -> Coefficients:
-    times = levels.extremes.times[levels.extremes.is_high]
-    ratios = compute_daily_ranges(levels.curve, times) / get_spring_range(station)
-    return Coefficients(times, limit_coefficients(MEAN_SPRING_COEFFICIENT * ratios))
+def compute_local_coefficients(
+    station: TideStation, curve: Curve, high_water_times: Floats
+) -> NDArray[np.int64]:
+    ratios = compute_daily_ranges(curve, high_water_times) / get_spring_range(station)
+    return limit_coefficients(MEAN_SPRING_COEFFICIENT * ratios)
 
 
 @cache

@@ -14,6 +14,8 @@ from leemark.tides.station_index import StationIndex
 
 # A current changes within a short distance, so a station represents only its own channel.
 MAX_STATION_DISTANCE_KM = 3
+# "noaa/PUG1703@16" is a second depth of a station. It serves only as another station's reference.
+ALTERNATE_DEPTH_SEPARATOR = "@"
 MARGIN_S = 86_400
 MAX_SLACK_SPEED_KN = 0.3
 MIN_STRONG_SPEED_KN = 1.5
@@ -129,5 +131,6 @@ def load_current_stations() -> StationIndex[CurrentStation]:
                 offsets=CurrentOffsets(**record["offsets"]) if "offsets" in record else None,
             )
             for record in records
+            if ALTERNATE_DEPTH_SEPARATOR not in record["properties"]["id"]
         ]
     )

@@ -1,6 +1,7 @@
 """The tide at a station over an interval. All times are Unix seconds."""
 
 from dataclasses import dataclass
+from datetime import date
 from functools import cached_property
 
 import numpy as np
@@ -8,7 +9,6 @@ from numpy.typing import ArrayLike, NDArray
 
 from leemark.core.time_series import Floats, find_nearest_indices
 from leemark.tides.coefficients import (
-    Coefficients,
     compute_brest_coefficients,
     compute_local_coefficients,
     get_spring_range,
@@ -20,6 +20,10 @@ from leemark.tides.stations import TideStation
 from leemark.tides.water_levels import WaterLevels, compute_water_levels
 
 __all__ = ["TidePrediction", "get_spring_range", "predict_tide"]
+
+# The dates that callers may request. Constants from recent records do not describe other centuries.
+FIRST_DATE = date(1970, 1, 1)
+LAST_DATE = date(2099, 12, 31)
 
 SEMI_DIURNAL_SPEED_RAD_S = 2 * np.pi / (12.42 * 3600)
 # A current is strong above this fraction of the peak rate of a mean spring tide.
@@ -46,10 +50,14 @@ class TidePrediction:
         return find_stages(self.levels.curve, self.levels.extremes)
 
     @cached_property
-    def coefficients(self) -> Coefficients:
+    def high_water_times(self) -> Floats:
+        return self.levels.extremes.times[self.levels.extremes.is_high]
+
+    @cached_property
+    def high_water_coefficients(self) -> NDArray[np.int64]:
         if self.station.uses_brest_coefficient:
-            return compute_brest_coefficients(self.start, self.end)
-        return compute_local_coefficients(self.station, self.levels)
+            return compute_brest_coefficients(self.high_water_times)
+        return compute_local_coefficients(self.station, self.levels.curve, self.high_water_times)
 
     def compute_heights(self, times: ArrayLike) -> Floats:
         return self.levels.curve.interpolate(times)
@@ -58,8 +66,8 @@ class TidePrediction:
         return self.stages.names[self.stages.get_indices(times)]
 
     def compute_coefficients(self, times: ArrayLike) -> NDArray[np.int64]:
-        indices = find_nearest_indices(self.coefficients.high_water_times, times)
-        return self.coefficients.values[indices]
+        """Return the coefficient of the high water that is nearest to each of `times`."""
+        return self.high_water_coefficients[find_nearest_indices(self.high_water_times, times)]
 
     def compute_current_strengths(self, times: ArrayLike) -> NDArray[np.str_]:
         """Classify the rate of rise or fall. It is no measure of the current's speed in knots."""

@@ -26,7 +26,7 @@ class Stages:
 
 
 def find_stages(curve: Curve, extremes: Extremes) -> Stages:
-    """A flood or ebb lasts from the first to the last sample above `SLACK_RATE_RATIO` of its peak."""
+    """A flood or ebb spans its first to its last sample above `SLACK_RATE_RATIO` of its peak."""
     rates = np.abs(np.gradient(curve.values))
     bounds = np.searchsorted(curve.times, extremes.times)
     rates, times = rates[bounds[0] : bounds[-1] + 1], curve.times[bounds[0] : bounds[-1] + 1]

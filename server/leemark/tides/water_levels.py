@@ -26,6 +26,7 @@ def compute_water_levels(station: TideStation, start: float, end: float) -> Wate
     if station.offsets is None:
         return WaterLevels(curve, extremes)
     shifted = apply_offsets(extremes, station.offsets)
+    shifted = shifted.select((shifted.times > curve.times[0]) & (shifted.times < curve.times[-1]))
     return WaterLevels(Curve(curve.times, interpolate_half_cosines(shifted, curve.times)), shifted)
 
 

@@ -1,5 +1,7 @@
 """Converts records of @neaps/tide-database to the records of the bundled station files."""
 
+import re
+
 import shapely
 
 from leemark.tides.building.constants import convert_harmonics
@@ -11,6 +13,7 @@ CREDIT_BY_PROVIDER = {
     "kartverket": "Kartverket (CC BY 4.0)",
     "ticon": "TICON-4, Hart-Davis, Dettmering and Seitz (CC BY 4.0)",
 }
+AGENCY_SUFFIX_PATTERN = re.compile(r" (Sjov|OPW Station|Unreferenced|Water Level \d)$")
 # These agencies record levels above chart datum, unless the computed LAT is far from their zero.
 CHART_DATUM_AGENCIES = ("-bodc", "-refmar", "-meds")
 MAX_CHART_DATUM_LAT_M = 0.7
@@ -73,10 +76,18 @@ def convert_current_station(source: Record) -> Record:
 def convert_properties(source: Record) -> Record:
     return {
         "id": source["id"],
-        "name": source["name"],
+        "name": clean_name(source),
         "lat": round(source["latitude"], 5),
         "lon": round(source["longitude"], 5),
     }
+
+
+def clean_name(source: Record) -> str:
+    name: str = source["name"]
+    # The German records lost their umlauts and spaces: "Travemnde" has the locality "Travemuende".
+    if source["id"].endswith("-wsv") and source.get("locality", "").startswith(name[:3]):
+        name = source["locality"]
+    return AGENCY_SUFFIX_PATTERN.sub("", name).replace("I Jmuiden", "IJmuiden")
 
 
 def choose_datum(source: Record) -> tuple[TideDatum, float]:

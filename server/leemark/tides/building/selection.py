@@ -14,10 +14,13 @@ SeaProximityTest = Callable[[float, float, float], bool]
 
 DUPLICATE_DISTANCE_KM = 2
 FULL_RECORD_YEARS = 10
+DELTA_WORKS_END_DATE = "1990-01-01"
 MAX_COAST_DISTANCE_KM = 3
 # The coastline closes off some lagoons and estuaries. A gauge there is kept if it is clearly tidal.
 MAX_ESTUARY_DISTANCE_KM = 20
 MIN_ESTUARY_M2_M = 0.2
+# A larger seasonal signal is river discharge, or the artefact of a record with long gaps.
+MAX_SEASONAL_AMPLITUDE_M = 0.4
 # The package's reasons for rejecting a record that concern only its choice among duplicates.
 DUPLICATE_REASONS = {"duplicate", "superseded"}
 
@@ -32,6 +35,7 @@ def select_tide_stations(sources: list[Record], is_near_sea: SeaProximityTest) -
         if source["id"].startswith("ticon/")
         and is_in_ticon_region(source)
         and source["quality"].get("reason", "duplicate") in DUPLICATE_REASONS
+        and not predates_delta_works(source)
         and is_sea_gauge(source, is_near_sea)
     ]
     positions = [(source["latitude"], source["longitude"]) for source in selected]
@@ -74,11 +78,16 @@ def is_in_ticon_region(source: Record) -> bool:
     return bool(is_in_europe or source["country_code"] in {"CA", "PM"})
 
 
+def predates_delta_works(source: Record) -> bool:
+    """Match Dutch records from before the dams that changed or removed the tide at many gauges."""
+    return bool(source["country_code"] == "NL" and source["epoch"]["end"] < DELTA_WORKS_END_DATE)
+
+
 def is_sea_gauge(source: Record, is_near_sea: SeaProximityTest) -> bool:
-    is_clearly_tidal = any(
-        entry["name"] == "M2" and entry["amplitude"] >= MIN_ESTUARY_M2_M
-        for entry in source["harmonic_constituents"]
-    )
+    amplitudes = {entry["name"]: entry["amplitude"] for entry in source["harmonic_constituents"]}
+    if amplitudes["SA"] + amplitudes["SSA"] > MAX_SEASONAL_AMPLITUDE_M:
+        return False
+    is_clearly_tidal = amplitudes["M2"] >= MIN_ESTUARY_M2_M
     radius_km = MAX_ESTUARY_DISTANCE_KM if is_clearly_tidal else MAX_COAST_DISTANCE_KM
     return is_near_sea(source["latitude"], source["longitude"], radius_km)
 
