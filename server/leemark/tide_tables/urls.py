@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.tide_tables.views import TideStationListView, TideTableView
+
+urlpatterns = [
+    path("tides", TideTableView.as_view()),
+    path("tide-stations", TideStationListView.as_view()),
+]

@@ -40,7 +40,7 @@ def convert_tide_station(source: Record) -> Record:
         return {"properties": properties, "reference_id": source["id"], "harmonics": harmonics}
     offsets = source["offsets"]
     is_ratio = offsets["height"]["type"] == "ratio"
-    converted_offsets = {}
+    converted_offsets: dict[str, float] = {}
     for event in ("high", "low"):
         height_offset = round(offsets["height"][event], 4)
         converted_offsets |= {

@@ -1,0 +1,8 @@
+BOSTON = "noaa/8443970"
+BREST = "ticon/brest-3-fra-refmar"
+GALVESTON = "noaa/8771450"
+HOEK_VAN_HOLLAND = "ticon/hoek_van_holland-hoekvhld-nld-rws_hist"
+LIVERPOOL = "ticon/liverpool_gladstone_dock-liv-gbr-bodc"
+MARSEILLE = "ticon/marseille-524-fra-refmar"
+NONOPAPA_SUBORDINATE = "noaa/1610367"
+PORTSMOUTH = "ticon/portsmouth-ptm-gbr-bodc"
