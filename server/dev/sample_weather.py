@@ -59,17 +59,21 @@ def compute_pressure_and_wind(
     return anomaly, east + PREVAILING_WESTERLY_KN, north
 
 
+def compute_wind_speed(anomaly: Values, east: Values, north: Values) -> Values:
+    """Lows are windier than highs."""
+    return np.asarray(2 + np.hypot(east, north) * 0.8 * np.exp(-anomaly / 14))
+
+
 def compute_sample_values(
     lats: FloatArray, lons: FloatArray, hours: FloatArray
 ) -> dict[str, Values]:
     anomaly, east, north = compute_pressure_and_wind(lats, lons, hours)
-    # Lows are windier than highs.
-    wind_kn = 2 + np.hypot(east, north) * (0.75 - anomaly / 30)
+    wind_kn = compute_wind_speed(anomaly, east, north)
     past_anomaly, past_east, past_north = compute_pressure_and_wind(
         lats, lons, hours - SWELL_DELAY_HOURS
     )
-    past_wind_kn = np.hypot(past_east, past_north) * (0.75 - past_anomaly / 30)
-    swell_m = 0.25 + 0.002 * wind_kn**2 + 0.002 * past_wind_kn**2
+    past_wind_kn = compute_wind_speed(past_anomaly, past_east, past_north)
+    swell_m = 0.2 + 0.0015 * (wind_kn**2 + past_wind_kn**2)
     # The sea is warmest in late August, 235 days into the year.
     season = np.cos(2 * np.pi * (hours / 24 - 235) / 365.25)
     return {

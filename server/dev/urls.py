@@ -3,6 +3,7 @@ from django.urls import path, re_path
 import config.urls
 from dev.account_views import LastSignInCodeView, ProGrantView, TestLoginView
 from dev.regulation_views import FixtureRegulationView
+from dev.weather_views import FixedWeatherView
 
 urlpatterns = [
     *config.urls.urlpatterns,
@@ -10,6 +11,7 @@ urlpatterns = [
     path("dev/pro", ProGrantView.as_view()),
     path("dev/regulations", FixtureRegulationView.as_view()),
     path("dev/sign-in-code", LastSignInCodeView.as_view()),
+    path("dev/weather", FixedWeatherView.as_view()),
 ]
 
 handler404 = config.urls.handler404

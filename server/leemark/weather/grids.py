@@ -50,9 +50,8 @@ class GridPositions:
         south_rows = self.rows.astype(np.intp).clip(0, grid.row_count - 2)
         west_columns = self.columns.astype(np.intp).clip(0, grid.column_count - 2)
         corner_offsets = np.array([0, 1, grid.column_count, grid.column_count + 1])
-        self.corner_cells = (south_rows * grid.column_count + west_columns)[
-            :, None
-        ] + corner_offsets
+        south_west_cells = south_rows * grid.column_count + west_columns
+        self.corner_cells = south_west_cells[:, None] + corner_offsets
 
         north, east = self.rows - south_rows, self.columns - west_columns
         weights = [(1 - north) * (1 - east), (1 - north) * east, north * (1 - east), north * east]

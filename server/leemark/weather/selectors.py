@@ -1,4 +1,5 @@
 import logging
+from collections import defaultdict
 from collections.abc import Collection
 from datetime import datetime
 from functools import cache, lru_cache, partial
@@ -121,7 +122,7 @@ def read_cubes(
     """Take each value from the first of `cubes` that has it."""
     shape = len(lats), len(hours)
     locate_positions = cache(partial(GridPositions, lats=lats, lons=lons))
-    arrays: dict[str, Values] = {}
+    arrays: dict[str, Values] = defaultdict(lambda: np.full(shape, np.nan, np.float32))
     used_cubes = []
     for cube in cubes:
         series_name = cube.variable.value.series_name
@@ -129,8 +130,7 @@ def read_cubes(
             hours.searchsorted(cube.step_hours[0]), hours.searchsorted(cube.step_hours[-1], "right")
         )
         positions = locate_positions(cube.grid)
-        array = arrays.setdefault(series_name, np.full(shape, np.nan))
-        is_missing = np.isnan(array[:, hour_range]) & positions.is_inside[:, None]
+        is_missing = np.isnan(arrays[series_name][:, hour_range]) & positions.is_inside[:, None]
         if not is_missing.any():
             continue
         try:
@@ -139,8 +139,7 @@ def read_cubes(
             logger.error("The file %s of %s is missing. Import the run again.", cube.path, cube)
             continue
         for name, values in sampled.items():
-            array = arrays.setdefault(name, np.full(shape, np.nan))
-            np.copyto(array[:, hour_range], values, where=is_missing)
+            np.copyto(arrays[name][:, hour_range], values, where=is_missing)
         if (is_missing & ~np.isnan(sampled[series_name])).any():
             used_cubes.append(cube)
     return create_series(arrays, shape, run_time=select_run_time(used_cubes), is_sample=False)
