@@ -480,12 +480,129 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /regulations:
+    get:
+      operationId: getRegulations
+      parameters:
+      - in: query
+        name: regionCode
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 32
+          pattern: ^[A-Za-z0-9-]+$
+        required: true
+      tags:
+      - regulations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RegulationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tide-stations:
+    get:
+      operationId: getTideStations
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tide-stations
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TideStationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tides:
+    get:
+      operationId: getTides
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: days
+        schema:
+          type: integer
+          maximum: 366
+          minimum: 1
+          default: 7
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first local date. Defaults to today in the area.
+      - in: query
+        name: stationId
+        schema:
+          type: string
+          maxLength: 100
+      tags:
+      - tides
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TideTable'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessToken:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         access:
           type: string
@@ -493,8 +610,6 @@ components:
       - access
     Area:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         id:
           type: string
@@ -538,8 +653,6 @@ components:
       - timeZone
     AreaList:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         areas:
           type: array
@@ -549,8 +662,6 @@ components:
       - areas
     ChartTile:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         hasDepth:
           type: boolean
@@ -574,10 +685,20 @@ components:
       - hasDepth
       - hasSeabed
       - seabed
+    ClosedPeriod:
+      type: object
+      properties:
+        start:
+          type: string
+          description: MM-DD, inclusive.
+        end:
+          type: string
+          description: MM-DD, inclusive. Before `start` across New Year.
+      required:
+      - end
+      - start
     CodeVerificationRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         email:
           type: string
@@ -593,8 +714,6 @@ components:
       - email
     Credentials:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         access:
           type: string
@@ -606,15 +725,48 @@ components:
       - access
       - refresh
       - user
-    Database:
+    CurrentEvent:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/CurrentEventType'
+        speedKn:
+          type: number
+          format: double
+      required:
+      - speedKn
+      - time
+      - type
+    CurrentEventType:
       enum:
-      - ok
-      - unavailable
+      - slack
+      - flood
+      - ebb
+      type: string
+    CurrentTable:
+      type: object
+      properties:
+        stationName:
+          type: string
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/CurrentEvent'
+      required:
+      - events
+      - stationName
+    Datum:
+      enum:
+      - CD
+      - LAT
+      - MLLW
+      - MSL
       type: string
     DepthBand:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         depthM:
           type: number
@@ -633,8 +785,6 @@ components:
       - rings
     DepthContour:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         depthM:
           type: number
@@ -662,8 +812,6 @@ components:
       type: string
     EmailAdditionRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         email:
           type: string
@@ -704,13 +852,11 @@ components:
       type: string
     Health:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         database:
-          $ref: '#/components/schemas/Database'
+          $ref: '#/components/schemas/ServiceStatus'
         redis:
-          $ref: '#/components/schemas/Redis'
+          $ref: '#/components/schemas/ServiceStatus'
         weatherRunTime:
           type: string
           format: date-time
@@ -747,6 +893,13 @@ components:
       - beginner
       - intermediate
       - expert
+      type: string
+    MoonQuarter:
+      enum:
+      - new
+      - firstQuarter
+      - full
+      - lastQuarter
       type: string
     PatchedProfileRequest:
       type: object
@@ -787,8 +940,6 @@ components:
       type: string
     ReceiptRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         receipt:
           type: string
@@ -796,15 +947,8 @@ components:
           maxLength: 100000
       required:
       - receipt
-    Redis:
-      enum:
-      - ok
-      - unavailable
-      type: string
     RefreshTokenRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         refresh:
           type: string
@@ -812,6 +956,122 @@ components:
           maxLength: 200
       required:
       - refresh
+    Regulation:
+      type: object
+      description: Documents the result of `serialize_regulation`.
+      properties:
+        id:
+          type: integer
+        regionCode:
+          type: string
+        species:
+          type: string
+        scope:
+          $ref: '#/components/schemas/RegulationScope'
+        minSizeCm:
+          type: number
+          format: double
+          nullable: true
+        maxSizeCm:
+          type: number
+          format: double
+          nullable: true
+        isReferenceSize:
+          type: boolean
+        bagLimit:
+          type: integer
+          nullable: true
+        sharedBagSpecies:
+          type: array
+          items:
+            type: string
+        isRetentionProhibited:
+          type: boolean
+        closedPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClosedPeriod'
+        closedFrom:
+          type: string
+          nullable: true
+          description: Of the first closed period.
+        closedTo:
+          type: string
+          nullable: true
+          description: Of the first closed period.
+        validFrom:
+          type: string
+          format: date
+          nullable: true
+        validUntil:
+          type: string
+          format: date
+          nullable: true
+        source:
+          type: string
+        sourceUrl:
+          type: string
+          nullable: true
+        sourceDate:
+          type: string
+          nullable: true
+          description: YYYY, YYYY-MM or YYYY-MM-DD.
+        sourceType:
+          $ref: '#/components/schemas/RegulationSourceType'
+        notes:
+          type: string
+          description: In English.
+        noteTranslations:
+          type: object
+          additionalProperties:
+            type: string
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - bagLimit
+      - closedFrom
+      - closedPeriods
+      - closedTo
+      - id
+      - isReferenceSize
+      - isRetentionProhibited
+      - maxSizeCm
+      - minSizeCm
+      - noteTranslations
+      - notes
+      - regionCode
+      - scope
+      - sharedBagSpecies
+      - source
+      - sourceDate
+      - sourceType
+      - sourceUrl
+      - species
+      - updatedAt
+      - validFrom
+      - validUntil
+    RegulationList:
+      type: object
+      properties:
+        regulations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Regulation'
+      required:
+      - regulations
+    RegulationScope:
+      enum:
+      - all
+      - shore
+      - boat
+      type: string
+    RegulationSourceType:
+      enum:
+      - legal_text
+      - agency
+      - secondary
+      type: string
     Seabed:
       enum:
       - sand
@@ -821,8 +1081,6 @@ components:
       type: string
     SeabedShapes:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         seabed:
           $ref: '#/components/schemas/Seabed'
@@ -843,10 +1101,13 @@ components:
       - rings
       - samples
       - seabed
+    ServiceStatus:
+      enum:
+      - ok
+      - unavailable
+      type: string
     SignInCodeRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         email:
           type: string
@@ -866,11 +1127,211 @@ components:
       - mph
       - ms
       type: string
+    SpringNeap:
+      enum:
+      - spring
+      - neap
+      type: string
+    Stage:
+      enum:
+      - low
+      - flood
+      - high
+      - ebb
+      type: string
     TemperatureUnit:
       enum:
       - c
       - f
       type: string
+    TideExtreme:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/TideExtremeType'
+        heightM:
+          type: number
+          format: double
+        coefficient:
+          type: integer
+          description: That of the nearest high water.
+      required:
+      - coefficient
+      - heightM
+      - time
+      - type
+    TideExtremeType:
+      enum:
+      - high
+      - low
+      type: string
+    TideStageChange:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        stage:
+          $ref: '#/components/schemas/Stage'
+      required:
+      - stage
+      - start
+    TideStation:
+      type: object
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        distanceKm:
+          type: number
+          format: double
+          description: By water, from the area's shore.
+        isApproximate:
+          type: boolean
+          description: True beyond 25 km.
+        isDefault:
+          type: boolean
+        datum:
+          $ref: '#/components/schemas/Datum'
+        source:
+          type: string
+          description: The credit to display.
+        springRangeM:
+          type: number
+          format: double
+      required:
+      - datum
+      - distanceKm
+      - id
+      - isApproximate
+      - isDefault
+      - lat
+      - lon
+      - name
+      - source
+      - springRangeM
+    TideStationList:
+      type: object
+      properties:
+        stations:
+          type: array
+          items:
+            $ref: '#/components/schemas/TideStation'
+      required:
+      - stations
+    TideTable:
+      type: object
+      properties:
+        station:
+          allOf:
+          - $ref: '#/components/schemas/TideStation'
+          nullable: true
+          description: Null where no station is on the area's body of water.
+        utcOffsets:
+          type: array
+          items:
+            $ref: '#/components/schemas/UtcOffsetChange'
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/TideTableDay'
+        extremes:
+          type: array
+          items:
+            $ref: '#/components/schemas/TideExtreme'
+        stages:
+          type: array
+          items:
+            $ref: '#/components/schemas/TideStageChange'
+        heightStepMinutes:
+          type: integer
+        heights:
+          type: array
+          items:
+            type: number
+            format: double
+          description: Metres above the datum, from the first day's start to the last
+            day's end.
+        current:
+          allOf:
+          - $ref: '#/components/schemas/CurrentTable'
+          nullable: true
+          description: Only near a current station.
+      required:
+      - current
+      - days
+      - extremes
+      - heightStepMinutes
+      - heights
+      - stages
+      - station
+      - utcOffsets
+    TideTableDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        sunrise:
+          type: string
+          format: date-time
+          nullable: true
+        sunset:
+          type: string
+          format: date-time
+          nullable: true
+        isSunUpAtMidday:
+          type: boolean
+          description: Without a sunrise and a sunset, tells polar day from polar
+            night.
+        moonrise:
+          type: string
+          format: date-time
+          nullable: true
+        moonset:
+          type: string
+          format: date-time
+          nullable: true
+        moonPhase:
+          type: number
+          format: double
+          description: 'At midday: 0 is new moon, 0.5 is full moon.'
+        moonQuarter:
+          allOf:
+          - $ref: '#/components/schemas/MoonQuarter'
+          nullable: true
+        springNeap:
+          allOf:
+          - $ref: '#/components/schemas/SpringNeap'
+          nullable: true
+      required:
+      - date
+      - end
+      - isSunUpAtMidday
+      - moonPhase
+      - moonQuarter
+      - moonrise
+      - moonset
+      - springNeap
+      - start
+      - sunrise
+      - sunset
     Tier:
       enum:
       - free
@@ -878,8 +1339,6 @@ components:
       type: string
     Units:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         height:
           $ref: '#/components/schemas/HeightUnit'
@@ -905,8 +1364,6 @@ components:
       - weight
     UnitsRequest:
       type: object
-      description: Validate a field with `validators=[...]` or in `validate`, not
-        in `validate_<name>`.
       properties:
         height:
           $ref: '#/components/schemas/HeightUnit'
@@ -997,6 +1454,17 @@ components:
       - trialEndsAt
       - trialUsed
       - units
+    UtcOffsetChange:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        minutes:
+          type: integer
+      required:
+      - minutes
+      - start
     WeightUnit:
       enum:
       - kg
