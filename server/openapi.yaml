@@ -297,6 +297,86 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /catches/{catchId}/photos/{photoId}:
+    get:
+      operationId: downloadCatchPhoto
+      parameters:
+      - in: path
+        name: catchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catches
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: uploadCatchPhoto
+      parameters:
+      - in: path
+        name: catchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - catches
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /chart-tiles/{zoom}/{x}/{y}:
     get:
       operationId: getChartTile
@@ -515,6 +595,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /spots:
+    get:
+      operationId: getSpots
+      description: The spots or clusters in a box, with shelter for the local day
+        of `hour`.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+        description: west,south,east,north. A box with west > east crosses the antimeridian.
+        required: true
+      - in: query
+        name: hour
+        schema:
+          type: string
+          format: date-time
+        description: The default is now.
+      tags:
+      - spots
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpotList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spots/{id}:
+    get:
+      operationId: getSpot
+      description: One spot, with shelter for the local day of `hour`.
+      parameters:
+      - in: query
+        name: hour
+        schema:
+          type: string
+          format: date-time
+        description: The default is now.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - spots
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpotDetail'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sync:
+    post:
+      operationId: syncRecords
+      tags:
+      - sync
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequestRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SyncResponse'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /tide-stations:
     get:
       operationId: getTideStations
@@ -660,6 +853,168 @@ components:
             $ref: '#/components/schemas/Area'
       required:
       - areas
+    CatchRecord:
+      type: object
+      description: A response has every field. A change is parsed with `partial=True`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sessionId:
+          type: string
+          format: uuid
+        isDraft:
+          type: boolean
+        species:
+          type: string
+          nullable: true
+          maxLength: 80
+        confidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          nullable: true
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+        lengthCm:
+          type: number
+          format: double
+          maximum: 300
+          minimum: 1
+          nullable: true
+        weightKg:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0.01
+          nullable: true
+        bait:
+          type: string
+          nullable: true
+          maxLength: 80
+        technique:
+          type: string
+          nullable: true
+          maxLength: 80
+        released:
+          type: boolean
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        areaId:
+          type: string
+          format: uuid
+          nullable: true
+        conditions:
+          allOf:
+          - $ref: '#/components/schemas/RecordedConditions'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 2000
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+        isPhotoUploaded:
+          type: boolean
+          readOnly: true
+      required:
+      - areaId
+      - bait
+      - conditions
+      - confidence
+      - id
+      - isDraft
+      - isPhotoUploaded
+      - lat
+      - lengthCm
+      - lon
+      - notes
+      - photoId
+      - quantity
+      - released
+      - sessionId
+      - species
+      - technique
+      - time
+      - utcOffsetMinutes
+      - weightKg
+    ChangeRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        table:
+          $ref: '#/components/schemas/Table'
+        recordId:
+          type: string
+          format: uuid
+        operation:
+          $ref: '#/components/schemas/Operation'
+        values:
+          type: object
+          additionalProperties: {}
+          description: The changed fields of the table's record.
+        baseVersion:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        clock:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: Unix time in ms times 1000, plus a counter.
+      required:
+      - baseVersion
+      - clock
+      - id
+      - operation
+      - recordId
+      - table
+      - values
+    ChangeResult:
+      type: object
+      properties:
+        changeId:
+          type: string
+          format: uuid
+        rejection:
+          allOf:
+          - $ref: '#/components/schemas/Error'
+          nullable: true
+        losingValues:
+          type: object
+          additionalProperties: {}
+          nullable: true
+          description: Set after a conflict.
+      required:
+      - changeId
+      - losingValues
+      - rejection
     ChartTile:
       type: object
       properties:
@@ -765,6 +1120,17 @@ components:
       - MLLW
       - MSL
       type: string
+    Deletion:
+      type: object
+      properties:
+        table:
+          $ref: '#/components/schemas/Table'
+        recordId:
+          type: string
+          format: uuid
+      required:
+      - recordId
+      - table
     DepthBand:
       type: object
       properties:
@@ -870,6 +1236,51 @@ components:
       - redis
       - weatherAgeHours
       - weatherRunTime
+    HeightMarkerRecord:
+      type: object
+      description: A response has every field. A change is parsed with `partial=True`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        heightM:
+          type: number
+          format: double
+          maximum: 30
+          minimum: -20
+        areaId:
+          type: string
+          format: uuid
+          nullable: true
+        spotId:
+          type: string
+          format: uuid
+          nullable: true
+        stationId:
+          type: string
+          maxLength: 100
+        datum:
+          $ref: '#/components/schemas/Datum'
+        marginMinutes:
+          type: integer
+          maximum: 360
+          minimum: 0
+        isAlarmOn:
+          type: boolean
+      required:
+      - areaId
+      - datum
+      - heightM
+      - id
+      - isAlarmOn
+      - marginMinutes
+      - name
+      - spotId
+      - stationId
     HeightUnit:
       enum:
       - m
@@ -894,12 +1305,214 @@ components:
       - intermediate
       - expert
       type: string
+    LightBand:
+      enum:
+      - dawn
+      - day
+      - dusk
+      - night
+      type: string
+    MapSpot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        nameParts:
+          allOf:
+          - $ref: '#/components/schemas/NameParts'
+          nullable: true
+          description: Null unless `name` is generated.
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        type:
+          $ref: '#/components/schemas/SpotType'
+        depthM:
+          type: number
+          format: double
+          nullable: true
+        seabed:
+          allOf:
+          - $ref: '#/components/schemas/Seabed'
+          nullable: true
+        seawardBearingDeg:
+          type: integer
+          nullable: true
+        exposureArcDeg:
+          type: integer
+          nullable: true
+        freeTier:
+          type: boolean
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        isPrivate:
+          type: boolean
+        regionCode:
+          type: string
+        areaId:
+          type: string
+          format: uuid
+          nullable: true
+        source:
+          type: string
+        isUnverified:
+          type: boolean
+        shelter:
+          allOf:
+          - $ref: '#/components/schemas/ShelterColor'
+          nullable: true
+        shelterByHour:
+          type: array
+          items:
+            allOf:
+            - $ref: '#/components/schemas/ShelterColor'
+            nullable: true
+        shelterScoreByHour:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        effectiveWindKnByHour:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        effectiveSwellMByHour:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        weatherIndex:
+          type: integer
+          description: The index of its item in `weather`.
+      required:
+      - areaId
+      - depthM
+      - effectiveSwellMByHour
+      - effectiveWindKnByHour
+      - exposureArcDeg
+      - freeTier
+      - id
+      - isPrivate
+      - isUnverified
+      - lat
+      - lon
+      - name
+      - nameParts
+      - ownerId
+      - regionCode
+      - seabed
+      - seawardBearingDeg
+      - shelter
+      - shelterByHour
+      - shelterScoreByHour
+      - source
+      - type
+      - weatherIndex
+    MarkRecord:
+      type: object
+      description: A response has every field. A change is parsed with `partial=True`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        isPrivate:
+          type: boolean
+        depthM:
+          type: number
+          format: double
+          maximum: 11000
+          minimum: 0
+          nullable: true
+        seabed:
+          allOf:
+          - $ref: '#/components/schemas/Seabed'
+          nullable: true
+        areaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+        seawardBearingDeg:
+          type: integer
+          readOnly: true
+          nullable: true
+        exposureArcDeg:
+          type: integer
+          readOnly: true
+          nullable: true
+        regionCode:
+          type: string
+          readOnly: true
+      required:
+      - areaId
+      - depthM
+      - exposureArcDeg
+      - id
+      - isPrivate
+      - lat
+      - lon
+      - name
+      - regionCode
+      - seabed
+      - seawardBearingDeg
+    Mode:
+      enum:
+      - foot
+      - boat
+      type: string
     MoonQuarter:
       enum:
       - new
       - firstQuarter
       - full
       - lastQuarter
+      type: string
+    NameParts:
+      type: object
+      properties:
+        settlement:
+          type: string
+        distanceKm:
+          type: number
+          format: double
+        bearingDeg:
+          type: integer
+          description: A multiple of 45.
+      required:
+      - bearingDeg
+      - distanceKm
+      - settlement
+    Operation:
+      enum:
+      - create
+      - update
+      - delete
       type: string
     PatchedProfileRequest:
       type: object
@@ -933,6 +1546,19 @@ components:
         homeAreaId:
           type: string
           format: uuid
+    Pause:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - end
+      - start
     PressureUnit:
       enum:
       - hpa
@@ -947,6 +1573,129 @@ components:
           maxLength: 100000
       required:
       - receipt
+    RecordedConditions:
+      type: object
+      description: The part of a forecast hour that the logbook keeps.
+      properties:
+        time:
+          type: string
+          format: date-time
+        tideHeightM:
+          type: number
+          format: double
+          nullable: true
+          description: Null without a station.
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        coefficient:
+          type: integer
+          nullable: true
+        currentKn:
+          type: number
+          format: double
+          nullable: true
+        solunar:
+          $ref: '#/components/schemas/SolunarPeriod'
+        light:
+          $ref: '#/components/schemas/LightBand'
+        windKn:
+          type: number
+          format: double
+          nullable: true
+        gustKn:
+          type: number
+          format: double
+          nullable: true
+        windDirDeg:
+          type: integer
+          nullable: true
+        swellM:
+          type: number
+          format: double
+          nullable: true
+        swellPeriodS:
+          type: number
+          format: double
+          nullable: true
+        swellDirDeg:
+          type: integer
+          nullable: true
+        waterTempC:
+          type: number
+          format: double
+          nullable: true
+        pressureHpa:
+          type: number
+          format: double
+          nullable: true
+        cloudPct:
+          type: integer
+          nullable: true
+        precipMm:
+          type: number
+          format: double
+          nullable: true
+        score:
+          type: integer
+        isSample:
+          type: boolean
+          description: The weather is development sample data.
+      required:
+      - cloudPct
+      - coefficient
+      - currentKn
+      - gustKn
+      - isSample
+      - light
+      - precipMm
+      - pressureHpa
+      - score
+      - solunar
+      - swellDirDeg
+      - swellM
+      - swellPeriodS
+      - tideHeightM
+      - tideStage
+      - time
+      - waterTempC
+      - windDirDeg
+      - windKn
+    RecordsByTable:
+      type: object
+      properties:
+        sessions:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedSessionRecord'
+        trackChunks:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedTrackChunkRecord'
+        catches:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedCatchRecord'
+        marks:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedMarkRecord'
+        savedSpots:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedSavedSpotRecord'
+        heightMarkers:
+          type: array
+          items:
+            $ref: '#/components/schemas/VersionedHeightMarkerRecord'
+      required:
+      - catches
+      - heightMarkers
+      - marks
+      - savedSpots
+      - sessions
+      - trackChunks
     RefreshTokenRequest:
       type: object
       properties:
@@ -1072,6 +1821,45 @@ components:
       - agency
       - secondary
       type: string
+    SavedSpotRecord:
+      type: object
+      description: Repeats what a phone needs to list the spot offline.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        spotId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          readOnly: true
+        lat:
+          type: number
+          format: double
+          readOnly: true
+        lon:
+          type: number
+          format: double
+          readOnly: true
+        type:
+          allOf:
+          - $ref: '#/components/schemas/SpotType'
+          readOnly: true
+        areaId:
+          type: string
+          format: uuid
+          readOnly: true
+          nullable: true
+      required:
+      - areaId
+      - id
+      - lat
+      - lon
+      - name
+      - spotId
+      - type
     Seabed:
       enum:
       - sand
@@ -1106,6 +1894,115 @@ components:
       - ok
       - unavailable
       type: string
+    SessionRecord:
+      type: object
+      description: A response has every field. A change is parsed with `partial=True`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/Status'
+        plannedStart:
+          type: string
+          format: date-time
+          nullable: true
+        plannedEnd:
+          type: string
+          format: date-time
+          nullable: true
+        start:
+          type: string
+          format: date-time
+          nullable: true
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -720
+        pauses:
+          type: array
+          items:
+            $ref: '#/components/schemas/Pause'
+        spotId:
+          type: string
+          format: uuid
+          nullable: true
+        spotName:
+          type: string
+          maxLength: 200
+        areaId:
+          type: string
+          format: uuid
+          nullable: true
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        mode:
+          $ref: '#/components/schemas/Mode'
+        tackleChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/TackleChange'
+        conditions:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordedConditions'
+        isImplicit:
+          type: boolean
+        notes:
+          type: string
+          maxLength: 2000
+        shareLevel:
+          $ref: '#/components/schemas/ShareLevel'
+        hideLocation:
+          type: boolean
+      required:
+      - areaId
+      - conditions
+      - end
+      - hideLocation
+      - id
+      - isImplicit
+      - lat
+      - lon
+      - mode
+      - notes
+      - pauses
+      - plannedEnd
+      - plannedStart
+      - shareLevel
+      - spotId
+      - spotName
+      - start
+      - status
+      - tackleChanges
+      - utcOffsetMinutes
+    ShareLevel:
+      enum:
+      - private
+      - group
+      - public
+      type: string
+    ShelterColor:
+      enum:
+      - green
+      - amber
+      - red
+      type: string
     SignInCodeRequest:
       type: object
       properties:
@@ -1120,6 +2017,12 @@ components:
           default: en
       required:
       - email
+    SolunarPeriod:
+      enum:
+      - major
+      - minor
+      - none
+      type: string
     SpeedUnit:
       enum:
       - kn
@@ -1127,6 +2030,140 @@ components:
       - mph
       - ms
       type: string
+    SpotCluster:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        spotCount:
+          type: integer
+        isLocked:
+          type: boolean
+      required:
+      - isLocked
+      - lat
+      - lon
+      - spotCount
+    SpotDetail:
+      type: object
+      properties:
+        hours:
+          type: array
+          items:
+            type: string
+            format: date-time
+          description: Every hourly list aligns with this one.
+        hourIndex:
+          type: integer
+        utcOffsetMinutesByHour:
+          type: array
+          items:
+            type: integer
+        isShelterLocked:
+          type: boolean
+          description: The day needs the Pro tier.
+        weather:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpotWeather'
+        spot:
+          $ref: '#/components/schemas/MapSpot'
+      required:
+      - hourIndex
+      - hours
+      - isShelterLocked
+      - spot
+      - utcOffsetMinutesByHour
+      - weather
+    SpotList:
+      type: object
+      properties:
+        hours:
+          type: array
+          items:
+            type: string
+            format: date-time
+          description: Every hourly list aligns with this one.
+        hourIndex:
+          type: integer
+        utcOffsetMinutesByHour:
+          type: array
+          items:
+            type: integer
+        isShelterLocked:
+          type: boolean
+          description: The day needs the Pro tier.
+        weather:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpotWeather'
+        spots:
+          type: array
+          items:
+            $ref: '#/components/schemas/MapSpot'
+        clusters:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpotCluster'
+      required:
+      - clusters
+      - hourIndex
+      - hours
+      - isShelterLocked
+      - spots
+      - utcOffsetMinutesByHour
+      - weather
+    SpotType:
+      enum:
+      - shore
+      - wreck
+      - reef
+      - mark
+      type: string
+    SpotWeather:
+      type: object
+      properties:
+        windKn:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        windDirDeg:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        swellM:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        swellDirDeg:
+          type: array
+          items:
+            type: number
+            format: double
+            nullable: true
+        runTime:
+          type: string
+          format: date-time
+          nullable: true
+        isSample:
+          type: boolean
+      required:
+      - isSample
+      - runTime
+      - swellDirDeg
+      - swellM
+      - windDirDeg
+      - windKn
     SpringNeap:
       enum:
       - spring
@@ -1139,6 +2176,85 @@ components:
       - high
       - ebb
       type: string
+    Status:
+      enum:
+      - planned
+      - recording
+      - completed
+      - cancelled
+      type: string
+    SyncRequestRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          format: uuid
+        cursor:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeRequest'
+      required:
+      - changes
+      - cursor
+      - deviceId
+    SyncResponse:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangeResult'
+        records:
+          $ref: '#/components/schemas/RecordsByTable'
+        deletions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Deletion'
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        clock:
+          type: integer
+      required:
+      - clock
+      - cursor
+      - deletions
+      - hasMore
+      - records
+      - results
+    Table:
+      enum:
+      - sessions
+      - trackChunks
+      - catches
+      - marks
+      - savedSpots
+      - heightMarkers
+      type: string
+    TackleChange:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        bait:
+          type: string
+          nullable: true
+          maxLength: 80
+        technique:
+          type: string
+          nullable: true
+          maxLength: 80
+      required:
+      - bait
+      - technique
+      - time
     TemperatureUnit:
       enum:
       - c
@@ -1167,6 +2283,13 @@ components:
       enum:
       - high
       - low
+      type: string
+    TideStage:
+      enum:
+      - low
+      - flood
+      - high
+      - ebb
       type: string
     TideStageChange:
       type: object
@@ -1337,6 +2460,48 @@ components:
       - free
       - pro
       type: string
+    TrackChunkRecord:
+      type: object
+      description: A response has every field. A change is parsed with `partial=True`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sessionId:
+          type: string
+          format: uuid
+        points:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackPoint'
+      required:
+      - id
+      - points
+      - sessionId
+    TrackPoint:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        t:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 0
+          format: int64
+          description: Unix time in ms.
+      required:
+      - lat
+      - lon
+      - t
     Units:
       type: object
       properties:
@@ -1465,6 +2630,66 @@ components:
       required:
       - minutes
       - start
+    VersionedCatchRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/CatchRecord'
+      required:
+      - record
+      - version
+    VersionedHeightMarkerRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/HeightMarkerRecord'
+      required:
+      - record
+      - version
+    VersionedMarkRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/MarkRecord'
+      required:
+      - record
+      - version
+    VersionedSavedSpotRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/SavedSpotRecord'
+      required:
+      - record
+      - version
+    VersionedSessionRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/SessionRecord'
+      required:
+      - record
+      - version
+    VersionedTrackChunkRecord:
+      type: object
+      properties:
+        version:
+          type: integer
+        record:
+          $ref: '#/components/schemas/TrackChunkRecord'
+      required:
+      - record
+      - version
     WeightUnit:
       enum:
       - kg
