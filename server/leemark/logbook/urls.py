@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.logbook.views import CatchPhotoView
+
+urlpatterns = [path("catches/<uuid:catchId>/photos/<uuid:photoId>", CatchPhotoView.as_view())]
