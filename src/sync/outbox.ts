@@ -1,0 +1,68 @@
+import { inArray, isNull } from "drizzle-orm";
+
+import type { Reader, Transaction } from "@/database/Database";
+import { outbox, replica } from "@/sync/tables";
+
+export type OutboxEntry = typeof outbox.$inferSelect;
+type NewChange = Pick<OutboxEntry, "table" | "recordId" | "operation" | "values" | "baseVersion">;
+
+const CLOCK_TICKS_PER_MS = 1000;
+
+export async function getReplica(transaction: Transaction): Promise<typeof replica.$inferSelect> {
+  const [existingRow] = await transaction.select().from(replica);
+  if (existingRow) return existingRow;
+  const deviceId = transaction.createUuid();
+  const [row] = await transaction.insert(replica).values({ deviceId }).returning();
+  return row;
+}
+
+/** Returns a hybrid logical clock value: the wall clock, but later than every value seen so far. */
+async function advanceClock(transaction: Transaction): Promise<number> {
+  const previousClock = (await getReplica(transaction)).clock;
+  const clock = Math.max(previousClock + 1, Math.floor(transaction.getTime()) * CLOCK_TICKS_PER_MS);
+  await transaction.update(replica).set({ clock });
+  return clock;
+}
+
+export async function enqueueChange(
+  transaction: Transaction,
+  change: NewChange & { clock?: number },
+): Promise<void> {
+  const clock = change.clock ?? (await advanceClock(transaction));
+  await transaction.insert(outbox).values({ ...change, id: transaction.createUuid(), clock });
+}
+
+export function selectChanges(reader: Reader, recordIds: string[]): Promise<OutboxEntry[]> {
+  return reader
+    .select()
+    .from(outbox)
+    .where(inArray(outbox.recordId, recordIds))
+    .orderBy(outbox.sequence);
+}
+
+export function selectPendingChanges(reader: Reader, limit: number): Promise<OutboxEntry[]> {
+  return reader
+    .select()
+    .from(outbox)
+    .where(isNull(outbox.rejection))
+    .orderBy(outbox.sequence)
+    .limit(limit);
+}
+
+export async function selectSyncProgress(reader: Reader) {
+  const [row] = await reader.select().from(replica);
+  const pendingChanges = await selectPendingChanges(reader, 1);
+  return { cursor: row?.cursor ?? 0, hasPendingChanges: pendingChanges.length > 0 };
+}
+
+export function getChangedFields(changes: OutboxEntry[]): Set<string> {
+  return new Set(changes.flatMap((change) => Object.keys(change.values)));
+}
+
+export function groupByRecord(changes: OutboxEntry[]): Map<string, OutboxEntry[]> {
+  const groups = new Map<string, OutboxEntry[]>();
+  for (const change of changes) {
+    groups.set(change.recordId, [...(groups.get(change.recordId) ?? []), change]);
+  }
+  return groups;
+}
