@@ -121,6 +121,10 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-expired-credentials": {
+        "task": "leemark.accounts.tasks.delete_expired_credentials",
+        "schedule": 3600,
+    },
     "import-weather-files": {"task": "leemark.weather.tasks.import_weather_files", "schedule": 60},
 }
 
@@ -160,6 +164,12 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_PARSER_CLASSES": ["leemark.core.json_codec.OrjsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["leemark.core.json_codec.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "leemark.core.schema.ErrorAwareAutoSchema",
+    "DEFAULT_THROTTLE_RATES": {
+        "areas": "120/minute",
+        "code_request": "30/hour",
+        "code_verification": "100/hour",
+        "device_account": "30/hour",
+    },
     "EXCEPTION_HANDLER": "leemark.core.error_responses.handle_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
@@ -172,12 +182,47 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
-    "ENUM_NAME_OVERRIDES": {},
+    "ENUM_NAME_OVERRIDES": {
+        "ChangeOperation": "leemark.sync.changes.ChangeOperation",
+        "CurrentEventType": "leemark.tides.choices.CurrentEventType",
+        "CurrentStrength": "leemark.tides.choices.CurrentStrength",
+        "DistanceUnit": "leemark.accounts.units.DistanceUnit",
+        "ExtremeType": "leemark.tides.choices.ExtremeType",
+        "FishingStyle": "leemark.accounts.models.FishingStyle",
+        "ForecastStyle": "leemark.forecasts.choices.FORECAST_STYLES",
+        "HeightUnit": "leemark.accounts.units.HeightUnit",
+        "LengthUnit": "leemark.accounts.units.LengthUnit",
+        "Level": "leemark.accounts.models.Level",
+        "LightBand": "leemark.forecasts.choices.LIGHT_BANDS",
+        "LimitCause": "leemark.forecasts.choices.LIMIT_CAUSES",
+        "MoonQuarter": "leemark.tide_tables.choices.MoonQuarter",
+        "PressureUnit": "leemark.accounts.units.PressureUnit",
+        "ReasonCode": "leemark.forecasts.choices.REASON_CODES",
+        "RegulationScope": "leemark.regulations.models.RegulationScope",
+        "RegulationSourceType": "leemark.regulations.models.SourceType",
+        "Seabed": "leemark.spots.models.Seabed",
+        "ServiceStatus": "leemark.health.selectors.ServiceStatus",
+        "SessionStatus": "leemark.logbook.models.SessionStatus",
+        "ShelterColor": "leemark.spots.choices.ShelterColor",
+        "SolunarPeriod": "leemark.astronomy.choices.SolunarPeriod",
+        "SpeedUnit": "leemark.accounts.units.SpeedUnit",
+        "SpotType": "leemark.spots.models.SpotType",
+        "SpringNeap": "leemark.tide_tables.choices.SpringNeap",
+        "SyncTable": "leemark.revisions.models.SyncTable",
+        "TemperatureUnit": "leemark.accounts.units.TemperatureUnit",
+        "TideDatum": "leemark.tides.choices.TideDatum",
+        "TideStage": "leemark.tides.choices.TideStage",
+        "TravelMode": "leemark.logbook.models.TravelMode",
+        "VerdictResult": "leemark.forecasts.choices.VERDICT_RESULTS",
+        "WeightUnit": "leemark.accounts.units.WeightUnit",
+    },
 }
 
 # Transport security
 
 SECURE_SSL_REDIRECT = True
+# A load balancer probes over plain HTTP.
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 31_536_000
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True

@@ -4,7 +4,7 @@ import dev.environment  # noqa: F401
 
 # isort: split
 from config.settings import *  # noqa: F403
-from config.settings import INSTALLED_APPS, MIDDLEWARE
+from config.settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK
 
 DEBUG = True
 
@@ -20,6 +20,10 @@ CORS_ALLOW_ALL_ORIGINS = True
 CORS_ALLOW_HEADERS = ["*", "authorization"]
 CORS_EXPOSE_HEADERS = ["*"]
 
+# Parallel end-to-end tests share one IP address, so the limits per address are off.
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = dict.fromkeys(REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"])
+
+EMAIL_BACKEND = "dev.mailbox.RecordingEmailBackend"
 FALLBACK_WEATHER_SOURCE = "dev.sample_weather.SampleWeatherSource"
 RECEIPT_VERIFIER = "dev.fake_receipts.FakeReceiptVerifier"
 ROOT_URLCONF = "dev.urls"

@@ -21,8 +21,7 @@ def rename_fields_to_camel_case(fields: Fields) -> Fields:
 
 
 class ApiSerializer(serializers.Serializer[Any]):
-    """Validate a field with `validators=[...]` or in `validate`, not in `validate_<name>`."""
-
+    # DRF looks up `validate_<name>` by the camelCase name, so use `validators` or `validate`.
     def get_fields(self) -> Fields:
         return rename_fields_to_camel_case(super().get_fields())
 

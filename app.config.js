@@ -1,0 +1,87 @@
+const permissionTexts = require("./src/i18n/permissions/en.json").ios;
+
+const BRAND_COLOR = "#0B3C5D";
+const LANGUAGES = ["en", "fr", "es", "it", "pt"];
+
+// Absolute paths, because dev/app.config.js extends this file from another directory.
+const resolveAsset = (name) => require.resolve(`./assets/${name}`);
+
+/** @type {import("expo/config").ExpoConfig} */
+module.exports = {
+  name: "Leemark",
+  slug: "leemark",
+  scheme: "leemark",
+  version: require("./package.json").version,
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: resolveAsset("icon.png"),
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, require(`./src/i18n/permissions/${language}.json`)]),
+  ),
+  ios: {
+    bundleIdentifier: "app.leemark",
+    config: { usesNonExemptEncryption: false },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
+  android: {
+    package: "app.leemark",
+    adaptiveIcon: {
+      foregroundImage: resolveAsset("logo.png"),
+      monochromeImage: resolveAsset("logo.png"),
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ["SCHEDULE_EXACT_ALARM"],
+  },
+  experiments: { typedRoutes: true, reactCompiler: true },
+  plugins: [
+    "expo-router",
+    "expo-asset",
+    "expo-background-task",
+    "expo-font",
+    "expo-image",
+    "expo-sharing",
+    "expo-sqlite",
+    "@react-native-community/datetimepicker",
+    ["expo-localization", { supportedLocales: LANGUAGES }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-notifications", { icon: resolveAsset("notification_icon.png"), color: BRAND_COLOR }],
+    [
+      "expo-splash-screen",
+      { image: resolveAsset("logo.png"), imageWidth: 220, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+    ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: permissionTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission:
+          permissionTexts.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+  ],
+};

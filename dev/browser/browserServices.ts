@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { browserDialogs } from "@/dev/browser/BrowserDialog";
+import { browserFiles } from "@/dev/browser/browserFiles";
+import { browserSharing } from "@/dev/browser/browserSharing";
+import { shiftedClock } from "@/dev/devState";
+import { unavailableBilling } from "@/services/billing";
+import type { Services } from "@/services/services";
+import { deviceSqlite } from "@/services/sqlite";
+import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
+import { FakeHaptics } from "@/test/fakes/FakeHaptics";
+import { FakeLocation } from "@/test/fakes/FakeLocation";
+import { FakeNotifications } from "@/test/fakes/FakeNotifications";
+
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    billing: unavailableBilling,
+    clock: shiftedClock,
+    connectivity: new FakeConnectivity(),
+    dialogs: browserDialogs,
+    files: browserFiles,
+    haptics: new FakeHaptics(),
+    location: new FakeLocation(shiftedClock),
+    notifications: new FakeNotifications(),
+    secureStorage: AsyncStorage,
+    sharing: browserSharing,
+    sqlite: deviceSqlite,
+  };
+}

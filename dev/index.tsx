@@ -1,0 +1,24 @@
+import "@expo/metro-runtime";
+
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/AppRoot";
+import { BrowserDialog } from "@/dev/browser/BrowserDialog";
+import { devActions } from "@/dev/devActions";
+import { devServices } from "@/dev/devServices";
+import { DevPanel } from "@/dev/panel/DevPanel";
+import { startApp } from "@/startApp";
+
+void startApp(devServices).then(() => Object.assign(globalThis, { leemark: devActions }));
+
+function DevRoot() {
+  return (
+    <>
+      <AppRoot services={devServices} />
+      <BrowserDialog />
+      {!navigator.webdriver && <DevPanel />}
+    </>
+  );
+}
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,11 @@
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/AppRoot";
+import { createDeviceServices } from "@/services/deviceServices";
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL was not set when this app was built.");
+
+const services = createDeviceServices(apiUrl);
+
+registerRootComponent(() => <AppRoot services={services} />);

@@ -1,0 +1,5 @@
+module.exports = {
+  ...require("./jest.config"),
+  testMatch: ["<rootDir>/test/**/*.benchmark.ts?(x)"],
+  testTimeout: 600_000,
+};

@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module "*.pmtiles" {
+  const moduleId: number;
+  export default moduleId;
+}

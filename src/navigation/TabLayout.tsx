@@ -1,0 +1,47 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useColors } from "@/theme/theme";
+import { Icon } from "@/ui/Icon";
+
+const TAB_BAR_HEIGHT = 58;
+
+const TABS = [
+  { name: "index", labelKey: "tabs.today", icon: "waves" },
+  { name: "map", labelKey: "tabs.map", icon: "map-outline" },
+  { name: "logbook", labelKey: "tabs.logbook", icon: "notebook-outline" },
+  { name: "assistant", labelKey: "tabs.assistant", icon: "message-text-outline" },
+  { name: "groups", labelKey: "tabs.groups", icon: "account-group-outline" },
+] as const;
+
+export function TabLayout() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+      }}
+    >
+      {TABS.map(({ name, labelKey, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(labelKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} color={focused ? "primary" : "textMuted"} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,29 @@
+import { unavailableBilling } from "@/services/billing";
+import { systemClock } from "@/services/clock";
+import { deviceConnectivity } from "@/services/connectivity";
+import { deviceDialogs } from "@/services/dialogs";
+import { deviceFiles } from "@/services/files";
+import { deviceHaptics } from "@/services/haptics";
+import { deviceLocation } from "@/services/location";
+import { createDeviceNotifications } from "@/services/notifications";
+import { deviceSecureStorage } from "@/services/secureStorage";
+import type { Services } from "@/services/services";
+import { deviceSharing } from "@/services/sharing";
+import { deviceSqlite } from "@/services/sqlite";
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    billing: unavailableBilling,
+    clock: systemClock,
+    connectivity: deviceConnectivity,
+    dialogs: deviceDialogs,
+    files: deviceFiles,
+    haptics: deviceHaptics,
+    location: deviceLocation,
+    notifications: createDeviceNotifications(),
+    secureStorage: deviceSecureStorage,
+    sharing: deviceSharing,
+    sqlite: deviceSqlite,
+  };
+}

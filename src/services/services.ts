@@ -1,0 +1,40 @@
+import type { BillingService } from "@/services/billing";
+import type { ClockService } from "@/services/clock";
+import type { ConnectivityService } from "@/services/connectivity";
+import type { DialogService } from "@/services/dialogs";
+import type { FileService } from "@/services/files";
+import type { HapticService } from "@/services/haptics";
+import type { LocationService } from "@/services/location";
+import type { NotificationService } from "@/services/notifications";
+import type { SecureStorageService } from "@/services/secureStorage";
+import type { SharingService } from "@/services/sharing";
+import type { SqliteService } from "@/services/sqlite";
+
+/** Everything that the app needs from the device. An entry point supplies it. */
+export interface Services {
+  apiUrl: string;
+  billing: BillingService;
+  clock: ClockService;
+  connectivity: ConnectivityService;
+  dialogs: DialogService;
+  files: FileService;
+  haptics: HapticService;
+  location: LocationService;
+  notifications: NotificationService;
+  secureStorage: SecureStorageService;
+  sharing: SharingService;
+  sqlite: SqliteService;
+}
+
+let installedServices: Services | undefined;
+
+export function installServices(services: Services): void {
+  installedServices = services;
+}
+
+export function getServices(): Services {
+  if (!installedServices) {
+    throw new Error("getServices() was called before installServices().");
+  }
+  return installedServices;
+}

@@ -1,0 +1,45 @@
+import { Appearance, StyleSheet, useColorScheme } from "react-native";
+
+import { createPersistedState } from "@/state/persistedState";
+import { useStoreSnapshot } from "@/state/useStoreSnapshot";
+import { type Palette, PALETTES, type ThemeName } from "@/theme/palettes";
+
+export type ThemeChoice = ThemeName | "system";
+
+export const themeState = createPersistedState<{ choice: ThemeChoice }>("theme", "device", {
+  choice: "system",
+});
+
+export function setThemeChoice(choice: ThemeChoice): void {
+  themeState.choice = choice;
+}
+
+/** Makes native dialogs, pickers and keyboards follow `choice`. */
+export function applyNativeColorScheme(choice: ThemeChoice): void {
+  const schemes = { system: "unspecified", light: "light", dark: "dark", night: "dark" } as const;
+  Appearance.setColorScheme?.(schemes[choice]);
+}
+
+export function useThemeName(): ThemeName {
+  const { choice } = useStoreSnapshot(themeState);
+  const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
+  return choice === "system" ? systemThemeName : choice;
+}
+
+export function useColors(): Palette {
+  return PALETTES[useThemeName()];
+}
+
+/** Returns a hook that gives the style sheet of the active theme. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  defineStyles: (colors: Palette) => Styles,
+): () => Styles {
+  const stylesByTheme = {
+    light: StyleSheet.create(defineStyles(PALETTES.light)),
+    dark: StyleSheet.create(defineStyles(PALETTES.dark)),
+    night: StyleSheet.create(defineStyles(PALETTES.night)),
+  };
+  return function useStyles() {
+    return stylesByTheme[useThemeName()];
+  };
+}

@@ -1,0 +1,61 @@
+import { StyleSheet } from "react-native";
+
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/theme/metrics";
+import type { ColorName } from "@/theme/palettes";
+import { useColors } from "@/theme/theme";
+import { Icon, type IconName } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { Touchable, type TouchableProps } from "@/ui/Touchable";
+
+interface Props extends TouchableProps {
+  label: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isSelected?: boolean;
+  /** The fill when it is not selected. Use `primaryContainer` on a card. */
+  fill?: ColorName;
+  isFloating?: boolean;
+}
+
+export function Chip({
+  label,
+  icon,
+  trailingIcon,
+  isSelected,
+  fill = "card",
+  isFloating = false,
+  style,
+  ...props
+}: Props) {
+  const backgroundColor = useColors()[isSelected ? "primary" : fill];
+  const unselectedColor = fill === "primaryContainer" ? "primary" : "text";
+  const color = isSelected ? "onAccent" : unselectedColor;
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      style={[styles.chip, { backgroundColor }, isFloating && styles.floating, style]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      <Text variant="secondaryStrong" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    maxWidth: "100%",
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
+  floating: { boxShadow: FLOATING_SHADOW },
+});

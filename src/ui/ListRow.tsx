@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SIZE, SPACING } from "@/theme/metrics";
+import { Icon, type IconName } from "@/ui/Icon";
+import { Text } from "@/ui/Text";
+import { Touchable, type TouchableProps } from "@/ui/Touchable";
+
+export interface ListRowProps extends Omit<TouchableProps, "children" | "style"> {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, value, icon, leading, trailing, isDestructive, ...touchProps } = props;
+  const hasChevron = touchProps.onPress && trailing === undefined && !isDestructive;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={22} color={isDestructive ? "danger" : "primary"} />}
+      <View style={styles.titles}>
+        <Text color={isDestructive ? "danger" : "text"}>{title}</Text>
+        {!!subtitle && (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+    </>
+  );
+  return touchProps.onPress ? (
+    <Touchable style={styles.row} {...touchProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} testID={touchProps.testID}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    minHeight: SIZE.button,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: "45%" },
+});

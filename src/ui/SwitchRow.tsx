@@ -1,0 +1,30 @@
+import { Switch } from "react-native";
+
+import { useColors, useThemeName } from "@/theme/theme";
+import { ListRow, type ListRowProps } from "@/ui/ListRow";
+
+interface Props extends Pick<ListRowProps, "title" | "subtitle" | "icon"> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props) {
+  const colors = useColors();
+  const thumbColor = useThemeName() === "night" ? colors.background : colors.onHero;
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          thumbColor={thumbColor}
+          trackColor={{ false: colors.textMuted, true: colors.primary }}
+        />
+      }
+    />
+  );
+}

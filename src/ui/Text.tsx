@@ -1,0 +1,27 @@
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from "react-native";
+
+import { TEXT_VARIANTS, type TextVariant } from "@/theme/metrics";
+import type { ColorName } from "@/theme/palettes";
+import { useColors } from "@/theme/theme";
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+}
+
+export function Text({ variant = "body", color = "text", align, style, ...props }: Props) {
+  const colors = useColors();
+  const typography = TEXT_VARIANTS[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={typography.fontSize >= TEXT_VARIANTS.value.fontSize ? 1.2 : 1.6}
+      style={[styles.text, typography, { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ["tabular-nums"], flexShrink: 1 },
+});

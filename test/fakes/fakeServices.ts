@@ -1,0 +1,30 @@
+import { FakeBilling } from "@/dev/fakeBilling";
+import type { Services } from "@/services/services";
+import { FakeClock } from "@/test/fakes/FakeClock";
+import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
+import { FakeDialogs } from "@/test/fakes/FakeDialogs";
+import { FakeFiles } from "@/test/fakes/FakeFiles";
+import { FakeHaptics } from "@/test/fakes/FakeHaptics";
+import { FakeLocation } from "@/test/fakes/FakeLocation";
+import { FakeNotifications } from "@/test/fakes/FakeNotifications";
+import { FakeSecureStorage } from "@/test/fakes/FakeSecureStorage";
+import { FakeSharing } from "@/test/fakes/FakeSharing";
+import { FakeSqlite } from "@/test/fakes/FakeSqlite";
+
+export function createFakeServices() {
+  const clock = new FakeClock();
+  return {
+    apiUrl: "http://api.test",
+    billing: new FakeBilling(clock),
+    clock,
+    connectivity: new FakeConnectivity(),
+    dialogs: new FakeDialogs(),
+    files: new FakeFiles(),
+    haptics: new FakeHaptics(),
+    location: new FakeLocation(clock),
+    notifications: new FakeNotifications(),
+    secureStorage: new FakeSecureStorage(),
+    sharing: new FakeSharing(),
+    sqlite: new FakeSqlite(),
+  } satisfies Services;
+}
