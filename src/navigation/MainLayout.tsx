@@ -2,11 +2,13 @@ import { type Href, router, Stack } from "expo-router";
 import { useEffect } from "react";
 
 import { getServices } from "@/services/services";
+import { useAccountSync } from "@/sync/hooks/useAccountSync";
 
 const MODAL_ROUTE_NAMES = new Set(["paywall", "catches/new"]);
 
 /** The stack of all screens that need an account. */
 export function MainLayout() {
+  useAccountSync();
   useEffect(
     () => getServices().notifications.subscribeToTaps((path) => router.navigate(path as Href)),
     [],
