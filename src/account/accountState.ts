@@ -1,6 +1,9 @@
+import { proxy } from "valtio";
+
 import type { Area, Credentials, User } from "@/api/generated";
-import { saveTokens, tokenState } from "@/api/tokens";
-import { createPersistedState } from "@/state/persistedState";
+import { clearQueryCache } from "@/api/queryPersistence";
+import { clearTokens, saveTokens, tokenState } from "@/api/tokens";
+import { createPersistedState, resetPersistedStates } from "@/state/persistedState";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 
@@ -10,16 +13,34 @@ export const accountState = createPersistedState<{ user: User | null; homeArea: 
   { user: null, homeArea: null },
 );
 
-export async function enterAccount(tokens: Credentials, homeArea: Area): Promise<void> {
-  await saveTokens(tokens);
+/** Set when the user postpones signing in again, to use the data that is on the phone. */
+const offlineAccessState = proxy({ isGranted: false });
+
+export function setOfflineAccess(isGranted: boolean): void {
+  offlineAccessState.isGranted = isGranted;
+}
+
+/** Leaves the account's screens and resets its stores. Its database and photos are kept. */
+export async function leaveAccount(): Promise<void> {
+  setOfflineAccess(false);
+  await clearTokens();
+  await resetPersistedStates("account");
+  await clearQueryCache();
+}
+
+export async function enterAccount(credentials: Credentials, homeArea: Area): Promise<void> {
+  if (accountState.user && accountState.user.id !== credentials.user.id) await leaveAccount();
+  await saveTokens(credentials);
+  setOfflineAccess(false);
   accountState.homeArea = homeArea;
-  accountState.user = tokens.user;
+  accountState.user = credentials.user;
 }
 
 export function useIsSignedIn(): boolean {
   const { user, homeArea } = useStoreSnapshot(accountState);
   const { hasTokens } = useStoreSnapshot(tokenState);
-  return hasTokens && user !== null && homeArea !== null;
+  const { isGranted } = useStoreSnapshot(offlineAccessState);
+  return (hasTokens || isGranted) && user !== null && homeArea !== null;
 }
 
 /** For the screens under `(main)`, which render only while signed in. */

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/ui/NotFoundScreen";
+export { StartScreen as default } from "@/onboarding/components/StartScreen";

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+
+import { EmailCodeFlow } from "@/account/components/EmailCodeFlow";
+import { linkEmail } from "@/account/emailLinking";
+import { closeScreen } from "@/ui/navigation";
+import { showToast } from "@/ui/Toast";
+
+export function AddEmailScreen() {
+  const { t } = useTranslation("account");
+
+  async function submitCode(email: string, code: string) {
+    if (!(await linkEmail(email, code))) return;
+    showToast(t("emailAdded"));
+    closeScreen();
+  }
+
+  return <EmailCodeFlow title={t("email.addTitle")} onSubmitCode={submitCode} />;
+}

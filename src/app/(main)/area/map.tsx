@@ -1,0 +1,1 @@
+export { HomeAreaMapScreen as default } from "@/account/components/HomeAreaMapScreen";

@@ -1,0 +1,1 @@
+export { FishingStyleScreen as default } from "@/settings/components/FishingStyleScreen";

@@ -1,0 +1,1 @@
+export { AccountStepScreen as default } from "@/onboarding/components/AccountStepScreen";

@@ -1,0 +1,1 @@
+export { AreaStepScreen as default } from "@/onboarding/components/AreaStepScreen";

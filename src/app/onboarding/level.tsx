@@ -1,0 +1,1 @@
+export { LevelStepScreen as default } from "@/onboarding/components/LevelStepScreen";

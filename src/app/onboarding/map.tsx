@@ -1,0 +1,1 @@
+export { MapStepScreen as default } from "@/onboarding/components/MapStepScreen";

@@ -1,0 +1,1 @@
+export { StyleStepScreen as default } from "@/onboarding/components/StyleStepScreen";

@@ -1,0 +1,29 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/ui/ListRow";
+import { ListSection } from "@/ui/ListSection";
+
+export function AboutSection() {
+  const { t } = useTranslation("settings");
+  return (
+    <ListSection title={t("about.title")}>
+      <ListRow
+        icon="shield-lock-outline"
+        title={t("privacy.title")}
+        onPress={() => router.push("/settings/privacy")}
+      />
+      <ListRow
+        icon="database-outline"
+        title={t("sources.title")}
+        onPress={() => router.push("/settings/sources")}
+      />
+      <ListRow
+        icon="information-outline"
+        title={t("about.version")}
+        value={Constants.expoConfig?.version}
+      />
+    </ListSection>
+  );
+}
