@@ -1,6 +1,7 @@
 import { type Href, router, Stack } from "expo-router";
 import { useEffect } from "react";
 
+import { useAccountRefresh } from "@/account/hooks/useAccountRefresh";
 import { getServices } from "@/services/services";
 import { useAccountSync } from "@/sync/hooks/useAccountSync";
 
@@ -8,6 +9,7 @@ const MODAL_ROUTE_NAMES = new Set(["paywall", "catches/new"]);
 
 /** The stack of all screens that need an account. */
 export function MainLayout() {
+  useAccountRefresh();
   useAccountSync();
   useEffect(
     () => getServices().notifications.subscribeToTaps((path) => router.navigate(path as Href)),
