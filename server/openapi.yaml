@@ -421,6 +421,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /forecast:
+    get:
+      operationId: getForecast
+      description: 'Hourly conditions and scores: days 1 and 2 on the free tier, 10
+        days on Pro.'
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: days
+        schema:
+          type: integer
+          minimum: 1
+      - in: query
+        name: fishesAtNight
+        schema:
+          type: boolean
+          nullable: true
+        description: Overrides the account's setting.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: spotId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: stationId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+      - in: query
+        name: style
+        schema:
+          enum:
+          - shore
+          - boat
+          type: string
+          minLength: 1
+      tags:
+      - forecast
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -582,6 +652,87 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RegulationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /sheltered-spots:
+    get:
+      operationId: getShelteredSpots
+      description: Up to three sheltered shore spots near the area, for each day that
+        the tier shows.
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: fishesAtNight
+        schema:
+          type: boolean
+          nullable: true
+        description: Overrides the account's setting.
+      - in: query
+        name: stationId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+      tags:
+      - sheltered-spots
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShelteredDayList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /spot-windows:
+    post:
+      operationId: getSpotWindows
+      description: The next Go or Marginal window of each spot. POST, because 200
+        ids exceed a URL.
+      tags:
+      - spot-windows
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SpotWindowsQueryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SpotWindowList'
           description: ''
         4XX:
           description: Error
@@ -792,6 +943,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /verdicts:
+    get:
+      operationId: getVerdicts
+      description: 'A verdict per day: 7 on the free tier, locked after day 2, and
+        10 on Pro.'
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: days
+        schema:
+          type: integer
+          minimum: 1
+      - in: query
+        name: fishesAtNight
+        schema:
+          type: boolean
+          nullable: true
+        description: Overrides the account's setting.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: spotId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: stationId
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 120
+      - in: query
+        name: style
+        schema:
+          enum:
+          - shore
+          - boat
+          type: string
+          minLength: 1
+      tags:
+      - verdicts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VerdictList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AccessToken:
@@ -960,6 +1181,12 @@ components:
       - time
       - utcOffsetMinutes
       - weightKg
+    ChangeOperation:
+      enum:
+      - create
+      - update
+      - delete
+      type: string
     ChangeRequest:
       type: object
       properties:
@@ -967,12 +1194,12 @@ components:
           type: string
           format: uuid
         table:
-          $ref: '#/components/schemas/Table'
+          $ref: '#/components/schemas/SyncTable'
         recordId:
           type: string
           format: uuid
         operation:
-          $ref: '#/components/schemas/Operation'
+          $ref: '#/components/schemas/ChangeOperation'
         values:
           type: object
           additionalProperties: {}
@@ -1067,6 +1294,141 @@ components:
       required:
       - code
       - email
+    ConditionHour:
+      type: object
+      properties:
+        time:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+        tideHeightM:
+          type: number
+          format: double
+          nullable: true
+          description: Null without a station.
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        coefficient:
+          type: integer
+          nullable: true
+        currentKn:
+          type: number
+          format: double
+          nullable: true
+        currentStrength:
+          allOf:
+          - $ref: '#/components/schemas/CurrentStrength'
+          nullable: true
+        solunar:
+          $ref: '#/components/schemas/SolunarPeriod'
+        light:
+          $ref: '#/components/schemas/LightBand'
+        sunAltitudeDeg:
+          type: integer
+        moonPhase:
+          type: number
+          format: double
+          description: 0 is new and 0.5 is full.
+        windKn:
+          type: number
+          format: double
+          nullable: true
+        effectiveWindKn:
+          type: number
+          format: double
+          nullable: true
+        gustKn:
+          type: number
+          format: double
+          nullable: true
+        windDirDeg:
+          type: integer
+          nullable: true
+        swellM:
+          type: number
+          format: double
+          nullable: true
+        effectiveSwellM:
+          type: number
+          format: double
+          nullable: true
+        swellPeriodS:
+          type: number
+          format: double
+          nullable: true
+        swellDirDeg:
+          type: integer
+          nullable: true
+        waterTempC:
+          type: number
+          format: double
+          nullable: true
+        pressureHpa:
+          type: number
+          format: double
+          nullable: true
+        pressureChangeHpa:
+          type: number
+          format: double
+          nullable: true
+          description: Over 3 hours.
+        cloudPct:
+          type: integer
+          nullable: true
+        precipMm:
+          type: number
+          format: double
+          nullable: true
+        isSample:
+          type: boolean
+          description: The weather is development sample data.
+        isEligible:
+          type: boolean
+          description: The hour can be part of a window.
+        score:
+          type: integer
+        scoreLimit:
+          type: integer
+        scoreLimitCause:
+          allOf:
+          - $ref: '#/components/schemas/LimitCause'
+          nullable: true
+        breakdown:
+          $ref: '#/components/schemas/ScoreBreakdown'
+      required:
+      - breakdown
+      - cloudPct
+      - coefficient
+      - currentKn
+      - currentStrength
+      - effectiveSwellM
+      - effectiveWindKn
+      - gustKn
+      - isEligible
+      - isSample
+      - light
+      - moonPhase
+      - precipMm
+      - pressureChangeHpa
+      - pressureHpa
+      - score
+      - scoreLimit
+      - scoreLimitCause
+      - solunar
+      - sunAltitudeDeg
+      - swellDirDeg
+      - swellM
+      - swellPeriodS
+      - tideHeightM
+      - tideStage
+      - time
+      - utcOffsetMinutes
+      - waterTempC
+      - windDirDeg
+      - windKn
     Credentials:
       type: object
       properties:
@@ -1101,6 +1463,12 @@ components:
       - flood
       - ebb
       type: string
+    CurrentStrength:
+      enum:
+      - slack
+      - moderate
+      - strong
+      type: string
     CurrentTable:
       type: object
       properties:
@@ -1113,18 +1481,11 @@ components:
       required:
       - events
       - stationName
-    Datum:
-      enum:
-      - CD
-      - LAT
-      - MLLW
-      - MSL
-      type: string
     Deletion:
       type: object
       properties:
         table:
-          $ref: '#/components/schemas/Table'
+          $ref: '#/components/schemas/SyncTable'
         recordId:
           type: string
           format: uuid
@@ -1210,11 +1571,96 @@ components:
       required:
       - code
       - detail
+    ExtremeType:
+      enum:
+      - high
+      - low
+      type: string
     FishingStyle:
       enum:
       - shore
       - boat
       - both
+      type: string
+    FishingWindow:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+        utcOffsetMinutes:
+          type: integer
+        score:
+          type: integer
+        result:
+          $ref: '#/components/schemas/VerdictResult'
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        weatherCoverage:
+          $ref: '#/components/schemas/WeatherCoverage'
+        weatherRunTime:
+          type: string
+          format: date-time
+          nullable: true
+        isSample:
+          type: boolean
+      required:
+      - end
+      - isSample
+      - result
+      - score
+      - start
+      - tideStage
+      - utcOffsetMinutes
+      - weatherCoverage
+      - weatherRunTime
+    Forecast:
+      type: object
+      properties:
+        areaId:
+          type: string
+          format: uuid
+        isBoat:
+          type: boolean
+          description: The scores have the boat limits and no shelter.
+        station:
+          allOf:
+          - $ref: '#/components/schemas/TideStation'
+          nullable: true
+        isTideNegligible:
+          type: boolean
+        weatherRunTime:
+          type: string
+          format: date-time
+          nullable: true
+        isSample:
+          type: boolean
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/ConditionHour'
+        solunarPeriods:
+          type: array
+          items:
+            $ref: '#/components/schemas/SolunarInterval'
+      required:
+      - areaId
+      - hours
+      - isBoat
+      - isSample
+      - isTideNegligible
+      - solunarPeriods
+      - station
+      - weatherRunTime
+    ForecastStyle:
+      enum:
+      - shore
+      - boat
       type: string
     Health:
       type: object
@@ -1264,7 +1710,7 @@ components:
           type: string
           maxLength: 100
         datum:
-          $ref: '#/components/schemas/Datum'
+          $ref: '#/components/schemas/TideDatum'
         marginMinutes:
           type: integer
           maximum: 360
@@ -1311,6 +1757,19 @@ components:
       - day
       - dusk
       - night
+      type: string
+    LimitCause:
+      enum:
+      - no_wave_data
+      - tides_only
+      - long_period_swell
+      - heavy_swell
+      - strong_wind
+      - onshore_wind
+      - boat_waves
+      - boat_wind
+      - strong_gusts
+      - gale
       type: string
     MapSpot:
       type: object
@@ -1481,11 +1940,6 @@ components:
       - regionCode
       - seabed
       - seawardBearingDeg
-    Mode:
-      enum:
-      - foot
-      - boat
-      type: string
     MoonQuarter:
       enum:
       - new
@@ -1508,12 +1962,6 @@ components:
       - bearingDeg
       - distanceKm
       - settlement
-    Operation:
-      enum:
-      - create
-      - update
-      - delete
-      type: string
     PatchedProfileRequest:
       type: object
       description: The fields of a user that the user can edit freely.
@@ -1564,6 +2012,63 @@ components:
       - hpa
       - inhg
       type: string
+    Reason:
+      type: object
+      properties:
+        code:
+          $ref: '#/components/schemas/ReasonCode'
+        params:
+          $ref: '#/components/schemas/ReasonParams'
+      required:
+      - code
+      - params
+    ReasonCode:
+      enum:
+      - no_wave_data
+      - tides_only
+      - long_period_swell
+      - heavy_swell
+      - strong_wind
+      - onshore_wind
+      - boat_waves
+      - boat_wind
+      - strong_gusts
+      - gale
+      - good_conditions
+      - day_over
+      - wind
+      - swell
+      - weak_tides
+      - slack_water
+      - poor_light
+      - pressure
+      type: string
+    ReasonParams:
+      type: object
+      description: A value is absent when it is unknown or when the day is locked.
+      properties:
+        windKn:
+          type: number
+          format: double
+        effectiveWindKn:
+          type: number
+          format: double
+        gustKn:
+          type: number
+          format: double
+        swellM:
+          type: number
+          format: double
+        pressureChangeHpa:
+          type: number
+          format: double
+        coefficient:
+          type: integer
+        tideTrend:
+          $ref: '#/components/schemas/TideTrend'
+        betterDate:
+          type: string
+          format: date
     ReceiptRequest:
       type: object
       properties:
@@ -1860,6 +2365,40 @@ components:
       - name
       - spotId
       - type
+    ScoreBreakdown:
+      type: object
+      description: Signed points. Their sum, limited to the range from 0 to `scoreLimit`,
+        is the score.
+      properties:
+        tideStage:
+          type: number
+          format: double
+        coefficient:
+          type: number
+          format: double
+        light:
+          type: number
+          format: double
+        pressure:
+          type: number
+          format: double
+        solunar:
+          type: number
+          format: double
+        wind:
+          type: number
+          format: double
+        swell:
+          type: number
+          format: double
+      required:
+      - coefficient
+      - light
+      - pressure
+      - solunar
+      - swell
+      - tideStage
+      - wind
     Seabed:
       enum:
       - sand
@@ -1903,7 +2442,7 @@ components:
           format: uuid
           readOnly: true
         status:
-          $ref: '#/components/schemas/Status'
+          $ref: '#/components/schemas/SessionStatus'
         plannedStart:
           type: string
           format: date-time
@@ -1952,7 +2491,7 @@ components:
           minimum: -180
           nullable: true
         mode:
-          $ref: '#/components/schemas/Mode'
+          $ref: '#/components/schemas/TravelMode'
         tackleChanges:
           type: array
           items:
@@ -1991,6 +2530,13 @@ components:
       - status
       - tackleChanges
       - utcOffsetMinutes
+    SessionStatus:
+      enum:
+      - planned
+      - recording
+      - completed
+      - cancelled
+      type: string
     ShareLevel:
       enum:
       - private
@@ -2003,6 +2549,48 @@ components:
       - amber
       - red
       type: string
+    ShelteredDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShelteredSpot'
+      required:
+      - date
+      - suggestions
+    ShelteredDayList:
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShelteredDay'
+      required:
+      - days
+    ShelteredSpot:
+      type: object
+      properties:
+        spot:
+          $ref: '#/components/schemas/Spot'
+        distanceKm:
+          type: number
+          format: double
+        windDirDeg:
+          type: integer
+          nullable: true
+        window:
+          allOf:
+          - $ref: '#/components/schemas/FishingWindow'
+          description: The spot is green throughout; it can be a No.
+      required:
+      - distanceKm
+      - spot
+      - windDirDeg
+      - window
     SignInCodeRequest:
       type: object
       properties:
@@ -2017,6 +2605,21 @@ components:
           default: en
       required:
       - email
+    SolunarInterval:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/SolunarPeriod'
+        start:
+          type: string
+          format: date-time
+        end:
+          type: string
+          format: date-time
+      required:
+      - end
+      - start
+      - type
     SolunarPeriod:
       enum:
       - major
@@ -2030,6 +2633,77 @@ components:
       - mph
       - ms
       type: string
+    Spot:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        nameParts:
+          allOf:
+          - $ref: '#/components/schemas/NameParts'
+          nullable: true
+          description: Null unless `name` is generated.
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        type:
+          $ref: '#/components/schemas/SpotType'
+        depthM:
+          type: number
+          format: double
+          nullable: true
+        seabed:
+          allOf:
+          - $ref: '#/components/schemas/Seabed'
+          nullable: true
+        seawardBearingDeg:
+          type: integer
+          nullable: true
+        exposureArcDeg:
+          type: integer
+          nullable: true
+        freeTier:
+          type: boolean
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        isPrivate:
+          type: boolean
+        regionCode:
+          type: string
+        areaId:
+          type: string
+          format: uuid
+          nullable: true
+        source:
+          type: string
+        isUnverified:
+          type: boolean
+      required:
+      - areaId
+      - depthM
+      - exposureArcDeg
+      - freeTier
+      - id
+      - isPrivate
+      - isUnverified
+      - lat
+      - lon
+      - name
+      - nameParts
+      - ownerId
+      - regionCode
+      - seabed
+      - seawardBearingDeg
+      - source
+      - type
     SpotCluster:
       type: object
       properties:
@@ -2164,24 +2838,45 @@ components:
       - swellM
       - windDirDeg
       - windKn
+    SpotWindow:
+      type: object
+      properties:
+        spotId:
+          type: string
+          format: uuid
+        window:
+          allOf:
+          - $ref: '#/components/schemas/FishingWindow'
+          nullable: true
+      required:
+      - spotId
+      - window
+    SpotWindowList:
+      type: object
+      properties:
+        windows:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpotWindow'
+      required:
+      - windows
+    SpotWindowsQueryRequest:
+      type: object
+      properties:
+        spotIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        style:
+          $ref: '#/components/schemas/ForecastStyle'
+      required:
+      - spotIds
     SpringNeap:
       enum:
       - spring
       - neap
-      type: string
-    Stage:
-      enum:
-      - low
-      - flood
-      - high
-      - ebb
-      type: string
-    Status:
-      enum:
-      - planned
-      - recording
-      - completed
-      - cancelled
       type: string
     SyncRequestRequest:
       type: object
@@ -2228,7 +2923,7 @@ components:
       - hasMore
       - records
       - results
-    Table:
+    SyncTable:
       enum:
       - sessions
       - trackChunks
@@ -2260,6 +2955,13 @@ components:
       - c
       - f
       type: string
+    TideDatum:
+      enum:
+      - CD
+      - LAT
+      - MLLW
+      - MSL
+      type: string
     TideExtreme:
       type: object
       properties:
@@ -2267,7 +2969,7 @@ components:
           type: string
           format: date-time
         type:
-          $ref: '#/components/schemas/TideExtremeType'
+          $ref: '#/components/schemas/ExtremeType'
         heightM:
           type: number
           format: double
@@ -2279,11 +2981,6 @@ components:
       - heightM
       - time
       - type
-    TideExtremeType:
-      enum:
-      - high
-      - low
-      type: string
     TideStage:
       enum:
       - low
@@ -2298,7 +2995,7 @@ components:
           type: string
           format: date-time
         stage:
-          $ref: '#/components/schemas/Stage'
+          $ref: '#/components/schemas/TideStage'
       required:
       - stage
       - start
@@ -2325,7 +3022,7 @@ components:
         isDefault:
           type: boolean
         datum:
-          $ref: '#/components/schemas/Datum'
+          $ref: '#/components/schemas/TideDatum'
         source:
           type: string
           description: The credit to display.
@@ -2455,6 +3152,13 @@ components:
       - start
       - sunrise
       - sunset
+    TideTrend:
+      enum:
+      - springs
+      - building
+      - easing
+      - negligible
+      type: string
     Tier:
       enum:
       - free
@@ -2502,6 +3206,11 @@ components:
       - lat
       - lon
       - t
+    TravelMode:
+      enum:
+      - foot
+      - boat
+      type: string
     Units:
       type: object
       properties:
@@ -2630,6 +3339,101 @@ components:
       required:
       - minutes
       - start
+    Verdict:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        dayStart:
+          type: string
+          format: date-time
+        dayEnd:
+          type: string
+          format: date-time
+        result:
+          $ref: '#/components/schemas/VerdictResult'
+        score:
+          type: integer
+        bestStart:
+          type: string
+          format: date-time
+          nullable: true
+        bestEnd:
+          type: string
+          format: date-time
+          nullable: true
+        utcOffsetMinutes:
+          type: integer
+          description: At `bestStart`, or else `dayStart`.
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        reason:
+          $ref: '#/components/schemas/Reason'
+        weatherCoverage:
+          $ref: '#/components/schemas/WeatherCoverage'
+        isWindy:
+          type: boolean
+        hasDangerousHours:
+          type: boolean
+        isLocked:
+          type: boolean
+      required:
+      - bestEnd
+      - bestStart
+      - date
+      - dayEnd
+      - dayStart
+      - hasDangerousHours
+      - isLocked
+      - isWindy
+      - reason
+      - result
+      - score
+      - tideStage
+      - utcOffsetMinutes
+      - weatherCoverage
+    VerdictList:
+      type: object
+      properties:
+        areaId:
+          type: string
+          format: uuid
+        isBoat:
+          type: boolean
+          description: The scores have the boat limits and no shelter.
+        station:
+          allOf:
+          - $ref: '#/components/schemas/TideStation'
+          nullable: true
+        isTideNegligible:
+          type: boolean
+        weatherRunTime:
+          type: string
+          format: date-time
+          nullable: true
+        isSample:
+          type: boolean
+        verdicts:
+          type: array
+          items:
+            $ref: '#/components/schemas/Verdict'
+      required:
+      - areaId
+      - isBoat
+      - isSample
+      - isTideNegligible
+      - station
+      - verdicts
+      - weatherRunTime
+    VerdictResult:
+      enum:
+      - go
+      - marginal
+      - 'no'
+      type: string
     VersionedCatchRecord:
       type: object
       properties:
@@ -2690,6 +3494,12 @@ components:
       required:
       - record
       - version
+    WeatherCoverage:
+      enum:
+      - complete
+      - no_wave_data
+      - tides_only
+      type: string
     WeightUnit:
       enum:
       - kg
