@@ -2,13 +2,15 @@
 
 from datetime import UTC, datetime
 from enum import StrEnum
+from itertools import pairwise
 from typing import Any
 
 import numpy as np
 
+from leemark.astronomy.choices import SolunarPeriod
 from leemark.astronomy.moon_phase import compute_moon_phases
 from leemark.core.local_days import get_utc_offset_minutes
-from leemark.forecasts.conditions import NIGHT_SUN_ALTITUDE_DEG, Conditions, StringArray
+from leemark.forecasts.conditions import NIGHT_SUN_ALTITUDE_DEG, SAMPLE_S, Conditions, StringArray
 from leemark.forecasts.forecast import Forecast
 from leemark.spots.shelter import FloatArray
 from leemark.tides.currents import classify_current_speeds, find_current_station, predict_current
@@ -90,6 +92,22 @@ def build_columns(forecast: Forecast) -> dict[str, np.ndarray]:
         "scoreLimit": scores.limits.max_scores[0],
         "scoreLimitCause": np.array(limit_causes, object)[scores.limits.indices[0]],
     }
+
+
+def list_solunar_periods(conditions: Conditions, hours: slice) -> list[JsonObject]:
+    """Return the major and minor periods to the nearest sample, clipped to `hours`."""
+    periods = conditions.samples.solunar_periods[hours].ravel()
+    edges = [0, *(np.flatnonzero(periods[1:] != periods[:-1]) + 1), len(periods)]
+    first_time = conditions.times[hours.start]
+    return [
+        {
+            "type": str(periods[start]),
+            "start": datetime.fromtimestamp(first_time + start * SAMPLE_S, UTC),
+            "end": datetime.fromtimestamp(first_time + end * SAMPLE_S, UTC),
+        }
+        for start, end in pairwise(edges)
+        if periods[start] != SolunarPeriod.NONE
+    ]
 
 
 def transpose_columns(columns: dict[str, np.ndarray], hours: slice) -> list[JsonObject]:

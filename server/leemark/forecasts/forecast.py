@@ -25,9 +25,14 @@ class Preferences:
     fishes_at_night: bool = False
 
 
-def get_preferences(user: User, style: str | None = None) -> Preferences:
-    """`style` overrides the user's own. The style `both` defaults to shore."""
-    return Preferences((style or user.style) == FishingStyle.BOAT, user.fishes_at_night)
+def get_preferences(
+    user: User, style: str | None = None, fishes_at_night: bool | None = None
+) -> Preferences:
+    """An argument overrides the user's setting. The style `both` defaults to shore."""
+    return Preferences(
+        is_boat=(style or user.style) == FishingStyle.BOAT,
+        fishes_at_night=user.fishes_at_night if fishes_at_night is None else fishes_at_night,
+    )
 
 
 @dataclass(frozen=True)

@@ -11,7 +11,11 @@ from django.utils import timezone
 from leemark.areas.selectors import get_area
 from leemark.core.json_codec import encode_json
 from leemark.core.local_days import get_local_date, get_utc_offset_minutes
-from leemark.forecasts.condition_hours import JsonObject, build_condition_hours
+from leemark.forecasts.condition_hours import (
+    JsonObject,
+    build_condition_hours,
+    list_solunar_periods,
+)
 from leemark.forecasts.conditions import HOUR_S
 from leemark.forecasts.forecast import Forecast, Preferences, compute_forecast
 from leemark.forecasts.tier_limits import (
@@ -82,7 +86,11 @@ def build_forecast_body(query: ForecastQuery) -> JsonObject:
     forecast, day_range = load_forecast(query, get_detail_day_count(is_pro=query.is_pro))
     days = forecast.conditions.days
     hours = slice(days[day_range[0]].hours.start, days[day_range[-1]].hours.stop)
-    return {**describe_context(forecast), "hours": build_condition_hours(forecast, hours)}
+    return {
+        **describe_context(forecast),
+        "hours": build_condition_hours(forecast, hours),
+        "solunarPeriods": list_solunar_periods(forecast.conditions, hours),
+    }
 
 
 def describe_verdict(

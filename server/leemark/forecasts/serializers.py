@@ -13,6 +13,9 @@ MAX_SPOT_COUNT = 200
 class AreaStationQuerySerializer(ApiSerializer):
     area_id = serializers.UUIDField()
     station_id = serializers.CharField(max_length=120, required=False)
+    fishes_at_night = serializers.BooleanField(
+        allow_null=True, required=False, help_text="Overrides the account's setting."
+    )
 
 
 class ForecastQuerySerializer(AreaStationQuerySerializer):
@@ -80,8 +83,15 @@ class ForecastContextSerializer(ApiSerializer):
     is_sample = serializers.BooleanField()
 
 
+class SolunarIntervalSerializer(ApiSerializer):
+    type = serializers.ChoiceField(SolunarPeriod.choices)
+    start = serializers.DateTimeField()
+    end = serializers.DateTimeField()
+
+
 class ForecastSerializer(ForecastContextSerializer):
     hours = ConditionHourSerializer(many=True)
+    solunar_periods = SolunarIntervalSerializer(many=True)
 
 
 class ReasonParamsSerializer(ApiSerializer):
@@ -152,7 +162,7 @@ class SpotWindowListSerializer(ApiSerializer):
 class ShelteredSpotSerializer(ApiSerializer):
     spot = SpotSerializer()
     distance_km = serializers.FloatField()
-    wind_dir_deg = serializers.FloatField(allow_null=True)
+    wind_dir_deg = serializers.IntegerField(allow_null=True)
     window = FishingWindowSerializer(help_text="The spot is green throughout; it can be a No.")
 
 

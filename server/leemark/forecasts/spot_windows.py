@@ -7,8 +7,8 @@ from uuid import UUID
 from leemark.accounts.models import FishingStyle, User
 from leemark.areas.models import Area
 from leemark.core.local_days import get_local_date, get_utc_offset_minutes
-from leemark.forecasts.condition_hours import JsonObject
-from leemark.forecasts.forecast import Forecast, compute_forecast, get_preferences
+from leemark.forecasts.condition_hours import JsonObject, round_to_nullable
+from leemark.forecasts.forecast import Forecast, Preferences, compute_forecast, get_preferences
 from leemark.forecasts.tier_limits import get_detail_day_count
 from leemark.forecasts.verdicts import classify_coverage
 from leemark.forecasts.windows import VerdictResult, Window
@@ -21,11 +21,15 @@ SUGGESTION_COUNT = 3
 
 
 def compute_spot_forecast(
-    user: User, area: Area, spots: list[Spot], style: str | None, station_id: str | None = None
+    user: User,
+    area: Area,
+    spots: list[Spot],
+    preferences: Preferences,
+    station_id: str | None = None,
 ) -> Forecast:
     return compute_forecast(
         area=area,
-        preferences=get_preferences(user, style),
+        preferences=preferences,
         first_date=get_local_date(area.time_zone),
         day_count=get_detail_day_count(is_pro=user.is_pro),
         spots=spots,
@@ -59,7 +63,7 @@ def list_next_windows(*, user: User, spot_ids: list[UUID], style: str | None) ->
         spots_by_area[cast(Area, spot.area)].append(spot)
     next_windows: dict[UUID, JsonObject] = {}
     for area, spots in spots_by_area.items():
-        forecast = compute_spot_forecast(user, area, spots, style)
+        forecast = compute_spot_forecast(user, area, spots, get_preferences(user, style))
         for windows in forecast.find_windows():
             for index, (spot, window) in enumerate(zip(spots, windows, strict=True)):
                 if window and window.result != VerdictResult.NO and spot.id not in next_windows:
@@ -67,7 +71,9 @@ def list_next_windows(*, user: User, spot_ids: list[UUID], style: str | None) ->
     return [{"spot_id": spot_id, "window": next_windows.get(spot_id)} for spot_id in spot_ids]
 
 
-def list_sheltered_spots(*, user: User, area: Area, station_id: str | None) -> list[JsonObject]:
+def list_sheltered_spots(
+    *, user: User, area: Area, station_id: str | None, fishes_at_night: bool | None
+) -> list[JsonObject]:
     """Return, per day, the nearest shore spots that are green for two or more hours in a row.
 
     Spots with a Go come first, then those with a Marginal window.
@@ -85,15 +91,16 @@ def list_sheltered_spots(*, user: User, area: Area, station_id: str | None) -> l
     ]
     if not nearby_spots:
         return []
+    preferences = get_preferences(user, FishingStyle.SHORE, fishes_at_night)
     spots = [nearby.spot for nearby in nearby_spots]
-    forecast = compute_spot_forecast(user, area, spots, FishingStyle.SHORE, station_id)
-    weather = forecast.conditions.weather
+    forecast = compute_spot_forecast(user, area, spots, preferences, station_id)
+    wind_directions_deg = round_to_nullable(forecast.conditions.weather.wind_dir_deg, 0)
 
     def describe_suggestion(index: int, window: Window) -> JsonObject:
         return {
             "spot": spots[index],
             "distance_km": round(nearby_spots[index].distance_km, 1),
-            "wind_dir_deg": weather.wind_dir_deg[index, window.best_hours.start],
+            "wind_dir_deg": wind_directions_deg[index, window.best_hours.start],
             "window": describe_window(forecast, index, window),
         }
 

@@ -5,9 +5,9 @@ from datetime import date, timedelta
 from rest_framework.exceptions import ValidationError
 
 from leemark.accounts.access import ProRequiredError
+from leemark.spots.shelter_days import FREE_DETAIL_DAY_COUNT
 
 PRO_DAY_COUNT = 10
-FREE_DETAIL_DAY_COUNT = 2
 FREE_SCORE_DAY_COUNT = 7
 
 

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.forecasts import views
+
+urlpatterns = [
+    path("forecast", views.ForecastView.as_view()),
+    path("verdicts", views.VerdictListView.as_view()),
+    path("sheltered-spots", views.ShelteredSpotListView.as_view()),
+    path("spot-windows", views.SpotWindowListView.as_view()),
+]

@@ -29,9 +29,11 @@ from leemark.spots.selectors import get_visible_spot
 def parse_forecast_query(request: Request) -> ForecastQuery:
     user = get_request_user(request)
     values = ForecastQuerySerializer.parse(request.query_params)
-    spot_id, style = values.pop("spot_id", None), values.pop("style", None)
+    spot_id = values.pop("spot_id", None)
     return ForecastQuery(
-        preferences=get_preferences(user, style),
+        preferences=get_preferences(
+            user, values.pop("style", None), values.pop("fishes_at_night", None)
+        ),
         is_pro=user.is_pro,
         spot=get_visible_spot(user, spot_id) if spot_id else None,
         **values,
@@ -73,6 +75,7 @@ class ShelteredSpotListView(APIView):
             user=get_request_user(request),
             area=get_area(values["area_id"]),
             station_id=values.get("station_id"),
+            fishes_at_night=values.get("fishes_at_night"),
         )
         return Response(ShelteredDayListSerializer({"days": days}).data)
 
