@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.areas.views import AreaSearchView, AreaView, NearestAreaView
+
+urlpatterns = [
+    path("areas", AreaSearchView.as_view()),
+    path("areas/nearest", NearestAreaView.as_view()),
+    path("areas/<uuid:id>", AreaView.as_view()),
+]

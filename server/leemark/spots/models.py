@@ -4,6 +4,7 @@ from django.conf import settings
 from django.db import models
 
 from leemark.areas.models import Area
+from leemark.spots.name_parts import NameParts, build_name_parts
 
 
 class SpotType(models.TextChoices):
@@ -57,6 +58,20 @@ class Spot(models.Model):
 
     def __str__(self) -> str:
         return self.name
+
+    @property
+    def name_parts(self) -> NameParts | None:
+        settlement = self.area.name if self.area else None
+        return build_name_parts(settlement, self.name_distance_km, self.name_bearing_deg)
+
+
+class CatalogueVersion(models.Model):
+    """One row, whose token changes whenever catalogue spots are added, moved or deleted."""
+
+    token = models.UUIDField()
+
+    def __str__(self) -> str:
+        return str(self.token)
 
 
 class SavedSpot(models.Model):

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.spots.views import SpotListView, SpotView
+
+urlpatterns = [
+    path("spots", SpotListView.as_view()),
+    path("spots/<uuid:id>", SpotView.as_view()),
+]
