@@ -1,7 +1,10 @@
 import { type Href, router, Stack } from "expo-router";
 import { useEffect } from "react";
 
+import { useHomeArea } from "@/account/accountState";
 import { useAccountRefresh } from "@/account/hooks/useAccountRefresh";
+import { useHomePrefetch } from "@/map/hooks/useHomePrefetch";
+import { usePrefetchRegulations } from "@/regulations/hooks/useRegulations";
 import { getServices } from "@/services/services";
 import { useAccountSync } from "@/sync/hooks/useAccountSync";
 
@@ -9,6 +12,8 @@ const MODAL_ROUTE_NAMES = new Set(["paywall", "catches/new"]);
 
 /** The stack of all screens that need an account. */
 export function MainLayout() {
+  usePrefetchRegulations(useHomeArea().regionCode);
+  useHomePrefetch();
   useAccountRefresh();
   useAccountSync();
   useEffect(
