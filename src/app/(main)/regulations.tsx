@@ -1,0 +1,1 @@
+export { RegulationsScreen as default } from "@/regulations/components/RegulationsScreen";

@@ -1,0 +1,70 @@
+import { useTranslation } from "react-i18next";
+
+import type { ClosedPeriod, Regulation } from "@/api/generated";
+import { useTimeFormatter } from "@/i18n/timeFormatter";
+import type { Finding } from "@/regulations/checkCatch";
+import { findStrictestLimit, prohibitsRetention } from "@/regulations/limits";
+import { useUnitFormatter } from "@/units/unitFormatter";
+
+const LEAP_YEAR = 2000;
+
+export function useRegulationText() {
+  const { t, i18n } = useTranslation("regulations");
+  const { formatDate } = useTimeFormatter();
+  const { formatQuantity } = useUnitFormatter();
+
+  const formatSize = (sizeCm: number) => formatQuantity("length", sizeCm).text;
+  const formatMonthDay = (monthDay: string) =>
+    formatDate(`${LEAP_YEAR}-${monthDay}`, "dayMonth").replaceAll(" ", "\u00A0");
+  const formatPeriod = ({ start, end }: ClosedPeriod) =>
+    `${formatMonthDay(start)} – ${formatMonthDay(end)}`;
+
+  function formatSourceDate(sourceDate: string | null): string {
+    if (sourceDate === null) return t("undated");
+    const [year, month, day] = sourceDate.split("-");
+    if (day) return formatDate(sourceDate, "withYear");
+    return month ? formatDate(`${sourceDate}-01`, "monthYear") : year;
+  }
+
+  /** The strictest limits of `rules` on one line. It is empty for a rule with only notes. */
+  function describeLimits(rules: Regulation[]): string {
+    if (rules.some(prohibitsRetention)) return t("findings.noRetention.title");
+    const minimum = findStrictestLimit(rules, "minSizeCm");
+    const maximum = findStrictestLimit(rules, "maxSizeCm");
+    const bag = findStrictestLimit(rules, "bagLimit");
+    const periods = [...new Set(rules.flatMap((rule) => rule.closedPeriods.map(formatPeriod)))];
+    return [
+      minimum && t("limits.minimum", { size: formatSize(minimum.value) }),
+      maximum && t("limits.maximum", { size: formatSize(maximum.value) }),
+      bag && t("limits.bag", { limit: bag.value }),
+      periods.length > 0 && t("limits.closed", { periods: periods.join(", ") }),
+    ]
+      .filter(Boolean)
+      .join(" · ");
+  }
+
+  function formatFindingLimit(finding: Finding): string {
+    switch (finding.kind) {
+      case "noRetention":
+        return "";
+      case "closedSeason":
+        return formatPeriod(finding.period);
+      case "undersize":
+      case "oversize":
+        return formatSize(finding.value);
+      case "bagExceeded":
+      case "bagFilled":
+        return String(finding.value);
+    }
+  }
+
+  return {
+    describeLimits,
+    describeFinding: (finding: Finding) => ({
+      title: t(`findings.${finding.kind}.title`),
+      message: t(`findings.${finding.kind}.message`, { limit: formatFindingLimit(finding) }),
+    }),
+    describeSource: (rule: Regulation) => `${rule.source} · ${formatSourceDate(rule.sourceDate)}`,
+    getNotes: (rule: Regulation) => rule.noteTranslations[i18n.language] ?? rule.notes,
+  };
+}

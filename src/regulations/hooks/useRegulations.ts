@@ -1,0 +1,18 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { getRegulations } from "@/api/generated";
+import { PERSISTED_QUERY } from "@/api/queryPersistence";
+
+/** The rules of a region and of its wider rule sets, kept for offline use. */
+export function useRegulations(regionCode: string) {
+  return useQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ["regulations", regionCode],
+    queryFn: async ({ signal }) => (await getRegulations({ query: { regionCode }, signal })).data,
+  });
+}
+
+/** Keeps a region's rules cached, and fetches them again on reconnect and on foreground. */
+export function usePrefetchRegulations(regionCode: string): void {
+  useRegulations(regionCode);
+}

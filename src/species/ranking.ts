@@ -1,0 +1,35 @@
+import profileFile from "@/data/angling_profiles.json";
+import { findOccurrence, isInSeason, SPECIES, type Species } from "@/species/catalogue";
+
+export interface RankingContext {
+  regionCode: string;
+  /** From 1 to 12. */
+  month: number;
+  /** The angler's count of catches, by species id. */
+  catchCounts?: Record<string, number>;
+}
+
+const OFF_SEASON_FACTOR = 0.25;
+// Less than one step of abundance, so that it only breaks ties.
+const TARGET_BONUS = 0.1;
+const OUT_OF_RANGE_HISTORY_FACTOR = 0.05;
+const TARGET_IDS = new Set(profileFile.profiles.map((profile) => profile.species));
+
+function computeScore(
+  species: Species,
+  { regionCode, month, catchCounts }: RankingContext,
+): number {
+  const historyScore = Math.log2(1 + (catchCounts?.[species.id] ?? 0));
+  const occurrence = findOccurrence(species, regionCode);
+  if (!occurrence) return historyScore * OUT_OF_RANGE_HISTORY_FACTOR;
+  const seasonFactor = isInSeason(occurrence, month) ? 1 : OFF_SEASON_FACTOR;
+  const targetBonus = TARGET_IDS.has(species.id) ? TARGET_BONUS : 0;
+  return (occurrence.abundance + historyScore) * seasonFactor + targetBonus;
+}
+
+/** Returns every species, the most likely catch first. */
+export function rankSpecies(context: RankingContext): Species[] {
+  return SPECIES.map((species) => ({ species, score: computeScore(species, context) }))
+    .sort((first, second) => second.score - first.score)
+    .map(({ species }) => species);
+}
