@@ -65,7 +65,7 @@ def sample_cube(cube: Cube, positions: GridPositions, hours: FloatArray) -> dict
 
     def interpolate(values: Values) -> Values:
         start_values = values.take(before, axis=-1)
-        return start_values + (values.take(after, axis=-1) - start_values) * weights
+        return np.asarray(start_values + (values.take(after, axis=-1) - start_values) * weights)
 
     if definition.direction_series_name:
         # Interpolating the components would understate the speed while the wind veers.

@@ -23,7 +23,7 @@ MIN_WATER_TEMPERATURE_C = -2.5
 
 
 def stack_components(*components: Values) -> Values:
-    return np.stack(components)
+    return np.stack(components, dtype=np.float16)
 
 
 def offset_pressure(pressure_hpa: Values) -> Values:
@@ -115,7 +115,7 @@ def derive_steps(variable: Variable, run_fields: RunFields, decode: Decoder) -> 
             values = derivation.combine(*[decode(field) for field in inputs if field])
             # ECMWF has no gusts at step 0, and fills the field with zeros.
             if variable is not Variable.GUST or (values > 0).any():
-                values_by_hour[hour] = values.astype(np.float16)
+                values_by_hour[hour] = values
     return values_by_hour
 
 
@@ -130,7 +130,7 @@ def derive_precipitation(
     run_fields: RunFields, run_time: datetime, decode: Decoder
 ) -> dict[float, Values]:
     accumulations = [
-        Accumulation(field.start_hour, field.valid_hour, stack_components(decode(field)))
+        Accumulation(field.start_hour, field.valid_hour, decode(field)[np.newaxis])
         for field in run_fields[Parameter.PRECIPITATION].values()
     ]
     rates = compute_hourly_rates(accumulations)

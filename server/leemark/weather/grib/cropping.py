@@ -6,7 +6,6 @@ from functools import lru_cache
 import eccodes
 import numpy as np
 
-from leemark.weather.cubes import Values
 from leemark.weather.grids import Grid, IndexArray
 from leemark.weather.series import FloatArray
 
@@ -33,9 +32,6 @@ class Crop:
     grid: Grid
     # For each cell of `grid`, the index of its point in the GRIB message.
     point_indices: IndexArray
-
-    def select_values(self, message_values: FloatArray) -> Values:
-        return message_values.take(self.point_indices).astype(np.float32)
 
 
 def read_grid(handle: int) -> GribGrid:

@@ -137,8 +137,8 @@ def decode_field(field: Field) -> Values:
         file.seek(field.offset)
         for handle in iterate_handles(file):
             eccodes.codes_set(handle, "missingValue", MISSING_VALUE)
-            values = field.crop.select_values(eccodes.codes_get_values(handle))
-            return convert_unit(values, field)
+            values = eccodes.codes_get_float_array(handle, "values")
+            return convert_unit(values.take(field.crop.point_indices), field)
     raise GribFileError(field.path, "the file was truncated during the import")
 
 
