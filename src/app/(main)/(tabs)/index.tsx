@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/ui/NotFoundScreen";
+export { HomeScreen as default } from "@/forecast/components/HomeScreen";

@@ -1,0 +1,1 @@
+export { DayDetailScreen as default } from "@/forecast/components/DayDetailScreen";

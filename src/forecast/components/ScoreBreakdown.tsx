@@ -1,0 +1,69 @@
+import { View } from "react-native";
+
+import type { ConditionHour } from "@/api/generated";
+import { useFormatters } from "@/forecast/hooks/useFormatters";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme";
+import { Text } from "@/ui/Text";
+
+const TERM_LABEL_KEYS = {
+  tideStage: "fields.tide",
+  coefficient: "fields.coefficient",
+  light: "fields.light",
+  pressure: "fields.pressure",
+  solunar: "fields.solunar",
+  wind: "fields.wind",
+  swell: "fields.swell",
+} as const;
+const TERMS = Object.keys(TERM_LABEL_KEYS) as (keyof typeof TERM_LABEL_KEYS)[];
+const FULL_BAR_POINTS = 35;
+
+export function ScoreBreakdown({ hour }: { hour: ConditionHour }) {
+  const { t, units } = useFormatters();
+  const styles = useStyles();
+  const { breakdown, scoreLimit, scoreLimitCause } = hour;
+  return (
+    <View style={styles.breakdown}>
+      <Text variant="label" color="textMuted">
+        {t("breakdown.title", { score: hour.score })}
+      </Text>
+      {TERMS.filter((term) => breakdown[term] !== 0).map((term) => {
+        const points = breakdown[term];
+        const width = `${Math.min(100, (100 * Math.abs(points)) / FULL_BAR_POINTS)}%` as const;
+        return (
+          <View key={term} accessible style={styles.row}>
+            <Text variant="secondary" style={styles.term}>
+              {t(TERM_LABEL_KEYS[term])}
+            </Text>
+            <View style={styles.track}>
+              <View style={[styles.bar, points < 0 && styles.penaltyBar, { width }]} />
+            </View>
+            <Text variant="secondaryStrong" align="right" style={styles.points}>
+              {(points < 0 ? "−" : "+") + units.formatNumber(Math.abs(points), 1)}
+            </Text>
+          </View>
+        );
+      })}
+      {scoreLimitCause && (
+        <Text variant="secondaryStrong" color="warning">
+          {t("breakdown.limit", { limit: scoreLimit, cause: t(`limits.${scoreLimitCause}`) })}
+        </Text>
+      )}
+      {!hour.isEligible && (
+        <Text variant="caption" color="textMuted">
+          {t("breakdown.dark")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  breakdown: { gap: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  term: { flexBasis: "34%" },
+  track: { flex: 1 },
+  bar: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  penaltyBar: { backgroundColor: colors.danger },
+  points: { minWidth: 46 },
+}));

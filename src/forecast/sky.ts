@@ -1,0 +1,49 @@
+import { scaleLinear } from "d3-scale";
+
+import type { ConditionHour } from "@/api/generated";
+import {
+  CLEAR_BOTTOM,
+  CLEAR_TOP,
+  GLOW_COLORS,
+  OVERCAST_BOTTOM,
+  OVERCAST_TOP,
+  SUN_ALTITUDES_DEG,
+} from "@/theme/skyColors";
+
+export type SkyConditions = Pick<ConditionHour, "sunAltitudeDeg" | "cloudPct" | "precipMm">;
+
+export interface Sky {
+  topColor: string;
+  bottomColor: string;
+  glowColor: string;
+  /** These four are opacities, from 0 to 1. */
+  glow: number;
+  stars: number;
+  clouds: number;
+  rain: number;
+}
+
+const GLOW_OPACITIES = [0.12, 0.5, 0.85, 0.55, 0.35];
+
+function interpolate<Value extends string | number>(
+  input: number,
+  stops: number[],
+  values: Value[],
+) {
+  return scaleLinear(stops, values).clamp(true)(input);
+}
+
+export function computeSky({ sunAltitudeDeg, cloudPct, precipMm }: SkyConditions): Sky {
+  const sample = <Value extends string | number>(values: Value[]) =>
+    interpolate(sunAltitudeDeg, SUN_ALTITUDES_DEG, values);
+  const overcast = interpolate(cloudPct ?? 0, [35, 100], [0, 1]);
+  return {
+    topColor: interpolate(overcast, [0, 1], [sample(CLEAR_TOP), sample(OVERCAST_TOP)]),
+    bottomColor: interpolate(overcast, [0, 1], [sample(CLEAR_BOTTOM), sample(OVERCAST_BOTTOM)]),
+    glowColor: sample(GLOW_COLORS),
+    glow: sample(GLOW_OPACITIES) * (1 - 0.85 * overcast),
+    stars: interpolate(sunAltitudeDeg, [-12, -5], [0.8, 0]) * (1 - overcast),
+    clouds: interpolate(cloudPct ?? 0, [15, 70], [0, 0.16]),
+    rain: interpolate(precipMm ?? 0, [0.1, 0.3, 3], [0, 0.14, 0.28]),
+  };
+}
