@@ -78,6 +78,11 @@ def build_chart_tile(tile: Tile) -> dict[str, Any]:
     }
 
 
+def get_cache_key(tile: Tile) -> str:
+    return f"chart-tile:{get_chart_revision()}:{tile.zoom}/{tile.x}/{tile.y}"
+
+
 def get_chart_tile_json(tile: Tile) -> bytes | None:
-    key = f"chart-tile:{get_chart_revision()}:{tile.zoom}/{tile.x}/{tile.y}"
-    return cache.get_or_set(key, lambda: encode_json(build_chart_tile(tile)), CACHE_TIMEOUT_S)
+    return cache.get_or_set(
+        get_cache_key(tile), lambda: encode_json(build_chart_tile(tile)), CACHE_TIMEOUT_S
+    )

@@ -24,7 +24,7 @@ class IsobathTracer:
 
     def trace_band(self, depth_m: float) -> Geometries:
         """Return the polygons in which the water is deeper than `depth_m`."""
-        outlines, ring_offsets = self.generator.filled(depth_m, np.inf)  # type: ignore[misc]  # OuterOffset yields two lists
+        outlines, ring_offsets = self.generator.filled(depth_m, np.inf)
         polygons = []
         for points, offsets in zip(outlines, ring_offsets, strict=True):
             shell, *holes = np.split(np.asarray(points), np.asarray(offsets)[1:-1])

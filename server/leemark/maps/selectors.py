@@ -18,8 +18,12 @@ class TileFeature(NamedTuple):
 
 def get_chart_revision() -> str:
     """Return a value that changes whenever a source is imported or deleted."""
-    totals = ChartSource.objects.aggregate(last_id=Max("id"), source_count=Count("id"))
-    return f"{totals['last_id']}-{totals['source_count']}"
+    totals = ChartSource.objects.aggregate(last_import=Max("imported_at"), source_count=Count("id"))
+    return (
+        f"{totals['last_import']:%Y%m%d%H%M%S%f}-{totals['source_count']}"
+        if totals["last_import"]
+        else ""
+    )
 
 
 def list_grid_chunks(tile: Tile) -> list[DepthGridChunk]:

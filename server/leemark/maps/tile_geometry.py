@@ -63,4 +63,4 @@ class Tile(NamedTuple):
 def extract_parts(geometries: Any, dimension: int) -> Geometries:
     """Return the single points (`dimension` 0), lines (1) or polygons (2) of `geometries`."""
     parts: Geometries = shapely.get_parts(shapely.get_parts(geometries))
-    return parts[(shapely.get_dimensions(parts) == dimension) & ~shapely.is_empty(parts)]
+    return parts.compress((shapely.get_dimensions(parts) == dimension) & ~shapely.is_empty(parts))

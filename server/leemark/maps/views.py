@@ -1,15 +1,15 @@
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.throttling import UserRateThrottle
 from rest_framework.views import APIView
 
+from leemark.accounts.throttling import UserThrottle
 from leemark.maps.chart_tiles import get_chart_tile_json
 from leemark.maps.serializers import ChartTileSerializer, TileAddressSerializer
 from leemark.maps.tile_geometry import Tile
 
 
-class ChartTileThrottle(UserRateThrottle):
+class ChartTileThrottle(UserThrottle):
     scope = "chart_tiles"
     rate = "600/min"
 

@@ -36,7 +36,9 @@ def encode_tile(content: TileContent, is_leaf: bool) -> bytes:
     tile = content.tile
     land = generalize_polygons(content.land, tile, LEAF_TOLERANCE if is_leaf else BRANCH_TOLERANCE)
     places = content.places[: LEAF_PLACE_LIMIT if is_leaf else BRANCH_PLACE_LIMIT]
-    points = shapely.points(tile.convert_to_tile_units(np.column_stack([places["x"], places["y"]])))
+    points = map(
+        shapely.Point, tile.convert_to_tile_units(np.column_stack([places["x"], places["y"]]))
+    )
     layers: dict[str, list[dict[str, Any]]] = {
         "land": [{"geometry": land}],
         "depth": [
@@ -48,7 +50,7 @@ def encode_tile(content: TileContent, is_leaf: bool) -> bytes:
         ],
         "places": [
             {"geometry": point, "properties": {"name": place["name"], "rank": int(place["rank"])}}
-            for place, point in zip(places, np.atleast_1d(points), strict=True)
+            for place, point in zip(places, points, strict=True)
         ],
     }
     encoded = mapbox_vector_tile.encode(

@@ -1,0 +1,97 @@
+import Slider from "@react-native-community/slider";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useIsPro } from "@/account/accountState";
+import { getLocalDate } from "@/i18n/localTime";
+import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
+import type { MapTime } from "@/map/hooks/useMapTime";
+import { getServices } from "@/services/services";
+import { SIZE, SPACING } from "@/theme/metrics";
+import { useColors } from "@/theme/theme";
+import { Button } from "@/ui/Button";
+import { FloatingSurface } from "@/ui/FloatingSurface";
+import { IconButton } from "@/ui/IconButton";
+import { Text } from "@/ui/Text";
+
+interface Props {
+  mapTime: MapTime;
+  /** Empty until the selected day has loaded. */
+  hours: string[];
+  hourIndex: number;
+  utcOffsetMinutes: number;
+}
+
+const DAY_COUNTS = { free: 2, pro: 10 };
+
+export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Props) {
+  const { t } = useTranslation("map");
+  const colors = useColors();
+  const { formatDate, formatTime } = useTimeFormatter();
+  const isNextDayLocked = !useIsPro() && mapTime.dayOffset + 1 >= DAY_COUNTS.free;
+  const date = formatDate(getLocalDate(mapTime.time, utcOffsetMinutes), "shortWeekdayDay");
+  const hourText = formatTime(hours[hourIndex] ?? mapTime.time, utcOffsetMinutes);
+
+  function selectHour(index: number): void {
+    if (index === hourIndex) return;
+    getServices().haptics.play("selection");
+    mapTime.selectTime(Date.parse(hours[index]));
+  }
+
+  return (
+    <FloatingSurface style={styles.card}>
+      <View style={styles.row}>
+        <IconButton
+          icon="chevron-left"
+          label={t("time.previousDay")}
+          disabled={mapTime.dayOffset === 0}
+          onPress={() => mapTime.shiftDay(-1)}
+        />
+        <Text variant="strong" numberOfLines={1}>
+          {mapTime.dayOffset === 0 ? t("time.today") : capitalizeText(date)}
+        </Text>
+        <IconButton
+          icon={isNextDayLocked ? "lock" : "chevron-right"}
+          label={t(isNextDayLocked ? "time.nextDayLocked" : "time.nextDay")}
+          disabled={mapTime.dayOffset + 1 >= DAY_COUNTS.pro}
+          onPress={() => (isNextDayLocked ? router.push("/paywall") : mapTime.shiftDay(1))}
+        />
+        <Button
+          variant="text"
+          size="small"
+          label={t("time.now")}
+          disabled={mapTime.isNow}
+          style={styles.nowButton}
+          onPress={mapTime.resetTime}
+        />
+      </View>
+      <View style={[styles.row, styles.sliderRow]}>
+        <Slider
+          accessibilityLabel={t("time.hour")}
+          aria-valuetext={hourText}
+          testID="hour-scrubber"
+          style={styles.slider}
+          disabled={hours.length === 0}
+          maximumValue={Math.max(hours.length - 1, 1)}
+          step={1}
+          value={Math.max(hourIndex, 0)}
+          tapToSeek
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.border}
+          thumbTintColor={colors.primary}
+          onValueChange={selectHour}
+        />
+        <Text variant="strong">{hourText}</Text>
+      </View>
+    </FloatingSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: "stretch", padding: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  nowButton: { marginLeft: "auto", paddingHorizontal: SPACING.md },
+  sliderRow: { gap: SPACING.md, paddingHorizontal: SPACING.md },
+  slider: { flex: 1, height: SIZE.touchTarget },
+});

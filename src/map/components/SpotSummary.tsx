@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ShelterRose } from "@/forecast/components/ShelterRose";
+import { SHELTER_STYLES } from "@/map/shelterStyles";
+import type { SpotReading } from "@/map/spotReadings";
+import { SPACING } from "@/theme/metrics";
+import { StatusBadge } from "@/ui/StatusBadge";
+import { Text } from "@/ui/Text";
+
+export function SpotSummary({ reading }: { reading: SpotReading }) {
+  const { t } = useTranslation("map");
+  const { spot, shelter, shelterScore, windDirDeg } = reading;
+  const scoreText = shelterScore === null ? "" : ` · ${shelterScore}`;
+  return (
+    <View testID="spot-summary" style={styles.summary}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="section">
+          {spot.name}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {t(`spotTypes.${spot.type}`)}
+        </Text>
+        <StatusBadge
+          tone={SHELTER_STYLES[shelter].tone}
+          label={t(`shelter.${shelter}`) + scoreText}
+        />
+      </View>
+      <ShelterRose
+        bearingDeg={spot.seawardBearingDeg}
+        arcDeg={spot.exposureArcDeg}
+        windDirDeg={windDirDeg}
+        size={80}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  titles: { flex: 1, alignItems: "flex-start", gap: SPACING.xs },
+});

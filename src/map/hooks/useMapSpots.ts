@@ -1,0 +1,74 @@
+import { useIsPro } from "@/account/accountState";
+import { useIsOnline } from "@/api/queryClient";
+import { convertPositionToScreen, isOnScreen, type Position, type Viewport } from "@/map/camera";
+import type { MapTime } from "@/map/hooks/useMapTime";
+import { useSpotTiles } from "@/map/hooks/useSpotTiles";
+import { useStoredResponses } from "@/map/hooks/useStoredResponses";
+import { getSpotStatus } from "@/map/mapStatus";
+import { findHourIndex, listSpotReadings, type SpotReading } from "@/map/spotReadings";
+import { createSpotTileRequest, MAX_SPOT_TILE_ZOOM } from "@/map/spotTiles";
+import { getTileAt } from "@/map/tiles";
+
+export type SpotSelection = Position & { id: string };
+
+interface Options {
+  viewport: Viewport | null;
+  mapTime: Pick<MapTime, "time" | "dayTime" | "currentTime">;
+  selection: SpotSelection | null;
+  isFiltered: boolean;
+}
+
+function findCentralReading(readings: SpotReading[], viewport: Viewport): SpotReading | undefined {
+  const getDistance = ({ spot }: SpotReading) => {
+    const { x, y } = convertPositionToScreen(spot, viewport);
+    return Math.hypot(x - viewport.width / 2, y - viewport.height / 2);
+  };
+  const distances = readings.map(getDistance);
+  return readings[distances.indexOf(Math.min(...distances))];
+}
+
+/** The spots of the view at the selected hour. Changing the hour sends no request. */
+export function useMapSpots({ viewport, mapTime, selection, isFiltered }: Options) {
+  const { time, dayTime, currentTime } = mapTime;
+  const scope = { time: dayTime, isPro: useIsPro() };
+  const isOnline = useIsOnline();
+  const { tiles, isComplete, isError, retry } = useSpotTiles(viewport, scope);
+  // The selected spot stays loaded when the angler pans away from it.
+  const { values: selectionTiles } = useStoredResponses(
+    selection ? [createSpotTileRequest(getTileAt(selection, MAX_SPOT_TILE_ZOOM), scope)] : [],
+  );
+
+  const isVisible = (position: Position) =>
+    viewport !== null && isOnScreen(convertPositionToScreen(position, viewport), viewport);
+  const readings = listSpotReadings(tiles, time, currentTime);
+  const visibleReadings = readings.filter(({ spot }) => isVisible(spot));
+  const clusters = tiles.flatMap((tile) => tile.clusters);
+  const visibleClusters = clusters.filter(isVisible);
+  const selectedReading = [
+    ...readings,
+    ...listSpotReadings(selectionTiles, time, currentTime),
+  ].find(({ spot }) => spot.id === selection?.id);
+
+  return {
+    readings: isFiltered ? readings.filter(({ shelter }) => shelter === "green") : readings,
+    // A count says nothing about shelter, and unknown never passes for sheltered.
+    clusters: isFiltered ? [] : clusters,
+    selectedReading,
+    /** The spot whose weather the map's header shows. */
+    referenceReading:
+      selectedReading ?? (viewport ? findCentralReading(readings, viewport) : undefined),
+    day: tiles.find(({ hours }) => findHourIndex(hours, time) >= 0),
+    status: getSpotStatus({
+      isComplete,
+      isError,
+      isOnline,
+      isFiltered,
+      readings: visibleReadings,
+      hasClusters: visibleClusters.length > 0,
+      hasUnlockedClusters: visibleClusters.some(({ isLocked }) => !isLocked),
+    }),
+    retry,
+  };
+}
+
+export type MapSpots = ReturnType<typeof useMapSpots>;

@@ -1,0 +1,28 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { useState } from "react";
+
+import { useCurrentTime } from "@/state/useCurrentTime";
+
+/** Local hours begin on the hour or on the half hour in every covered time zone. */
+const CLOCK_STEP_MS = 30 * 60_000;
+
+/** The hour for which the map shows shelter. It follows the clock until the angler picks one. */
+export function useMapTime() {
+  const currentTime = Math.floor(useCurrentTime() / CLOCK_STEP_MS) * CLOCK_STEP_MS;
+  const [selection, setSelection] = useState<{ dayOffset: number; time: number } | null>(null);
+  const { dayOffset, time } = selection ?? { dayOffset: 0, time: currentTime };
+  return {
+    currentTime,
+    time,
+    dayOffset,
+    /** An instant of the selected day that does not move with the scrubber. */
+    dayTime: currentTime + dayOffset * millisecondsInDay,
+    isNow: selection === null,
+    selectTime: (selectedTime: number) => setSelection({ dayOffset, time: selectedTime }),
+    shiftDay: (dayCount: number) =>
+      setSelection({ dayOffset: dayOffset + dayCount, time: time + dayCount * millisecondsInDay }),
+    resetTime: () => setSelection(null),
+  };
+}
+
+export type MapTime = ReturnType<typeof useMapTime>;

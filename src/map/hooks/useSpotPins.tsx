@@ -1,0 +1,76 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { Position, Viewport } from "@/map/camera";
+import { ClusterSymbol, LockedSymbol } from "@/map/components/ClusterSymbols";
+import { SpotSymbol } from "@/map/components/SpotSymbol";
+import type { ChartPin } from "@/map/overlays";
+import { createSingleGroup, GROUP_RADII, groupSpots, type SpotGroup } from "@/map/spotGroups";
+import type { MapSpot, SpotReading } from "@/map/spotReadings";
+import type { SpotTile } from "@/map/spotTiles";
+
+interface Options {
+  viewport: Viewport | null;
+  readings: SpotReading[];
+  clusters: SpotTile["clusters"];
+  selectedReading: SpotReading | undefined;
+  onSpotPress: (spot: MapSpot) => void;
+  onClusterPress: (position: Position) => void;
+}
+
+/** From this zoom on every spot has its own pin, so that none stays hidden in a cluster. */
+const UNCLUSTERED_ZOOM = 15.5;
+
+export function useSpotPins(options: Options): ChartPin[] {
+  const { viewport, readings, clusters, selectedReading, onSpotPress, onClusterPress } = options;
+  const { t } = useTranslation("map");
+  if (!viewport) return [];
+
+  const createSpotPin = ({ spot, shelter }: SpotReading, isSelected: boolean): ChartPin => ({
+    id: spot.id,
+    position: spot,
+    label: [spot.name, t(`spotTypes.${spot.type}`), t(`shelter.${shelter}`)].join(", "),
+    symbol: <SpotSymbol type={spot.type} shelter={shelter} isSelected={isSelected} />,
+    onPress: () => onSpotPress(spot),
+  });
+
+  const createClusterPin = (group: SpotGroup): ChartPin => ({
+    id: `cluster ${group.lat} ${group.lon}`,
+    position: group,
+    label: t("cluster.spots", { count: group.spotCount }),
+    symbol: <ClusterSymbol group={group} />,
+    onPress: () => onClusterPress(group),
+  });
+
+  const createLockedPin = (group: SpotGroup): ChartPin => ({
+    id: `locked ${group.lat} ${group.lon}`,
+    position: group,
+    label: t("cluster.locked", { count: group.spotCount }),
+    symbol: <LockedSymbol spotCount={group.spotCount} />,
+    onPress: () => router.push("/paywall"),
+  });
+
+  const listSummaries = (isLocked: boolean): SpotGroup[] =>
+    clusters
+      .filter((item) => item.isLocked === isLocked)
+      .map((item) => ({ ...item, readings: [] }));
+  const summaries = listSummaries(false);
+  const singles = readings
+    .filter(({ spot }) => spot.id !== selectedReading?.spot.id)
+    .map(createSingleGroup);
+  const radius = summaries.length > 0 ? GROUP_RADII.summaries : GROUP_RADII.spots;
+  const groups =
+    viewport.zoom >= UNCLUSTERED_ZOOM
+      ? singles
+      : groupSpots([...singles, ...summaries], viewport, radius);
+
+  return [
+    ...groupSpots(listSummaries(true), viewport, GROUP_RADII.locked).map(createLockedPin),
+    ...groups.map((group) =>
+      group.spotCount === 1 && group.readings.length === 1
+        ? createSpotPin(group.readings[0], false)
+        : createClusterPin(group),
+    ),
+    ...(selectedReading ? [createSpotPin(selectedReading, true)] : []),
+  ];
+}

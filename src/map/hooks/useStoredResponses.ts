@@ -1,0 +1,54 @@
+import { useQueries, type UseQueryResult } from "@tanstack/react-query";
+
+import { queryClient } from "@/api/queryClient";
+import { readResponse, refreshResponse, type StoredRequest } from "@/map/storedResponses";
+
+const MEMORY_RETENTION_MS = 60_000;
+
+function combineReads<Value>(results: UseQueryResult<Value | null>[]) {
+  return {
+    values: results.flatMap(({ data }) => (data ? [data] : [])),
+    readFlags: results.map(({ isSuccess }) => isSuccess),
+    isComplete: results.every(({ data }) => !!data),
+  };
+}
+
+function combineRefreshes(results: UseQueryResult[]) {
+  return {
+    isError: results.some(({ isError }) => isError),
+    retry: () => results.filter(({ isError }) => isError).forEach(({ refetch }) => void refetch()),
+  };
+}
+
+/** Returns what the phone has stored at once, and replaces what is stale in the background. */
+export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Value>[]) {
+  const getReadKey = ({ key, variant }: StoredRequest<Body, Value>) => ["mapRead", key, variant];
+
+  const { values, readFlags, isComplete } = useQueries({
+    combine: combineReads<Value>,
+    queries: requests.map((request) => ({
+      queryKey: getReadKey(request),
+      queryFn: () => readResponse(request),
+      networkMode: "always" as const,
+      gcTime: MEMORY_RETENTION_MS,
+      structuralSharing: false,
+    })),
+  });
+
+  const { isError, retry } = useQueries({
+    combine: combineRefreshes,
+    queries: requests.map((request, index) => ({
+      queryKey: ["mapRefresh", request.key, request.variant],
+      queryFn: async () => {
+        const body = await refreshResponse(request);
+        if (body) queryClient.setQueryData(getReadKey(request), request.decodeBody(body));
+        return null;
+      },
+      enabled: readFlags[index],
+      gcTime: MEMORY_RETENTION_MS,
+      refetchInterval: request.maxAgeMs,
+    })),
+  });
+
+  return { values, isComplete, isError, retry };
+}

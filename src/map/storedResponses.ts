@@ -1,0 +1,80 @@
+/** Keeps tile responses as files, because they are too large for the persisted query cache. */
+import { getServices } from "@/services/services";
+import { createPersistedState } from "@/state/persistedState";
+
+export interface StoredRequest<Body, Value> {
+  key: string;
+  /** Without a stored response of this variant, the newest one of the same `key` is read. */
+  variant: string;
+  maxAgeMs: number;
+  fetchBody: () => Promise<Body>;
+  decodeBody: (body: Body) => Value;
+}
+
+type Entry = { key: string; fetchedAt: number; isPinned: boolean };
+
+export const MAP_DIRECTORY = "map";
+/** For pinned responses (around home and saved spots), and again for all others. */
+export const ENTRY_LIMIT = 300;
+
+const indexState = createPersistedState<{ entriesByPath: Record<string, Entry | undefined> }>(
+  "mapResponses",
+  "account",
+  { entriesByPath: {} },
+);
+
+function getPath({ key, variant }: { key: string; variant: string }): string {
+  return `${MAP_DIRECTORY}/${key.replaceAll("/", "-")}-${variant}.json`;
+}
+
+function listPathsNewestFirst(isIncluded: (entry: Entry) => boolean): string[] {
+  return Object.entries(indexState.entriesByPath)
+    .flatMap(([path, entry]) => (entry && isIncluded(entry) ? [{ path, ...entry }] : []))
+    .sort((first, second) => second.fetchedAt - first.fetchedAt)
+    .map(({ path }) => path);
+}
+
+async function removeResponse(path: string): Promise<void> {
+  delete indexState.entriesByPath[path];
+  await getServices().files.removeFile(path);
+}
+
+export async function readResponse<Body, Value>(
+  request: StoredRequest<Body, Value>,
+): Promise<Value | null> {
+  const path = indexState.entriesByPath[getPath(request)]
+    ? getPath(request)
+    : listPathsNewestFirst(({ key }) => key === request.key).at(0);
+  if (!path) return null;
+  try {
+    return request.decodeBody(JSON.parse((await getServices().files.readText(path)) ?? ""));
+  } catch {
+    // A missing or truncated file is fetched again.
+    await removeResponse(path);
+    return null;
+  }
+}
+
+/** Fetches and stores the response unless the stored one is fresh. Returns a fetched body. */
+export async function refreshResponse<Body, Value>(
+  request: StoredRequest<Body, Value>,
+  { isPinned = false } = {},
+): Promise<Body | null> {
+  const { clock, files } = getServices();
+  const path = getPath(request);
+  const storedEntry = indexState.entriesByPath[path];
+  if (storedEntry && isPinned) storedEntry.isPinned = true;
+  if (storedEntry && clock.getTime() - storedEntry.fetchedAt < request.maxAgeMs) return null;
+
+  const body = await request.fetchBody();
+  await files.write(path, JSON.stringify(body));
+  const entry = {
+    key: request.key,
+    fetchedAt: clock.getTime(),
+    isPinned: isPinned || !!indexState.entriesByPath[path]?.isPinned,
+  };
+  indexState.entriesByPath[path] = entry;
+  const paths = listPathsNewestFirst((other) => other.isPinned === entry.isPinned);
+  await Promise.all(paths.slice(ENTRY_LIMIT).map(removeResponse));
+  return body;
+}
