@@ -7,11 +7,13 @@ import { useHomePrefetch } from "@/map/hooks/useHomePrefetch";
 import { usePrefetchRegulations } from "@/regulations/hooks/useRegulations";
 import { getServices } from "@/services/services";
 import { useAccountSync } from "@/sync/hooks/useAccountSync";
+import { useOfflineTides } from "@/tides/hooks/useOfflineTides";
 
 const MODAL_ROUTE_NAMES = new Set(["paywall", "catches/new"]);
 
 /** The stack of all screens that need an account. */
 export function MainLayout() {
+  useOfflineTides();
   usePrefetchRegulations(useHomeArea().regionCode);
   useHomePrefetch();
   useAccountRefresh();
