@@ -1,0 +1,1 @@
+export { MarkerScreen as default } from "@/tides/components/MarkerScreen";

@@ -1,0 +1,1 @@
+export { MarkersScreen as default } from "@/tides/components/MarkersScreen";

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/theme/metrics";
+import { Text } from "@/ui/Text";
+
+export interface GridEvent {
+  key: string;
+  time: string;
+  caption: string;
+  /** Read by screen readers. */
+  label: string;
+  isEmphasized: boolean;
+}
+
+/** Times with a caption under each, four to a row. */
+export function EventGrid({ events }: { events: GridEvent[] }) {
+  return (
+    <View style={styles.grid}>
+      {events.map(({ key, time, caption, label, isEmphasized }) => (
+        <View key={key} accessible aria-label={label} style={styles.cell}>
+          <Text variant={isEmphasized ? "strong" : "body"}>{time}</Text>
+          <Text
+            variant={isEmphasized ? "secondaryStrong" : "secondary"}
+            color={isEmphasized ? "primary" : "textMuted"}
+          >
+            {caption}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
+  cell: { minWidth: "25%" },
+});

@@ -1,0 +1,60 @@
+import { test } from "../e2e/fixtures";
+import { captureScreen } from "./captureScreen";
+
+const WOODS_HOLE = { lat: 41.524, lon: -70.673 };
+const MARSEILLE = { lat: 43.297, lon: 5.381 };
+
+test("tide table, stations and markers", async ({ app }) => {
+  const clickButton = (key: string) => app.getButton(app.translate(key)).click();
+  await app.setTime("2027-05-17T14:00:00Z");
+  await app.signIn();
+  await app.openRoute("/tides");
+  await app.page.getByRole("button", { expanded: false }).first().waitFor();
+  await captureScreen(app, "tides-1-table");
+
+  await clickButton("tides:station.title");
+  await app.getText(app.translate("tides:station.nearby")).waitFor();
+  await captureScreen(app, "tides-2-stations");
+
+  await clickButton("common:actions.back");
+  await clickButton("tides:markers.title");
+  await captureScreen(app, "tides-3-markers-empty");
+
+  await clickButton("tides:markers.add");
+  await clickButton("common:actions.save");
+  await captureScreen(app, "tides-4-marker-errors");
+
+  await app.page.getByLabel(app.translate("tides:marker.name"), { exact: true }).fill("Gully");
+  await app.page.getByLabel(app.translate("tides:marker.height"), { exact: true }).fill("2.6");
+  await app.page.getByRole("switch").click();
+  await captureScreen(app, "tides-5-marker");
+
+  await clickButton("common:actions.save");
+  await captureScreen(app, "tides-6-markers");
+
+  await clickButton("common:actions.back");
+  const todayRow = app.page.getByRole("button", { expanded: false });
+  await todayRow.filter({ hasText: app.translate("tides:table.today") }).click();
+  await captureScreen(app, "tides-7-day");
+});
+
+test("currents, a negligible tide and no signal", async ({ app }) => {
+  const rows = app.page.getByRole("button", { expanded: false });
+  const findAreaId = async ({ lat, lon }: typeof MARSEILLE) =>
+    (await app.callApi("GET", `/areas/nearest?lat=${lat}&lon=${lon}`)).id;
+  await app.setTime("2027-05-17T14:00:00Z");
+  await app.signIn(WOODS_HOLE);
+  await app.openRoute("/tides");
+  await rows.filter({ hasText: app.translate("tides:table.today") }).click();
+  await captureScreen(app, "tides-8-currents");
+
+  await app.getButton(app.translate("common:actions.back")).click();
+  await app.setAirplaneMode(true);
+  await app.openRoute(`/tides?areaId=${await findAreaId(MARSEILLE)}`);
+  await app.getText(app.translate("common:states.offlineTitle")).waitFor();
+  await captureScreen(app, "tides-9-offline");
+
+  await app.setAirplaneMode(false);
+  await app.getText(app.translate("tides:table.negligible")).waitFor();
+  await captureScreen(app, "tides-9-negligible");
+});
