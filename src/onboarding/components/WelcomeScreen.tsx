@@ -1,12 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { LANGUAGE_OPTIONS } from "@/account/languageOptions";
 import { languageState, setLanguage } from "@/i18n/language";
 import { CoverScreen } from "@/onboarding/components/CoverScreen";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
+import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
-import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Chip } from "@/ui/Chip";
 
 export function WelcomeScreen() {
   const { t } = useTranslation("onboarding");
@@ -27,12 +29,24 @@ export function WelcomeScreen() {
         </>
       }
     >
-      <SegmentedControl
-        label={t("welcome.language")}
-        options={LANGUAGE_OPTIONS}
-        value={language}
-        onChange={setLanguage}
-      />
+      <View role="radiogroup" aria-label={t("welcome.language")} style={styles.languages}>
+        {LANGUAGE_OPTIONS.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="radio"
+            aria-checked={value === language}
+            label={label}
+            isSelected={value === language}
+            style={styles.language}
+            onPress={() => setLanguage(value)}
+          />
+        ))}
+      </View>
     </CoverScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  languages: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  language: { flexGrow: 1, flexBasis: "30%" },
+});

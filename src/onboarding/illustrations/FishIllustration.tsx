@@ -25,7 +25,7 @@ export function FishIllustration() {
         </G>
       ))}
       <Path
-        d="M312 0 V118 a7 7 0 1 1 -14 0 v-4 l4 4"
+        d="M312 -130 V118 a7 7 0 1 1 -14 0 v-4 l4 4"
         stroke={colors.text}
         strokeWidth={1.8}
         strokeLinecap="round"

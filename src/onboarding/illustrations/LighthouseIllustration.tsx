@@ -7,7 +7,7 @@ export function LighthouseIllustration() {
   const colors = useColors();
   return (
     <Seascape sunX={262}>
-      <Path d="M78 36 L230 8 V58 Z" fill={colors.sun} opacity={0.3} />
+      <Path d="M78 37 L360 -14 V44 Z" fill={colors.sun} opacity={0.22} />
       <Path d="M0 112 C40 100 96 102 122 122 C140 136 160 158 196 170 H0 Z" fill={colors.land} />
       <Path d="M69 48 H87 L93 112 H63 Z" fill={colors.onHero} />
       <Path
@@ -20,7 +20,7 @@ export function LighthouseIllustration() {
         fill={colors.text}
       />
       <Path
-        d="M286 38 q7 -7 13 0 q6 -7 13 0 M314 56 q5 -5 9 0 q4 -5 9 0"
+        d="M166 66 q7 -7 13 0 q6 -7 13 0 M194 82 q5 -5 9 0 q4 -5 9 0"
         stroke={colors.text}
         strokeWidth={1.8}
         strokeLinecap="round"

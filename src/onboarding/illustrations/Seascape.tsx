@@ -7,6 +7,8 @@ import { useColors } from "@/theme/theme";
 
 const WIDTH = 360;
 const HEIGHT = 170;
+/** Sky above y = 0, which a tall frame shows and a short frame crops. */
+const EXTRA_SKY_HEIGHT = 130;
 
 interface SeascapeProps {
   sunX: number;
@@ -26,8 +28,25 @@ export function Seascape({ sunX, horizonY = 108, middleground, children }: Seasc
   const colors = useColors();
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Rect width={WIDTH} height={HEIGHT} fill={colors.primaryContainer} />
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 ${-EXTRA_SKY_HEIGHT} ${WIDTH} ${HEIGHT + EXTRA_SKY_HEIGHT}`}
+        preserveAspectRatio="xMidYMax slice"
+        style={StyleSheet.absoluteFill}
+      >
+        <Rect
+          y={-EXTRA_SKY_HEIGHT}
+          width={WIDTH}
+          height={HEIGHT + EXTRA_SKY_HEIGHT}
+          fill={colors.primaryContainer}
+        />
+        <Path
+          d="M52 -58 H116 M76 -70 H102 M214 -24 H284 M232 -36 H262"
+          stroke={colors.card}
+          strokeWidth={16}
+          strokeLinecap="round"
+        />
         <Circle cx={sunX} cy={horizonY - 14} r={42} fill={colors.sun} opacity={0.25} />
         <Circle cx={sunX} cy={horizonY - 14} r={28} fill={colors.sun} />
         <Path d={buildWavePath(horizonY, -20)} fill={colors.waveLight} />
@@ -40,5 +59,11 @@ export function Seascape({ sunX, horizonY = 108, middleground, children }: Seasc
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: WIDTH / HEIGHT, borderRadius: RADIUS.sheet, overflow: "hidden" },
+  frame: {
+    flexGrow: 1,
+    minHeight: 150,
+    maxHeight: 300,
+    borderRadius: RADIUS.sheet,
+    overflow: "hidden",
+  },
 });
