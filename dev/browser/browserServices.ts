@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { createBrowserCamera } from "@/dev/browser/browserCamera";
+import { browserDateTimeInput } from "@/dev/browser/browserDateTimeInput";
 import { browserDialogs } from "@/dev/browser/BrowserDialog";
 import { browserFiles } from "@/dev/browser/browserFiles";
 import { browserSharing } from "@/dev/browser/browserSharing";
@@ -16,8 +18,10 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: unavailableBilling,
+    camera: createBrowserCamera(),
     clock: shiftedClock,
     connectivity: new FakeConnectivity(),
+    dateTimeInput: browserDateTimeInput,
     dialogs: browserDialogs,
     files: browserFiles,
     haptics: new FakeHaptics(),

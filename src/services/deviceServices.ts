@@ -1,6 +1,8 @@
 import { unavailableBilling } from "@/services/billing";
+import { deviceCamera } from "@/services/camera";
 import { systemClock } from "@/services/clock";
 import { deviceConnectivity } from "@/services/connectivity";
+import { deviceDateTimeInput } from "@/services/dateTimeInput";
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { deviceHaptics } from "@/services/haptics";
@@ -15,8 +17,10 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     billing: unavailableBilling,
+    camera: deviceCamera,
     clock: systemClock,
     connectivity: deviceConnectivity,
+    dateTimeInput: deviceDateTimeInput,
     dialogs: deviceDialogs,
     files: deviceFiles,
     haptics: deviceHaptics,

@@ -1,6 +1,8 @@
 import type { BillingService } from "@/services/billing";
+import type { CameraService } from "@/services/camera";
 import type { ClockService } from "@/services/clock";
 import type { ConnectivityService } from "@/services/connectivity";
+import type { DateTimeInputService } from "@/services/dateTimeInput";
 import type { DialogService } from "@/services/dialogs";
 import type { FileService } from "@/services/files";
 import type { HapticService } from "@/services/haptics";
@@ -14,8 +16,10 @@ import type { SqliteService } from "@/services/sqlite";
 export interface Services {
   apiUrl: string;
   billing: BillingService;
+  camera: CameraService;
   clock: ClockService;
   connectivity: ConnectivityService;
+  dateTimeInput: DateTimeInputService;
   dialogs: DialogService;
   files: FileService;
   haptics: HapticService;

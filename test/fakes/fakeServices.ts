@@ -1,7 +1,9 @@
 import { FakeBilling } from "@/dev/fakeBilling";
 import type { Services } from "@/services/services";
+import { FakeCamera } from "@/test/fakes/FakeCamera";
 import { FakeClock } from "@/test/fakes/FakeClock";
 import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
+import { fakeDateTimeInput } from "@/test/fakes/fakeDateTimeInput";
 import { FakeDialogs } from "@/test/fakes/FakeDialogs";
 import { FakeFiles } from "@/test/fakes/FakeFiles";
 import { FakeHaptics } from "@/test/fakes/FakeHaptics";
@@ -16,8 +18,10 @@ export function createFakeServices() {
   return {
     apiUrl: "http://api.test",
     billing: new FakeBilling(clock),
+    camera: new FakeCamera(),
     clock,
     connectivity: new FakeConnectivity(),
+    dateTimeInput: fakeDateTimeInput,
     dialogs: new FakeDialogs(),
     files: new FakeFiles(),
     haptics: new FakeHaptics(),
