@@ -26,7 +26,7 @@ export function TabLayout() {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 15, fontWeight: "600" },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
