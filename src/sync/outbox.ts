@@ -62,7 +62,9 @@ export function getChangedFields(changes: OutboxEntry[]): Set<string> {
 export function groupByRecord(changes: OutboxEntry[]): Map<string, OutboxEntry[]> {
   const groups = new Map<string, OutboxEntry[]>();
   for (const change of changes) {
-    groups.set(change.recordId, [...(groups.get(change.recordId) ?? []), change]);
+    const group = groups.get(change.recordId) ?? [];
+    group.push(change);
+    groups.set(change.recordId, group);
   }
   return groups;
 }

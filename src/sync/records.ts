@@ -21,8 +21,8 @@ export async function createRecord<Table extends SyncTable>(
   transaction: Transaction,
   table: Table,
   newRow: NewRow<Table>,
+  recordId = transaction.createUuid(),
 ): Promise<Row<Table>> {
-  const recordId = transaction.createUuid();
   await insertRows(transaction, table, [{ ...newRow, id: recordId, version: 0 }]);
   const row = await getRow(transaction, table, recordId);
   const { id, version, ...values } = row;

@@ -1,6 +1,7 @@
 """Fills in the conditions that a phone could not attach."""
 
 from datetime import UTC, date, datetime, time, timedelta
+from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
@@ -13,13 +14,18 @@ from leemark.logbook.serializers import RECORDED_CONDITION_FIELDS
 
 Hour = dict[str, Any]
 
-HALF_HOUR = timedelta(minutes=30)
+HOUR = timedelta(hours=1)
 MAX_CATCH_DISTANCE = timedelta(minutes=90)
 MAX_SESSION_HOURS = 168
 
 
 def get_hour_time(hour: Hour) -> datetime:
     return datetime.fromisoformat(hour["time"])
+
+
+def is_covered(times: list[datetime], start: datetime, end: datetime) -> bool:
+    has_gap = any(later - earlier > HOUR for earlier, later in pairwise(times))
+    return bool(times) and times[0] <= start and times[-1] >= end and not has_gap
 
 
 class ConditionRecorder:
@@ -34,22 +40,26 @@ class ConditionRecorder:
             return
         catch.conditions = None
         if catch.area_id is not None:
-            hours = self.list_hours(catch.area_id, catch.time - HALF_HOUR, catch.time + HALF_HOUR)
+            hours = self.list_hours(catch.area_id, catch.time - HOUR / 2, catch.time + HOUR / 2)
             catch.conditions = hours[0] if hours else None
 
     def fill_session(self, session: FishingSession) -> None:
         """Keep the recorded hours that cover the session, and add the missing ones."""
         if session.start is None or session.area_id is None:
             return
-        # A time is covered by the hour before it and the hour after it.
-        start = session.start - timedelta(minutes=59, seconds=59)
-        end = min(session.end or timezone.now(), start + timedelta(hours=MAX_SESSION_HOURS))
-        end += timedelta(minutes=59, seconds=59)
-        hours = [*self.list_hours(session.area_id, start, end), *session.conditions]
-        hours_by_time = {get_hour_time(hour): hour for hour in hours}
-        session.conditions = [
-            hour for instant, hour in sorted(hours_by_time.items()) if start <= instant <= end
-        ]
+        last_time = min(session.end or timezone.now(), session.start + MAX_SESSION_HOURS * HOUR)
+        # The hour before the start and the hour after the end cover the session's edges.
+        margin = HOUR - timedelta.resolution
+        start, end = session.start - margin, last_time + margin
+        hours = {
+            instant: hour
+            for hour in session.conditions
+            if start <= (instant := get_hour_time(hour)) <= end
+        }
+        if not is_covered(sorted(hours), session.start, last_time):
+            area_hours = self.list_hours(session.area_id, start, end)
+            hours = {get_hour_time(hour): hour for hour in area_hours} | hours
+        session.conditions = [hours[instant] for instant in sorted(hours)]
 
     def list_hours(self, area_id: UUID, start: datetime, end: datetime) -> list[Hour]:
         day_count = (end.date() - start.date()).days + 1

@@ -29,7 +29,8 @@ class DocumentField(serializers.Field[Any, Any, Any, Any]):
     def __init__(self, schema: serializers.BaseSerializer[Any], **kwargs: Any) -> None:
         super().__init__(**kwargs)
         self.schema = schema
-        extend_schema_field(schema)(self)
+        # The decorator is typed for classes, and annotates an instance in the same way.
+        extend_schema_field(schema)(self)  # type: ignore[type-var]
 
     def to_internal_value(self, data: Any) -> Any:
         return self.schema.to_representation(self.schema.run_validation(data))

@@ -9,7 +9,8 @@ class AppliedChange(models.Model):
         settings.AUTH_USER_MODEL, on_delete=models.CASCADE, related_name="+", db_index=False
     )
     change_id = models.UUIDField()
-    result = models.JSONField()
+    # JSON text. A rejection can quote a NUL character of the input, which jsonb refuses.
+    result = models.TextField()
 
     class Meta:
         constraints = [

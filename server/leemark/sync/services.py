@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from typing import Any
 
+import orjson
 from django.db import transaction
 from django.utils import timezone
 
@@ -29,12 +30,13 @@ def sync_records(*, user: User, changes: Sequence[Change], cursor: int) -> dict[
         applied_changes = AppliedChange.objects.filter(
             user=user, change_id__in=[change.id for change in changes]
         )
-        results = dict(applied_changes.values_list("change_id", "result"))
+        results = {row.change_id: orjson.loads(row.result) for row in applied_changes}
         new_rows = []
         for change in changes:
             if change.id not in results:
                 clamped_change = replace(change, clock=min(change.clock, clock))
-                result = results[change.id] = apply_change(handlers[change.table], clamped_change)
+                results[change.id] = apply_change(handlers[change.table], clamped_change)
+                result = orjson.dumps(results[change.id]).decode()
                 new_rows.append(AppliedChange(user=user, change_id=change.id, result=result))
         AppliedChange.objects.bulk_create(new_rows)
     page = get_changes_since(
@@ -55,7 +57,7 @@ def move_records(*, source: User, target: User) -> None:
         SavedSpot.objects.filter(user=source, spot_id__in=saved_spot_ids).delete()
         for handler_class in HANDLER_CLASSES:
             table, owner_field = handler_class.table, handler_class.owner_field
-            records = handler_class.model.objects.filter(**{owner_field: source})
+            records = handler_class.model._default_manager.filter(**{owner_field: source})
             record_ids = list(records.values_list("pk", flat=True))
             records.update(**{owner_field: target})
             log.load_entries((table, record_id) for record_id in record_ids)

@@ -34,7 +34,7 @@ class TableHandler(Generic[ModelType]):
     """What is particular to one synced table. An instance serves one request of one user."""
 
     table: ClassVar[SyncTable]
-    model: ClassVar[type[Any]]
+    model: type[ModelType]
     serializer_class: ClassVar[type[RecordSerializer[Any]]]
     owner_field: ClassVar[str] = "user"
     required_fields: ClassVar[tuple[str, ...]]
