@@ -2088,18 +2088,23 @@ components:
         tideHeightM:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
-          description: Null without a station.
         tideStage:
           allOf:
           - $ref: '#/components/schemas/TideStage'
           nullable: true
         coefficient:
           type: integer
+          maximum: 10000
+          minimum: -10000
           nullable: true
         currentKn:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         solunar:
           $ref: '#/components/schemas/SolunarPeriod'
@@ -2108,42 +2113,64 @@ components:
         windKn:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         gustKn:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         windDirDeg:
           type: integer
+          maximum: 10000
+          minimum: -10000
           nullable: true
         swellM:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         swellPeriodS:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         swellDirDeg:
           type: integer
+          maximum: 10000
+          minimum: -10000
           nullable: true
         waterTempC:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         pressureHpa:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         cloudPct:
           type: integer
+          maximum: 10000
+          minimum: -10000
           nullable: true
         precipMm:
           type: number
           format: double
+          maximum: 10000
+          minimum: -10000
           nullable: true
         score:
           type: integer
+          maximum: 10000
+          minimum: -10000
         isSample:
           type: boolean
           description: The weather is development sample data.
@@ -3029,12 +3056,16 @@ components:
         springRangeM:
           type: number
           format: double
+        isTideNegligible:
+          type: boolean
+          description: True under a spring range of 0.3 m.
       required:
       - datum
       - distanceKm
       - id
       - isApproximate
       - isDefault
+      - isTideNegligible
       - lat
       - lon
       - name
