@@ -98,5 +98,7 @@ export function checkCatch(
         ...checkLength(rules, candidate.lengthCm),
         ...checkBag(rules, candidate, kept),
       ];
-  return { localDate, rules, findings, hasWarning: findings.some(isWarning) };
+  const warnings = findings.filter(isWarning);
+  const hasWarning = warnings.length > 0;
+  return { localDate, rules, findings: hasWarning ? warnings : findings, hasWarning };
 }

@@ -10,7 +10,7 @@ export function isOutOfDate(rule: Regulation, localDate: string): boolean {
   return isExpired || rule.sourceDate === null || rule.sourceType === "secondary";
 }
 
-/** Returns the rules for a fish, current ones first. An expired rule still applies. */
+/** Returns the rules for a fish, current ones first and reference sizes last. Expired ones apply. */
 export function selectRules(
   regulations: Regulation[],
   speciesId: string,
@@ -18,7 +18,7 @@ export function selectRules(
   style: AnglingStyle,
 ): Regulation[] {
   const getSortKey = (rule: Regulation) =>
-    2 * Number(isOutOfDate(rule, localDate)) + Number(rule.isReferenceSize);
+    2 * Number(rule.isReferenceSize) + Number(isOutOfDate(rule, localDate));
   return regulations
     .filter((rule) => rule.species === speciesId)
     .filter((rule) => rule.scope === "all" || style === null || rule.scope === style)

@@ -9,11 +9,13 @@ export interface RankingContext {
   catchCounts?: Record<string, number>;
 }
 
-const OFF_SEASON_FACTOR = 0.25;
-// Less than one step of abundance, so that it only breaks ties.
-const TARGET_BONUS = 0.1;
+const OFF_SEASON_FACTOR = 0.4;
+// A popular target has more methods in its profile. The weight is small, so it only breaks ties.
+const METHOD_WEIGHT = 0.03;
 const OUT_OF_RANGE_HISTORY_FACTOR = 0.05;
-const TARGET_IDS = new Set(profileFile.profiles.map((profile) => profile.species));
+const METHOD_COUNTS = new Map(
+  profileFile.profiles.map(({ species, methods }) => [species, methods.length]),
+);
 
 function computeScore(
   species: Species,
@@ -23,7 +25,7 @@ function computeScore(
   const occurrence = findOccurrence(species, regionCode);
   if (!occurrence) return historyScore * OUT_OF_RANGE_HISTORY_FACTOR;
   const seasonFactor = isInSeason(occurrence, month) ? 1 : OFF_SEASON_FACTOR;
-  const targetBonus = TARGET_IDS.has(species.id) ? TARGET_BONUS : 0;
+  const targetBonus = (METHOD_COUNTS.get(species.id) ?? 0) * METHOD_WEIGHT;
   return (occurrence.abundance + historyScore) * seasonFactor + targetBonus;
 }
 

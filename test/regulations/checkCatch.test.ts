@@ -86,6 +86,10 @@ describe("bag limit", () => {
     expect(listKinds([{ bagLimit: 1 }], { released: true }, [{}])).toEqual(["bagExceeded"]);
   });
 
+  test("an undersize fish is not said to fill the bag", () => {
+    expect(listKinds([{ bagLimit: 1, minSizeCm: 42 }], { lengthCm: 30 })).toEqual(["undersize"]);
+  });
+
   test("a released candidate does not fill the bag", () => {
     expect(listKinds([{ bagLimit: 1 }], { released: true })).toEqual([]);
   });

@@ -7,7 +7,7 @@ from leemark.species.bundled_data import BundledRecord, NamedRecord, read_bundle
 from leemark.species.regions import RangeId, get_regions
 
 MAX_ABUNDANCE = 3
-OFF_SEASON_FACTOR = 0.25
+OFF_SEASON_FACTOR = 0.4
 
 Month = Annotated[int, Field(ge=1, le=12)]
 BodyShape = Literal[

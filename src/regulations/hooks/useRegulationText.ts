@@ -11,9 +11,15 @@ const LEAP_YEAR = 2000;
 export function useRegulationText() {
   const { t, i18n } = useTranslation("regulations");
   const { formatDate } = useTimeFormatter();
-  const { formatQuantity } = useUnitFormatter();
+  const { convertForDisplay, convertForStorage, formatQuantity } = useUnitFormatter();
 
-  const formatSize = (sizeCm: number) => formatQuantity("length", sizeCm).text;
+  /** Rounds a minimum up and a maximum down, so that a fish of the displayed size passes. */
+  function formatSize(sizeCm: number, field: "minSizeCm" | "maxSizeCm") {
+    const tenths = Number((convertForDisplay("length", sizeCm) * 10).toFixed(3));
+    const roundedTenths = field === "minSizeCm" ? Math.ceil(tenths) : Math.floor(tenths);
+    return formatQuantity("length", convertForStorage("length", roundedTenths / 10));
+  }
+
   const formatMonthDay = (monthDay: string) =>
     formatDate(`${LEAP_YEAR}-${monthDay}`, "dayMonth").replaceAll(" ", "\u00A0");
   const formatPeriod = ({ start, end }: ClosedPeriod) =>
@@ -34,9 +40,9 @@ export function useRegulationText() {
     const bag = findStrictestLimit(rules, "bagLimit");
     const periods = [...new Set(rules.flatMap((rule) => rule.closedPeriods.map(formatPeriod)))];
     return [
-      minimum && t("limits.minimum", { size: formatSize(minimum.value) }),
-      maximum && t("limits.maximum", { size: formatSize(maximum.value) }),
-      bag && t("limits.bag", { limit: bag.value }),
+      minimum && t("limits.minimum", { size: formatSize(minimum.value, "minSizeCm").text }),
+      maximum && t("limits.maximum", { size: formatSize(maximum.value, "maxSizeCm").text }),
+      bag && t("limits.bag", { limit: bag.value }).replaceAll(" ", "\u00A0"),
       periods.length > 0 && t("limits.closed", { periods: periods.join(", ") }),
     ]
       .filter(Boolean)
@@ -50,8 +56,9 @@ export function useRegulationText() {
       case "closedSeason":
         return formatPeriod(finding.period);
       case "undersize":
+        return formatSize(finding.value, "minSizeCm").text;
       case "oversize":
-        return formatSize(finding.value);
+        return formatSize(finding.value, "maxSizeCm").text;
       case "bagExceeded":
       case "bagFilled":
         return String(finding.value);
@@ -60,6 +67,7 @@ export function useRegulationText() {
 
   return {
     describeLimits,
+    formatSize,
     describeFinding: (finding: Finding) => ({
       title: t(`findings.${finding.kind}.title`),
       message: t(`findings.${finding.kind}.message`, { limit: formatFindingLimit(finding) }),
