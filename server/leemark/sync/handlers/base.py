@@ -9,6 +9,7 @@ from rest_framework.exceptions import ValidationError
 from leemark.accounts.models import User
 from leemark.areas.models import Area
 from leemark.core.serializers import ModelType
+from leemark.logbook.conditions import ConditionRecorder
 from leemark.logbook.models import FishingSession
 from leemark.revisions.models import SyncTable
 from leemark.revisions.services import RevisionLog
@@ -41,9 +42,11 @@ class TableHandler(Generic[ModelType]):
     merge_rules: ClassVar[MergeRules] = MergeRules()
     is_append_only: ClassVar[bool] = False
 
-    def __init__(self, log: RevisionLog) -> None:
+    def __init__(self, log: RevisionLog, recorder: ConditionRecorder) -> None:
         self.log = log
         self.user = log.user
+        self.recorder = recorder
+        self.verified_references: set[tuple[str, UUID]] = set()
 
     @cached_property
     def serializer(self) -> RecordSerializer[ModelType]:
@@ -76,12 +79,14 @@ class TableHandler(Generic[ModelType]):
         return values
 
     def resolve_reference(self, name: str, record_id: UUID) -> UUID | None:
-        if get_referable_records(self.user, name).filter(pk=record_id).exists():
-            return record_id
         table = REFERENCED_TABLES.get(name)
         if table is not None and self.log.get_entry(table, record_id).is_deleted:
             return None
-        raise UnknownReferenceError(f"{name}={record_id} names no record of this account.")
+        if (name, record_id) not in self.verified_references:
+            if not get_referable_records(self.user, name).filter(pk=record_id).exists():
+                raise UnknownReferenceError(f"{name}={record_id} names no record of this account.")
+            self.verified_references.add((name, record_id))
+        return record_id
 
     def render_values(self, values: Values) -> dict[str, Any]:
         return {

@@ -1,9 +1,6 @@
-from functools import cached_property
-
 from rest_framework.exceptions import ValidationError
 
 from leemark.areas.selectors import find_nearest_area
-from leemark.logbook.conditions import ConditionRecorder
 from leemark.logbook.models import (
     Catch,
     FishingSession,
@@ -52,10 +49,6 @@ class SessionHandler(TableHandler[FishingSession]):
         privacy_orders={"share_level": ShareLevel.values, "hide_location": [True, False]},
     )
 
-    @cached_property
-    def recorder(self) -> ConditionRecorder:
-        return ConditionRecorder()
-
     def prepare_record(self, record: FishingSession, values: Values) -> None:
         if record.planned_start and record.planned_end:
             if record.planned_end <= record.planned_start:
@@ -103,10 +96,6 @@ class CatchHandler(TableHandler[Catch]):
     model = Catch
     serializer_class = CatchRecordSerializer
     required_fields = ("session_id", "time", "utc_offset_minutes")
-
-    @cached_property
-    def recorder(self) -> ConditionRecorder:
-        return ConditionRecorder()
 
     def prepare_record(self, record: Catch, values: Values) -> None:
         previous_area_id = record.area_id

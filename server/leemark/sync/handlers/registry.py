@@ -1,5 +1,6 @@
 from typing import Any
 
+from leemark.logbook.conditions import ConditionRecorder
 from leemark.revisions.models import SyncTable
 from leemark.revisions.services import RevisionLog
 from leemark.sync.handlers.base import TableHandler
@@ -24,4 +25,5 @@ HANDLER_CLASSES: list[type[TableHandler[Any]]] = [
 
 
 def create_handlers(log: RevisionLog) -> Handlers:
-    return {handler_class.table: handler_class(log) for handler_class in HANDLER_CLASSES}
+    recorder = ConditionRecorder()
+    return {handler_class.table: handler_class(log, recorder) for handler_class in HANDLER_CLASSES}
