@@ -7,14 +7,21 @@ import { queryClient } from "@/api/queryClient";
 /** Spread into a query's options to keep its last response across restarts. */
 export const PERSISTED_QUERY = { gcTime: Infinity, meta: { isPersisted: true } };
 
+/** As `PERSISTED_QUERY`, for data that newer responses must not push out of the cache. */
+export const ESSENTIAL_QUERY = { gcTime: Infinity, meta: { isPersisted: true, isEssential: true } };
+
 // Android cannot read an AsyncStorage value of more than 2 MB.
 const CHARACTER_LIMIT = 1_500_000;
 
-/** Keeps the most recently fetched queries that fit in `CHARACTER_LIMIT`. */
+/** Keeps the essential queries, then the most recently fetched, up to `CHARACTER_LIMIT`. */
 export function serializeCache(cache: PersistedClient): string {
   let characterCount = 0;
   const queries = [...cache.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(
+      (first, second) =>
+        Number(!!second.meta?.isEssential) - Number(!!first.meta?.isEssential) ||
+        second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
     // A failed refresh leaves the data valid, and its error is not JSON.
     .map(({ state, ...query }) => ({
       ...query,

@@ -15,6 +15,18 @@ test("the oldest queries are dropped past the size limit", () => {
   expect(serializeQueries(queries).map((query) => query.queryKey)).toEqual([[3], [2]]);
 });
 
+test("an essential query outlasts newer ones", () => {
+  const data = "x".repeat(900_000);
+  const essential = {
+    queryKey: ["old"],
+    meta: { isEssential: true },
+    state: { data, dataUpdatedAt: 1 },
+  };
+  const recent = { queryKey: ["new"], state: { data, dataUpdatedAt: 2 } };
+
+  expect(serializeQueries([recent, essential]).map((query) => query.queryKey)).toEqual([["old"]]);
+});
+
 test("data stays valid after a failed refresh", () => {
   const state = { data: "cached", dataUpdatedAt: 1, status: "error", error: new Error("timeout") };
 

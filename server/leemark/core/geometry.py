@@ -28,4 +28,6 @@ def convert_chord_to_km(chord: ArrayLike) -> NDArray[np.float64]:
 
 def compute_angle_difference(angle: ArrayLike, other_angle: ArrayLike) -> NDArray[np.float64]:
     """Return the smaller angle between two directions, from 0 to 180."""
-    return np.asarray(np.abs((np.subtract(angle, other_angle) + 180) % 360 - 180), np.float64)
+    difference = np.subtract(angle, other_angle)
+    # Rounding is several times faster than numpy's floating-point modulo.
+    return np.asarray(np.abs(difference - 360 * np.rint(difference / 360)), np.float64)

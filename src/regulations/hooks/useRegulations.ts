@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { getRegulations } from "@/api/generated";
-import { PERSISTED_QUERY } from "@/api/queryPersistence";
+import { ESSENTIAL_QUERY } from "@/api/queryPersistence";
 
 /** The rules of a region and of its wider rule sets, kept for offline use. */
 export function useRegulations(regionCode: string) {
   return useQuery({
-    ...PERSISTED_QUERY,
+    ...ESSENTIAL_QUERY,
     queryKey: ["regulations", regionCode],
     queryFn: async ({ signal }) => (await getRegulations({ query: { regionCode }, signal })).data,
   });
