@@ -57,10 +57,10 @@ const dark: Palette = {
   sun: "#D9A55F",
   waveLight: "#23607C",
   waveDeep: "#17485F",
-  land: "#2A3338",
+  land: "#333C41",
   coastline: "#66757C",
-  waterShallow: "#12344A",
-  waterDeep: "#081C2B",
+  waterShallow: "#22546F",
+  waterDeep: "#123450",
   track: "#BE97F5",
   scrim: "#000000B3",
 };
