@@ -1,13 +1,13 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Case, Q, When
+from django.db.models import Case, When
 
 from leemark.areas.coverage import is_covered
 from leemark.areas.errors import AreaNotFoundError, NotCoveredError
 from leemark.areas.models import Area
 from leemark.areas.search_text import normalize_name
-from leemark.areas.spatial_index import find_areas_near
+from leemark.areas.spatial_index import query_spatial_index
 from leemark.core.geometry import compute_distance_km
 
 SEARCH_RESULT_LIMIT = 20
@@ -32,7 +32,8 @@ def measure_distance(area: Area, lat: float, lon: float) -> NearbyArea:
 def list_nearest_areas(
     lat: float, lon: float, limit: int = SEARCH_RESULT_LIMIT
 ) -> list[NearbyArea]:
-    nearby_areas = [measure_distance(area, lat, lon) for area in find_areas_near(lat, lon, limit)]
+    areas = Area.objects.filter(id__in=[area.id for area in query_spatial_index(lat, lon, limit)])
+    nearby_areas = [measure_distance(area, lat, lon) for area in areas]
     return sorted(nearby_areas, key=lambda nearby: (nearby.distance_km, nearby.area.name))
 
 
@@ -49,18 +50,24 @@ def get_nearest_area(lat: float, lon: float) -> NearbyArea:
     return nearby_area
 
 
+def find_time_zone(lat: float, lon: float) -> str:
+    """Return the zone of the nearest area, without a query."""
+    return next((area.time_zone for area in query_spatial_index(lat, lon, count=1)), "UTC")
+
+
 def search_areas(query: str) -> list[Area]:
     """Match the start of any word of a name. Text after a comma narrows by subdivision.
 
-    An exact name comes first, then a name that starts with `query`, each by population.
+    An exact name comes first, then its prefixes and exact other names, each by population.
     """
     name, _, subdivision = query.partition(",")
     text = normalize_name(name)
     if not text:
         return []
     rank = Case(
-        When(Q(search_text__contains=f"| {text} |"), then=0),
-        When(Q(search_text__startswith=f"| {text}"), then=1),
+        When(search_text__startswith=f"| {text} |", then=0),
+        When(search_text__startswith=f"| {text}", then=1),
+        When(search_text__contains=f"| {text} |", then=1),
         default=2,
     )
     areas = Area.objects.filter(search_text__contains=f" {text}")

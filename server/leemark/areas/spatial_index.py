@@ -1,7 +1,7 @@
 """A k-d tree of the areas' positions, built once per process."""
 
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from django.db.models.signals import post_delete, post_save
@@ -12,10 +12,19 @@ from leemark.areas.models import Area
 from leemark.core.geometry import convert_to_unit_vectors
 
 
+class IndexedArea(NamedTuple):
+    id: UUID
+    time_zone: str
+
+
 @cache
-def build_spatial_index() -> tuple[tuple[UUID, ...], KDTree]:
-    ids, lats, lons = zip(*Area.objects.values_list("id", "lat", "lon"), strict=True)
-    return ids, KDTree(convert_to_unit_vectors(lats, lons))
+def build_spatial_index() -> tuple[list[IndexedArea], KDTree]:
+    """Raise `Area.DoesNotExist` for an empty table, so that an empty index is never cached."""
+    rows = list(Area.objects.values_list("id", "time_zone", "lat", "lon"))
+    if not rows:
+        raise Area.DoesNotExist
+    ids, time_zones, lats, lons = zip(*rows, strict=True)
+    return list(map(IndexedArea, ids, time_zones)), KDTree(convert_to_unit_vectors(lats, lons))
 
 
 @receiver([post_save, post_delete], sender=Area)
@@ -23,18 +32,12 @@ def clear_spatial_index(**kwargs: Any) -> None:
     build_spatial_index.cache_clear()
 
 
-def query_spatial_index(lat: float, lon: float, count: int) -> list[Area]:
-    ids, tree = build_spatial_index()
-    ranks = range(1, min(count, len(ids)) + 1)
+def query_spatial_index(lat: float, lon: float, count: int) -> list[IndexedArea]:
+    """Return up to `count` areas, nearest first."""
+    try:
+        areas, tree = build_spatial_index()
+    except Area.DoesNotExist:
+        return []
+    ranks = range(1, min(count, len(areas)) + 1)
     _, indices = tree.query(convert_to_unit_vectors(lat, lon), k=ranks)
-    return list(Area.objects.filter(id__in=[ids[index] for index in indices]))
-
-
-def find_areas_near(lat: float, lon: float, count: int) -> list[Area]:
-    """Return the `count` nearest areas, in no order."""
-    is_built = build_spatial_index.cache_info().currsize > 0
-    if is_built and (areas := query_spatial_index(lat, lon, count)):
-        return areas
-    # The index is missing, or its rows are gone from the database.
-    clear_spatial_index()
-    return query_spatial_index(lat, lon, count) if Area.objects.exists() else []
+    return [areas[index] for index in indices]

@@ -24,7 +24,7 @@ Vector = NDArray[np.float64]
 
 
 def move_origin(segments: Segments, origin: Vector) -> Segments:
-    return segments - np.concatenate([origin, origin])
+    return np.asarray(segments - np.concatenate([origin, origin]))
 
 
 def find_nearest_shore(segments: Segments) -> tuple[Vector, Vector]:

@@ -70,6 +70,6 @@ def load_land_polygons() -> NDArray[np.object_]:
     if not path.exists():
         CACHE_DIRECTORY.mkdir(exist_ok=True)
         partial_path = path.with_suffix(".partial")
-        partial_path.write_bytes(shapely.multipolygons(build_land_polygons()).wkb)
+        partial_path.write_bytes(shapely.MultiPolygon(list(build_land_polygons())).wkb)
         partial_path.replace(path)
     return shapely.get_parts(shapely.from_wkb(path.read_bytes()))

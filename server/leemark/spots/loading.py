@@ -12,10 +12,10 @@ from leemark.areas.models import Area
 from leemark.areas.services import derive_area_id
 from leemark.spots.catalogue_index import invalidate_catalogue_index
 from leemark.spots.models import COASTLINE_SOURCE, SpotType
+from leemark.spots.name_parts import format_spot_name
 from leemark.spots.shore_spots import (
     SPOTS_PATH,
     derive_spot_ids,
-    format_spot_name,
     measure_name_offsets,
 )
 
@@ -86,6 +86,6 @@ def load_spots(*, path: Path = SPOTS_PATH) -> int:
         cursor.execute(UPSERT_SQL, [SpotType.SHORE.value, COASTLINE_SOURCE])
         spot_count: int = cursor.rowcount
         cursor.execute("DROP TABLE bundled_spot")
-        cursor.execute("ANALYZE spots_spot")
+        cursor.execute("ANALYZE areas_area, spots_spot")
     invalidate_catalogue_index()
     return spot_count

@@ -61,8 +61,7 @@ class Spot(models.Model):
 
     @property
     def name_parts(self) -> NameParts | None:
-        settlement = self.area.name if self.area else None
-        return build_name_parts(settlement, self.name_distance_km, self.name_bearing_deg)
+        return build_name_parts(self.name, self.name_distance_km, self.name_bearing_deg)
 
 
 class CatalogueVersion(models.Model):

@@ -81,15 +81,13 @@ def add_shelter(spots: list[Json], day: ShelterDay) -> Json:
         np.where(np.isnan(arcs)[:, None], np.nan, values.round(1))
         for values in (shelter.effective_wind_kn, shelter.effective_swell_m)
     )
-    for index, weather_index in enumerate(weather_indices.tolist()):
-        spots[index].update(
-            shelter=colors[index][day.hour_index],
-            shelterByHour=colors[index],
-            shelterScoreByHour=shelter.score[index],
-            effectiveWindKnByHour=wind_kn[index],
-            effectiveSwellMByHour=swell_m[index],
-            weatherIndex=weather_index,
-        )
+    for index, spot in enumerate(spots):
+        spot["shelter"] = colors[index][day.hour_index]
+        spot["shelterByHour"] = colors[index]
+        spot["shelterScoreByHour"] = shelter.score[index]
+        spot["effectiveWindKnByHour"] = wind_kn[index]
+        spot["effectiveSwellMByHour"] = swell_m[index]
+        spot["weatherIndex"] = int(weather_indices[index])
     return {
         "hours": day.hours,
         "hourIndex": day.hour_index,

@@ -14,8 +14,6 @@ SPOTS_PATH = settings.SERVER_DATA_DIR / "spots.csv.gz"
 ROWS_PER_DEGREE = 120
 ID_NAMESPACE = uuid.UUID("6f1c1d0e-5b0a-4c56-9a4e-2f6b7c1e8d43")
 
-COMPASS_POINTS = {0: "N", 45: "NE", 90: "E", 135: "SE", 180: "S", 225: "SW", 270: "W", 315: "NW"}
-
 
 def derive_spot_ids(positions: Positions) -> list[uuid.UUID]:
     """Derive ids from grid cells, so that a spot keeps its id when the coastline is corrected."""
@@ -30,7 +28,3 @@ def measure_name_offsets(
     bearings, _, distances_m = Geod(ellps="WGS84").inv(*settlements.T[::-1], *positions.T[::-1])
     distances_km = np.maximum(np.round(distances_m / 1000, 1), 0.1)
     return distances_km, np.round(bearings / 45).astype(int) * 45 % 360
-
-
-def format_spot_name(settlement_name: str, distance_km: float, bearing_deg: int) -> str:
-    return f"{settlement_name} {distance_km} km {COMPASS_POINTS[bearing_deg]}"

@@ -41,6 +41,13 @@ def test_ranks_an_exact_name_first_and_then_prefixes_by_population(anonymous_cli
     assert search_field(anonymous_client, query="port") == ["Port", "Portsmouth", "Portland"]
 
 
+def test_town_ranks_above_a_larger_city_with_a_district_of_that_name(anonymous_client):
+    AreaFactory(name="Naples", search_text=build_search_text(["Naples", "Porto"]), population=900)
+    AreaFactory(name="Porto", population=250)
+
+    assert search_field(anonymous_client, query="porto") == ["Porto", "Naples"]
+
+
 @pytest.mark.parametrize("query", ["Portland, Maine", "portland,me"])
 def test_text_after_a_comma_selects_among_namesakes(anonymous_client, query):
     AreaFactory(name="Portland", subdivision="Maine", region_code="US-ME")

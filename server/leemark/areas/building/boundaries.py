@@ -6,6 +6,7 @@ import numpy as np
 import pyogrio
 import shapely
 from numpy.typing import NDArray
+from shapely.geometry.base import BaseGeometry
 
 from leemark.coastline.extent import REGION_BOUNDS
 from leemark.coastline.shore_points import Positions
@@ -28,12 +29,12 @@ def read_shapefile(path: Path, *column_names: str) -> list[NDArray[np.object_]]:
     return [shapely.from_wkb(geometries), *(column_by_name[name] for name in column_names)]
 
 
-def merge_with_margin(geometries: NDArray[np.object_], margin_deg: float) -> shapely.Geometry:
+def merge_with_margin(geometries: NDArray[np.object_], margin_deg: float) -> BaseGeometry:
     parts = shapely.simplify(shapely.get_parts(geometries), margin_deg / 4)
     return shapely.union_all(shapely.buffer(parts, margin_deg, quad_segs=2))
 
 
-def build_coverage(directory: Path, settlements: Positions) -> shapely.Geometry:
+def build_coverage(directory: Path, settlements: Positions) -> BaseGeometry:
     """Return the covered countries with their seas, less other countries and their waters."""
     countries, continents, codes = read_shapefile(
         directory / COUNTRIES_FILE_NAME, "CONTINENT", "ADM0_A3"
@@ -41,7 +42,7 @@ def build_coverage(directory: Path, settlements: Positions) -> shapely.Geometry:
     extent = shapely.union_all([shapely.box(*bounds) for bounds in REGION_BOUNDS])
     countries = shapely.intersection(shapely.make_valid(countries), extent)
     is_covered = (continents == "Europe") | np.isin(codes, OTHER_COVERED_COUNTRIES)
-    points = shapely.points(settlements[:, ::-1])
+    points = np.asarray(shapely.points(settlements[:, ::-1]))
     coverage = shapely.union_all(
         [
             merge_with_margin(countries[is_covered], OFFSHORE_COVERAGE_DEG)

@@ -1,5 +1,6 @@
 """Decides which settlements are coastal, and finds the nearest open shore of each."""
 
+import math
 from collections.abc import Iterator
 from typing import NamedTuple
 
@@ -9,6 +10,7 @@ from tqdm import tqdm
 from leemark.areas.building.settlements import Settlement
 from leemark.coastline.exposure import compute_exposure
 from leemark.coastline.rays import Exposure
+from leemark.coastline.segments import KM_PER_DEGREE, is_on_land
 from leemark.coastline.shore_points import Positions, PositionTree, sample_shore
 
 COASTAL_DISTANCE_KM = 3
@@ -26,14 +28,22 @@ class Shore(NamedTuple):
     exposure: Exposure
 
 
+def faces_water(shore: Shore) -> bool:
+    """An arc between two distant openings has its bearing on the land between them."""
+    angle = math.radians(shore.exposure.seaward_bearing_deg)
+    north = math.cos(angle) / KM_PER_DEGREE
+    east = math.sin(angle) / KM_PER_DEGREE / math.cos(math.radians(shore.lat))
+    return not any(is_on_land(shore.lat + north * km, shore.lon + east * km) for km in (0.5, 1, 2))
+
+
 def select_open_shore(candidates: Positions) -> Shore | None:
-    """Return the first candidate with `MIN_OPEN_ARC_DEG`, or else the one with the widest arc."""
+    """Return the first candidate that is wide open and faces water, or else the most open one."""
     shores = []
     for lat, lon in candidates.tolist():
         if exposure := compute_exposure(lat, lon):
             shores.append(Shore(lat, lon, exposure))
-            if exposure.exposure_arc_deg >= MIN_OPEN_ARC_DEG:
-                break
+            if exposure.exposure_arc_deg >= MIN_OPEN_ARC_DEG and faces_water(shores[-1]):
+                return shores[-1]
     return max(shores, key=lambda shore: shore.exposure.exposure_arc_deg, default=None)
 
 

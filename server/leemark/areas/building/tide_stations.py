@@ -5,8 +5,7 @@ from typing import TypedDict
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy.sparse import csr_array
-from scipy.sparse.csgraph import connected_components, dijkstra
+from scipy.sparse.csgraph import dijkstra
 from tqdm import tqdm
 
 from leemark.areas.building.water_graph import build_water_graph
@@ -20,11 +19,9 @@ from leemark.tides.stations import list_stations
 MAX_ROUTE_KM = 600
 STATION_COUNT = 4
 MAX_ALTERNATIVE_DETOUR_KM = 60
-# A station that is off the graph may be up a creek or behind a barrier, with a different tide.
-OFF_GRAPH_PENALTY_FACTOR = 20
-MAX_OFF_GRAPH_KM = 2
-# A smaller component is a dock or a channel that is narrower than the graph can follow.
-MIN_COMPONENT_NODE_COUNT = 150
+# Harbour gauges plot slightly inland. One farther inland may be up a creek, with another tide.
+INLAND_TOLERANCE_KM = 0.5
+INLAND_PENALTY_FACTOR = 10
 
 
 class StationRoute(TypedDict):
@@ -32,45 +29,43 @@ class StationRoute(TypedDict):
     distance_km: float
 
 
-def move_offshore(lat: float, lon: float) -> tuple[float, float]:
-    origin = find_ray_origin(lat, lon)
-    east, north = (0, 0) if origin is None else origin / KM_PER_DEGREE
-    return lat + north, lon + east / math.cos(math.radians(lat))
+def move_offshore(lat: float, lon: float) -> tuple[float, float] | None:
+    origin = find_ray_origin(lat, lon) if has_coastline_data(lat, lon) else None
+    if origin is None:
+        return None
+    east, north = origin / KM_PER_DEGREE
+    return round(lat + north, 5), round(lon + east / math.cos(math.radians(lat)), 5)
 
 
-def snap_to_graph(nodes: Positions, graph: csr_array, positions: Positions) -> NDArray[np.intp]:
-    """Return the index of the nearest node of a large component."""
-    _, labels = connected_components(graph, directed=False)
-    connected_indices = np.flatnonzero(np.bincount(labels)[labels] >= MIN_COMPONENT_NODE_COUNT)
-    _, indices = PositionTree(nodes[connected_indices]).find_nearest(positions)
-    return connected_indices[indices]
+def measure_routes_km(shores: Positions, stations: Positions) -> NDArray[np.float32]:
+    """Return the distances by water, of shape (shore, station). Infinity is out of reach."""
+    terminals = np.vstack([shores, stations])
+    nodes, graph = build_water_graph(shores, terminals)
+    _, node_indices = PositionTree(nodes).find_nearest(terminals)
+    shore_nodes, station_nodes = np.split(node_indices, [len(shores)])
+    routes_km = np.empty((len(shores), len(stations)), dtype=np.float32)
+    for index, node in enumerate(tqdm(station_nodes, unit=" stations", disable=None)):
+        routes_km[:, index] = dijkstra(graph, indices=node, limit=MAX_ROUTE_KM)[shore_nodes]
+    return routes_km
 
 
 def rank_tide_stations(shores: Positions) -> list[list[StationRoute]]:
     """Return up to `STATION_COUNT` stations for each shore, the best first."""
-    stations = [s for s in list_stations() if has_coastline_data(s.lat, s.lon)]
-    stations.sort(key=lambda station: (math.floor(station.lat), station.lon, station.id))
-    station_positions = np.array([(station.lat, station.lon) for station in stations])
-    positions = np.vstack([shores, station_positions])
-    terminals = np.array([move_offshore(lat, lon) for lat, lon in positions.tolist()]).round(5)
-    nodes, graph = build_water_graph(shores, terminals)
-    node_indices = snap_to_graph(nodes, graph, terminals)
-    shore_nodes, station_nodes = np.split(node_indices, [len(shores)])
-    gaps_km = compute_distance_km(*positions.T, *nodes[node_indices].T)
-    shore_gaps_km, station_gaps_km = np.split(gaps_km, [len(shores)])
-
-    routes_km = np.full((len(shores), len(stations)), np.inf, dtype=np.float32)
-    for index in tqdm(np.flatnonzero(station_gaps_km <= MAX_OFF_GRAPH_KM), disable=None):
-        distances_km = dijkstra(graph, indices=station_nodes[index], limit=MAX_ROUTE_KM)
-        routes_km[:, index] = distances_km[shore_nodes] + shore_gaps_km + station_gaps_km[index]
+    by_tile = sorted(list_stations(), key=lambda s: (math.floor(s.lat), s.lon, s.id))
+    terminals = {s: terminal for s in by_tile if (terminal := move_offshore(s.lat, s.lon))}
+    stations, station_terminals = list(terminals), np.array(list(terminals.values()))
+    positions = np.array([(station.lat, station.lon) for station in stations])
+    inland_km = compute_distance_km(*positions.T, *station_terminals.T)
+    penalties_km = INLAND_PENALTY_FACTOR * np.maximum(0, inland_km - INLAND_TOLERANCE_KM)
+    shore_terminals = np.array([move_offshore(lat, lon) for lat, lon in shores.tolist()])
 
     rankings = []
-    for shore_routes_km in routes_km:
-        costs = shore_routes_km + station_gaps_km * OFF_GRAPH_PENALTY_FACTOR
+    for routes_km in measure_routes_km(shore_terminals, station_terminals) + inland_km:
+        costs = routes_km + penalties_km
         indices = np.argsort(costs, kind="stable")[:STATION_COUNT]
         rankings.append(
             [
-                StationRoute(id=stations[i].id, distance_km=round(float(shore_routes_km[i]), 1))
+                StationRoute(id=stations[i].id, distance_km=round(float(routes_km[i]), 1))
                 for i in indices
                 if costs[i] < costs[indices[0]] + MAX_ALTERNATIVE_DETOUR_KM
             ]

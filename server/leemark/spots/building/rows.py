@@ -18,7 +18,8 @@ from leemark.spots.shore_spots import ROWS_PER_DEGREE
 SETTLEMENT_RADIUS_KM = 12
 OFFSHORE_KM = 0.01
 MIN_ISLAND_KM2 = 0.1
-FREE_CANDIDATE_COUNT = 40
+MAX_FREE_DISTANCE_KM = 20
+FREE_CANDIDATE_COUNT = 120
 
 
 def compute_shore_spots(areas: PositionTree) -> tuple[Positions, NDArray[np.int_]]:
@@ -42,16 +43,16 @@ def assign_areas(
     """Return each spot's area index and free flag.
 
     A spot belongs to the nearest area, unless a neighbour in its region takes it as a free spot.
+    The areas choose their free spots in the order of `areas`.
     """
     _, area_indices = PositionTree(areas).find_nearest(spots)
     distances_km, spot_indices = PositionTree(spots).find_nearest(areas, FREE_CANDIDATE_COUNT)
     is_free = np.zeros(len(spots), dtype=bool)
-    # The areas with the fewest spots have the least choice, so they choose first.
-    for area_index in np.argsort(np.bincount(area_indices, minlength=len(areas)), kind="stable"):
+    for area_index in range(len(areas)):
         nearby = spot_indices[area_index]
         is_available = (
             ~is_free[nearby]
-            & (distances_km[area_index] <= SETTLEMENT_RADIUS_KM)
+            & (distances_km[area_index] <= MAX_FREE_DISTANCE_KM)
             & (region_codes[area_indices[nearby]] == region_codes[area_index])
         )
         candidates = nearby[is_available]
@@ -67,7 +68,7 @@ def assign_areas(
 
 
 def build_spot_rows() -> list[dict[str, Any]]:
-    areas = list(read_bundle(AREAS_PATH))
+    areas = sorted(read_bundle(AREAS_PATH), key=lambda area: -int(area["population"]))
     area_positions = np.array([(area["lat"], area["lon"]) for area in areas], dtype=float)
     region_codes = np.array([area["region_code"] for area in areas])
     positions, exposures = compute_shore_spots(PositionTree(area_positions))
