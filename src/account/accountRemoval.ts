@@ -3,8 +3,6 @@ import { hasPendingProfileChanges, synchronizeProfile } from "@/account/profile"
 import { deleteMe, signOut } from "@/api/generated";
 import { loadTokens } from "@/api/tokens";
 import { eraseAccountStorage, readDatabase } from "@/database/accountStorage";
-import { MAP_DIRECTORY } from "@/map/storedResponses";
-import { getServices } from "@/services/services";
 import { resetPersistedStates } from "@/state/persistedState";
 import { stopAccountSync, syncNow } from "@/sync/accountSync";
 import { countUnsyncedRecords } from "@/sync/syncState";
@@ -20,9 +18,6 @@ async function eraseLocalAccount(): Promise<void> {
   stopAccountSync();
   await leaveAccount();
   if (accountId) await eraseAccountStorage(accountId);
-  const { files, notifications } = getServices();
-  await files.removeDirectory(MAP_DIRECTORY);
-  await Promise.all((await notifications.listScheduledIds()).map((id) => notifications.cancel(id)));
 }
 
 /** Works offline: a refresh token that is not revoked expires on the server by itself. */

@@ -3,6 +3,8 @@ import { proxy } from "valtio";
 import type { Area, Credentials, User } from "@/api/generated";
 import { clearQueryCache } from "@/api/queryPersistence";
 import { clearTokens, saveTokens, tokenState } from "@/api/tokens";
+import { MAP_DIRECTORY } from "@/map/storedResponses";
+import { getServices } from "@/services/services";
 import { createPersistedState, resetPersistedStates } from "@/state/persistedState";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
@@ -20,12 +22,15 @@ export function setOfflineAccess(isGranted: boolean): void {
   offlineAccessState.isGranted = isGranted;
 }
 
-/** Leaves the account's screens and resets its stores. Its database and photos are kept. */
+/** Leaves the account's screens and clears its caches. Its database and photos are kept. */
 export async function leaveAccount(): Promise<void> {
   setOfflineAccess(false);
   await clearTokens();
   await resetPersistedStates("account");
   await clearQueryCache();
+  const { files, notifications } = getServices();
+  await files.removeDirectory(MAP_DIRECTORY);
+  await Promise.all((await notifications.listScheduledIds()).map((id) => notifications.cancel(id)));
 }
 
 export async function enterAccount(credentials: Credentials, homeArea: Area): Promise<void> {

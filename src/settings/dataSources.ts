@@ -11,7 +11,7 @@ export const DATA_SOURCE_GROUPS = [
     isImported: false,
     sources: [
       { name: "NOAA CO-OPS", licence: null },
-      { name: "TICON-4 (DGFI-TUM)", licence: "CC BY 4.0" },
+      { name: "TICON-4: Hart-Davis, Dettmering, Seitz (2025)", licence: "CC BY 4.0" },
       { name: "Kartverket", licence: "CC BY 4.0" },
     ],
   },
@@ -20,6 +20,7 @@ export const DATA_SOURCE_GROUPS = [
     isImported: false,
     sources: [
       { name: "© OpenStreetMap contributors", licence: "ODbL 1.0" },
+      { name: "GSHHG", licence: "LGPL" },
       { name: "GeoNames", licence: "CC BY 4.0" },
       { name: "Natural Earth", licence: null },
       { name: "NOAA ETOPO5", licence: null },

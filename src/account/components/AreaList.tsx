@@ -1,3 +1,5 @@
+import { useTranslation } from "react-i18next";
+
 import type { Area } from "@/api/generated";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
@@ -10,7 +12,11 @@ interface Props {
 }
 
 export function AreaList({ title, areas, onSelect }: Props) {
+  const { t } = useTranslation("account");
   const { formatDistance } = useUnitFormatter();
+  const countryNames: Partial<Record<string, string>> = t("countries", { returnObjects: true });
+  const describeRegion = ({ name, subdivision, countryCode }: Area) =>
+    [subdivision !== name && subdivision, countryNames[countryCode]].filter(Boolean).join(", ");
   return (
     <ListSection title={title}>
       {areas.map((area) => (
@@ -18,7 +24,7 @@ export function AreaList({ title, areas, onSelect }: Props) {
           key={area.id}
           icon="map-marker-outline"
           title={area.name}
-          subtitle={[area.subdivision, area.countryCode].filter(Boolean).join(", ")}
+          subtitle={describeRegion(area)}
           value={area.distanceKm === null ? undefined : formatDistance(area.distanceKm).text}
           onPress={() => onSelect(area)}
         />

@@ -28,6 +28,6 @@ export function BenefitList() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.sm },
+  list: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });

@@ -10,7 +10,7 @@ import { IconButton } from "@/ui/IconButton";
 import { closeScreen } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
 
-const WAVE_HEIGHT = 64;
+const WAVE_HEIGHT = 48;
 
 export function PaywallHero() {
   const { t } = useTranslation(["subscription", "common"]);
@@ -18,7 +18,7 @@ export function PaywallHero() {
   const gradientId = useId();
   const topInset = useSafeAreaInsets().top;
   return (
-    <View>
+    <View style={styles.hero}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -38,6 +38,7 @@ export function PaywallHero() {
             label={t("common:actions.close")}
             color="onHero"
             fill="heroControl"
+            style={styles.closeButton}
             onPress={closeScreen}
           />
         </View>
@@ -56,8 +57,20 @@ export function PaywallHero() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  topRow: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-between" },
+  hero: { flexGrow: 2, maxHeight: 380 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  closeButton: { alignSelf: "flex-start" },
+  topRow: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+  },
   // The overlap hides the hairline that pixel rounding leaves under the gradient.
   waves: { marginBottom: -1 },
 });
