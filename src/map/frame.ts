@@ -30,6 +30,7 @@ export interface FrameInput {
 }
 
 export interface Frame {
+  land: ScreenLine[];
   landPath: string;
   /** From shallow to deep, which is the painting order. */
   bands: { depthM: number; path: string }[];
@@ -134,6 +135,7 @@ export function buildFrame(input: FrameInput, vertexBudget: number): Frame {
     (tolerance) => projectLayers(input, cells, tolerance),
   );
   return {
+    land,
     landPath: formatPath(land),
     bands: bands.map(({ depthM, rings }) => ({ depthM, path: formatPath(rings) })),
     contourPath: formatPath(contours.flatMap(({ lines }) => lines)),

@@ -1,8 +1,8 @@
 /** Chooses the place names and depth figures that fit without touching each other or a pin. */
 import type { BaseTile } from "@/map/baseMap";
 import { isOnScreen, type Point, type Viewport } from "@/map/camera";
-import type { Contour } from "@/map/frame";
-import { type Box, doBoxesOverlap } from "@/map/paths";
+import type { Contour, Frame } from "@/map/frame";
+import { type Box, doBoxesOverlap, isInsideRings, type ScreenLine } from "@/map/paths";
 import { getTileTransform } from "@/map/tiles";
 
 export type LabelKind = "city" | "town" | "depth";
@@ -12,8 +12,9 @@ export const LABEL_FONT_SIZES: Record<LabelKind, number> = { city: 14, town: 12,
 const LABEL_LIMITS = { place: 18, depth: 12 };
 const CITY_RANK = 47;
 const CHARACTER_WIDTH_PER_FONT_SIZE = 0.58;
-const PIN_RADIUS = 14;
+const PIN_RADIUS = 15;
 const LABEL_GAP = 14;
+const PLACE_OFFSETS = [0, 32, -32].flatMap((x) => [0, -14, 14, -28, 28].map((y) => ({ x, y })));
 const MIN_LABELLED_CONTOUR_LENGTH = 120;
 
 function createBox({ x, y }: Point, halfWidth: number, halfHeight: number): Box {
@@ -36,39 +37,39 @@ export function listPlaceCandidates(tiles: BaseTile[], viewport: Viewport): Labe
     .filter((place) => isOnScreen(place, viewport))
     .sort((first, second) => second.rank - first.rank)
     .map(({ x, y, name, rank }) =>
-      [0, -14, 14, -26, 26].map((offset) => ({
-        x,
-        y: y + offset,
+      PLACE_OFFSETS.map((offset) => ({
+        x: x + offset.x,
+        y: y + offset.y,
         text: name,
         kind: rank >= CITY_RANK ? "city" : "town",
       })),
     );
 }
 
-/** Returns, for each long contour line, positions along it. */
+function measureLength(line: ScreenLine): number {
+  return line
+    .slice(1)
+    .reduce((sum, [x, y], index) => sum + Math.hypot(x - line[index][0], y - line[index][1]), 0);
+}
+
+/** Returns positions along each long contour line. A grid's contour can run under the land. */
 export function listDepthCandidates(
-  contours: Contour[],
+  { contours, land }: Pick<Frame, "contours" | "land">,
   formatDepth: (contour: Contour) => string,
 ): Label[][] {
   return contours
-    .flatMap((contour) => contour.lines.map((line) => ({ contour, line })))
-    .map(({ contour, line }) => ({
-      contour,
-      line,
-      length: line
-        .slice(1)
-        .reduce(
-          (sum, [x, y], index) => sum + Math.hypot(x - line[index][0], y - line[index][1]),
-          0,
-        ),
-    }))
+    .filter(({ depthM }) => depthM > 0)
+    .flatMap((contour) =>
+      contour.lines.map((line) => ({ contour, line, length: measureLength(line) })),
+    )
     .filter(({ length }) => length >= MIN_LABELLED_CONTOUR_LENGTH)
     .sort((first, second) => second.length - first.length)
+    .slice(0, 2 * LABEL_LIMITS.depth)
     .map(({ contour, line }) =>
-      [0.5, 0.3, 0.7].map((fraction) => {
-        const [x, y] = line[Math.floor(line.length * fraction)];
-        return { x, y, kind: "depth", text: formatDepth(contour) };
-      }),
+      [0.5, 0.3, 0.7]
+        .map((fraction) => line[Math.floor(line.length * fraction)])
+        .map(([x, y]): Label => ({ x, y, kind: "depth", text: formatDepth(contour) }))
+        .filter((label) => !isInsideRings(label, land)),
     );
 }
 

@@ -68,6 +68,20 @@ export function projectLines(
   );
 }
 
+/** Applies SVG's nonzero fill rule. */
+export function isInsideRings({ x, y }: Point, rings: ScreenLine[]): boolean {
+  let windingNumber = 0;
+  for (const ring of rings) {
+    ring.forEach(([startX, startY], index) => {
+      const [endX, endY] = ring[(index + 1) % ring.length];
+      if (startY > y === endY > y) return;
+      const crossingX = startX + ((y - startY) / (endY - startY)) * (endX - startX);
+      if (crossingX > x) windingNumber += Math.sign(endY - startY);
+    });
+  }
+  return windingNumber !== 0;
+}
+
 export function countVertices(lines: ScreenLine[]): number {
   return lines.reduce((sum, line) => sum + line.length, 0);
 }

@@ -1,4 +1,4 @@
-import { type Camera,getMetresPerPoint, unprojectPoint } from "@/map/camera";
+import { type Camera, getMetresPerPoint, unprojectPoint } from "@/map/camera";
 import type { UnitFormatter } from "@/units/unitFormatter";
 
 const MAX_WIDTH = 96;

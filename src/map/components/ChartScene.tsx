@@ -7,7 +7,7 @@ import { ChartLabels } from "@/map/components/ChartLabels";
 import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
 import { FramePaths } from "@/map/components/FramePaths";
 import { OverlayPaths } from "@/map/components/OverlayPaths";
-import { buildFrame, type Contour, type FrameInput, VERTEX_BUDGETS } from "@/map/frame";
+import { buildFrame, type Contour, type Frame, type FrameInput, VERTEX_BUDGETS } from "@/map/frame";
 import { listDepthCandidates, listPlaceCandidates, placeLabels } from "@/map/labels";
 import type { ChartOverlays, ChartPin } from "@/map/overlays";
 import { SIZE } from "@/theme/metrics";
@@ -16,7 +16,7 @@ import { useUnitFormatter } from "@/units/unitFormatter";
 
 type Props = FrameInput & ChartOverlays;
 
-function ChartMarkers({ contours, ...props }: Props & { contours: Contour[] }) {
+function ChartMarkers({ frame, ...props }: Props & { frame: Frame }) {
   const { viewport, baseTiles, pins = [], ownPosition } = props;
   const { t } = useTranslation("map");
   const colors = useColors();
@@ -37,10 +37,10 @@ function ChartMarkers({ contours, ...props }: Props & { contours: Contour[] }) {
     .filter((pin) => isOnScreen(pin, viewport, SIZE.touchTarget / 2));
 
   const formatDepth = ({ depthM, isApproximate }: Contour) =>
-    (isApproximate ? "~" : "") + units.formatQuantity("height", depthM, 0).text;
+    (isApproximate ? "≈" : "") + units.formatQuantity("height", depthM, 0).text;
   const candidates = {
     place: listPlaceCandidates(baseTiles, viewport),
-    depth: listDepthCandidates(contours, formatDepth),
+    depth: listDepthCandidates(frame, formatDepth),
   };
 
   return (
@@ -74,7 +74,7 @@ export function ChartScene(props: Props) {
         <FramePaths frame={frame} />
         <OverlayPaths lines={lines} circles={circles} viewport={viewport} />
       </Svg>
-      <ChartMarkers {...props} contours={frame.contours} />
+      <ChartMarkers {...props} frame={frame} />
     </View>
   );
 }

@@ -1,5 +1,7 @@
 import { Text, View } from "react-native";
 
+import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
+import { SpotSymbol } from "@/map/components/SpotSymbol";
 import { useChartPalette } from "@/map/palette";
 import { SHELTER_STYLES, SHELTERS } from "@/map/shelterStyles";
 import type { SpotGroup } from "@/map/spotGroups";
@@ -7,10 +9,12 @@ import { RADIUS } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { Icon } from "@/ui/Icon";
 
+const STACK_LIMIT = 9;
+
 const formatCount = (count: number) => (count < 1000 ? count : `${Math.floor(count / 1000)}k`);
 
 /** The ring's four sides show the quartiles of the members' shelter. */
-export function ClusterSymbol({ group: { spotCount, readings } }: { group: SpotGroup }) {
+function CountSymbol({ group: { spotCount, readings } }: { group: SpotGroup }) {
   const styles = useStyles();
   const palette = useChartPalette();
   const colors = SHELTERS.flatMap((shelter) =>
@@ -44,6 +48,25 @@ export function ClusterSymbol({ group: { spotCount, readings } }: { group: SpotG
   );
 }
 
+/** A few spots of one type and one shelter are a stack of their pin; others are a count. */
+export function ClusterSymbol({ group }: { group: SpotGroup }) {
+  const styles = useStyles();
+  const palette = useChartPalette();
+  const kinds = new Set(group.readings.map(({ spot, shelter }) => `${spot.type} ${shelter}`));
+  const isStack =
+    kinds.size === 1 && group.readings.length === group.spotCount && group.spotCount <= STACK_LIMIT;
+  if (!isStack) return <CountSymbol group={group} />;
+  const [{ spot, shelter }] = group.readings;
+  return (
+    <>
+      <View style={styles.lowerPin}>
+        <ChartPinSymbol color={palette[SHELTER_STYLES[shelter].color]} size={24} />
+      </View>
+      <SpotSymbol type={spot.type} shelter={shelter} />
+    </>
+  );
+}
+
 export function LockedSymbol({ spotCount }: { spotCount: number }) {
   const styles = useStyles();
   return (
@@ -64,6 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3.5,
     backgroundColor: colors.card,
   },
+  lowerPin: { position: "absolute", transform: [{ translateX: 4 }, { translateY: -4 }] },
   count: { fontSize: 12, fontWeight: "700", color: colors.text },
   locked: {
     flexDirection: "row",

@@ -100,9 +100,10 @@ export function MapHeader({ mapTime, spots, layerMessages, isFiltered, onFilterC
         {status && status !== "error" && (
           <MapMessage icon={STATUS_ICONS[status]} text={t(`status.${status}`)} />
         )}
-        {Object.values(layerMessages).map(
-          (text) => text && <MapMessage key={text} icon="layers-off-outline" text={text} />,
-        )}
+        {status !== "offline" &&
+          Object.values(layerMessages).map(
+            (text) => text && <MapMessage key={text} icon="layers-off-outline" text={text} />,
+          )}
       </View>
       {status === "error" && (
         <Chip isFloating icon="refresh" label={t("status.error")} onPress={spots.retry} />

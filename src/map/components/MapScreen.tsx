@@ -1,5 +1,4 @@
 import type BottomSheet from "@gorhom/bottom-sheet";
-import { useLocalSearchParams } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,11 +14,11 @@ import { MapHeader } from "@/map/components/MapHeader";
 import { MapSheet } from "@/map/components/MapSheet";
 import { SpotSummary } from "@/map/components/SpotSummary";
 import { useLayerMessages } from "@/map/hooks/useLayerMessages";
+import { useMapLink } from "@/map/hooks/useMapLink";
 import { type SpotSelection, useMapSpots } from "@/map/hooks/useMapSpots";
 import { useMapTime } from "@/map/hooks/useMapTime";
 import { useOwnPosition } from "@/map/hooks/useOwnPosition";
 import { useSpotPins } from "@/map/hooks/useSpotPins";
-import { parseMapLink } from "@/map/mapLinks";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { IconButton } from "@/ui/IconButton";
 
@@ -129,10 +128,10 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
 /** A link or a new home area starts the map afresh at that position. */
 export function MapScreen() {
   const homeArea = useHomeArea();
-  const link = parseMapLink(useLocalSearchParams());
+  const { link, linkCount } = useMapLink(homeArea.id);
   return (
     <SpotMap
-      key={JSON.stringify([homeArea.id, link])}
+      key={`${homeArea.id} ${linkCount}`}
       center={link ?? homeArea}
       zoom={link?.zoom ?? HOME_ZOOM}
       initialSelection={link?.spotId ? { ...link, id: link.spotId } : null}

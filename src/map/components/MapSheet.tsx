@@ -18,6 +18,7 @@ interface Props {
 }
 
 const MAX_HEIGHT_FRACTION = 0.62;
+const HANDLE_HEIGHT = 24;
 
 export function MapSheet({
   ref,
@@ -28,6 +29,7 @@ export function MapSheet({
   children,
 }: Props) {
   const styles = useStyles();
+  const maxHeight = mapHeight * MAX_HEIGHT_FRACTION;
 
   useFocusEffect(
     useCallback(() => {
@@ -44,14 +46,18 @@ export function MapSheet({
       ref={ref}
       accessible={false}
       enablePanDownToClose
-      maxDynamicContentSize={mapHeight * MAX_HEIGHT_FRACTION}
+      maxDynamicContentSize={maxHeight}
       animatedPosition={animatedTop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      onChange={(index, top) => onHeightChange(index < 0 ? 0 : mapHeight - top)}
       onClose={onClose}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
+      <BottomSheetScrollView
+        contentContainerStyle={styles.content}
+        onContentSizeChange={(_, height) =>
+          onHeightChange(Math.min(height + HANDLE_HEIGHT, maxHeight))
+        }
+      >
         {children}
       </BottomSheetScrollView>
     </BottomSheet>

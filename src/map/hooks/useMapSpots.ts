@@ -48,6 +48,7 @@ export function useMapSpots({ viewport, mapTime, selection, isFiltered }: Option
     ...readings,
     ...listSpotReadings(selectionTiles, time, currentTime),
   ].find(({ spot }) => spot.id === selection?.id);
+  const day = tiles.find(({ hours }) => findHourIndex(hours, time) >= 0);
 
   return {
     readings: isFiltered ? readings.filter(({ shelter }) => shelter === "green") : readings,
@@ -57,9 +58,10 @@ export function useMapSpots({ viewport, mapTime, selection, isFiltered }: Option
     /** The spot whose weather the map's header shows. */
     referenceReading:
       selectedReading ?? (viewport ? findCentralReading(readings, viewport) : undefined),
-    day: tiles.find(({ hours }) => findHourIndex(hours, time) >= 0),
+    day,
     status: getSpotStatus({
-      isComplete,
+      // Online, the spots stored for another day only stand in until this day arrives.
+      isComplete: isComplete && (day !== undefined || !isOnline),
       isError,
       isOnline,
       isFiltered,

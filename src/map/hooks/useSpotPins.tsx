@@ -8,6 +8,8 @@ import type { ChartPin } from "@/map/overlays";
 import { createSingleGroup, GROUP_RADII, groupSpots, type SpotGroup } from "@/map/spotGroups";
 import type { MapSpot, SpotReading } from "@/map/spotReadings";
 import type { SpotTile } from "@/map/spotTiles";
+import { formatSpotName } from "@/spots/spotName";
+import { useUnitFormatter } from "@/units/unitFormatter";
 
 interface Options {
   viewport: Viewport | null;
@@ -24,12 +26,15 @@ const UNCLUSTERED_ZOOM = 15.5;
 export function useSpotPins(options: Options): ChartPin[] {
   const { viewport, readings, clusters, selectedReading, onSpotPress, onClusterPress } = options;
   const { t } = useTranslation("map");
+  const units = useUnitFormatter();
   if (!viewport) return [];
 
   const createSpotPin = ({ spot, shelter }: SpotReading, isSelected: boolean): ChartPin => ({
     id: spot.id,
     position: spot,
-    label: [spot.name, t(`spotTypes.${spot.type}`), t(`shelter.${shelter}`)].join(", "),
+    label: [formatSpotName(spot, units), t(`spotTypes.${spot.type}`), t(`shelter.${shelter}`)].join(
+      ", ",
+    ),
     symbol: <SpotSymbol type={spot.type} shelter={shelter} isSelected={isSelected} />,
     onPress: () => onSpotPress(spot),
   });

@@ -3,8 +3,6 @@ import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { queryClient } from "@/api/queryClient";
 import { readResponse, refreshResponse, type StoredRequest } from "@/map/storedResponses";
 
-const MEMORY_RETENTION_MS = 60_000;
-
 function combineReads<Value>(results: UseQueryResult<Value | null>[]) {
   return {
     values: results.flatMap(({ data }) => (data ? [data] : [])),
@@ -20,7 +18,10 @@ function combineRefreshes(results: UseQueryResult[]) {
   };
 }
 
-/** Returns what the phone has stored at once, and replaces what is stale in the background. */
+/**
+ * Returns what the phone has stored at once, and replaces what is stale in the background.
+ * A response stays in memory only while it is in view.
+ */
 export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Value>[]) {
   const getReadKey = ({ key, variant }: StoredRequest<Body, Value>) => ["mapRead", key, variant];
 
@@ -30,7 +31,7 @@ export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Va
       queryKey: getReadKey(request),
       queryFn: () => readResponse(request),
       networkMode: "always" as const,
-      gcTime: MEMORY_RETENTION_MS,
+      gcTime: 0,
       structuralSharing: false,
     })),
   });
@@ -45,7 +46,7 @@ export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Va
         return null;
       },
       enabled: readFlags[index],
-      gcTime: MEMORY_RETENTION_MS,
+      gcTime: 0,
       refetchInterval: request.maxAgeMs,
     })),
   });
