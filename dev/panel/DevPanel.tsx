@@ -3,6 +3,7 @@ import { computeDestinationPoint } from "geolib";
 import { useState } from "react";
 import { Modal, ScrollView } from "react-native";
 
+import { addDemoLogbook } from "@/dev/demoLogbook";
 import { advanceClock, setAirplaneMode, setClockOffset, signInAsTestLogin } from "@/dev/devActions";
 import { devServices, fakeBilling } from "@/dev/devServices";
 import { devState } from "@/dev/devState";
@@ -75,6 +76,7 @@ export function DevPanel() {
           <ListSection title="Test logins">
             {createRow("Free angler", () => signInAsTestLogin("free"))}
             {createRow("Pro angler", () => signInAsTestLogin("pro"))}
+            {createRow("Add a demo logbook to this account", () => addDemoLogbook())}
           </ListSection>
           <ListSection title="Next purchase">
             {createRow("Is cancelled", () =>
