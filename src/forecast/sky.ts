@@ -23,7 +23,7 @@ export interface Sky {
   rain: number;
 }
 
-const GLOW_OPACITIES = [0.12, 0.5, 0.85, 0.55, 0.35];
+const GLOW_OPACITIES = [0.12, 0.5, 0.85, 0.45, 0.22];
 
 function interpolate<Value extends string | number>(
   input: number,

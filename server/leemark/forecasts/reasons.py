@@ -53,7 +53,7 @@ class Reason:
 
 def find_main_cause(scores: Scores, window: Window) -> LimitCause | ScoreCause:
     """Return the limit on the best hours, or else the term that lost the most points."""
-    limit = scores.limits.table[scores.limits.indices[0, window.best_hours].max()]
+    limit = scores.limits.table[int(scores.limits.indices[0, window.best_hours].max())]
     is_lost_anyway = limit.cause == LimitCause.NO_WAVE_DATA and window.result == VerdictResult.NO
     if limit.cause and not is_lost_anyway:
         return limit.cause

@@ -68,14 +68,19 @@ def test_clock_change_days_in_london(
 
 
 @pytest.mark.parametrize(
-    ("name", "file_name", "run_time"),
+    ("name", "file_name", "run_time", "has_gale"),
     [
-        ("Brest", "gfs_biscay_20251129T06_384h.grb2", "2025-11-29T06:00:00Z"),
-        ("Cuxhaven", "icon_eu_ewam_german_bight_20260606T00_120h.grb2", "2026-06-06T00:00:00Z"),
+        ("Brest", "gfs_biscay_20251129T06_384h.grb2", "2025-11-29T06:00:00Z", True),
+        (
+            "Cuxhaven",
+            "icon_eu_ewam_german_bight_20260606T00_120h.grb2",
+            "2026-06-06T00:00:00Z",
+            False,
+        ),
     ],
 )
 def test_no_window_overlaps_a_gale_in_a_real_run(
-    pro_user, dataset_directory, time_machine, name, file_name, run_time
+    pro_user, dataset_directory, time_machine, name, file_name, run_time, has_gale
 ):
     time_machine.move_to(run_time, tick=False)
     area = create_town(name)
@@ -89,4 +94,5 @@ def test_no_window_overlaps_a_gale_in_a_real_run(
     ]
     assert verdicts[1]["weatherCoverage"] != "tides_only"
     assert windows
+    assert bool(gale_times) is has_gale
     assert not [time for time in gale_times for start, end in windows if start <= time <= end]

@@ -24,7 +24,7 @@ interface Props {
   onSelect: (date: string) => void;
 }
 
-const GAP = 5;
+const GAP = 3;
 
 export function DayChips({ verdicts, selectedDate, isStale, currentTime, onSelect }: Props) {
   const { t, time } = useFormatters();

@@ -33,6 +33,8 @@ import { DepartureBanner } from "@/tides/components/DepartureBanner";
 import { TIDE_CURVE_HEIGHT } from "@/tides/components/TideCurve";
 import { useTideTable } from "@/tides/hooks/useTideTable";
 import { EmptyState } from "@/ui/EmptyState";
+import { ListRow } from "@/ui/ListRow";
+import { ListSection } from "@/ui/ListSection";
 import { QueryFallback } from "@/ui/QueryFallback";
 
 function openDay(date: string): void {
@@ -136,6 +138,15 @@ export function HomeScreen() {
             />
           )}
           {currentHour && <CurrentReadings hour={currentHour} />}
+          {table?.station && (
+            <ListSection>
+              <ListRow
+                icon="calendar-month"
+                title={t("day.tideTable")}
+                onPress={() => router.push("/tides")}
+              />
+            </ListSection>
+          )}
         </View>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}

@@ -116,9 +116,9 @@ const CELL = { flexDirection: "row", alignItems: "center", gap: SPACING.xs } as 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", minHeight: SIZE.touchTarget + SPACING.xs },
   time: { ...CELL, flex: 62 },
-  tide: { ...CELL, flex: 60 },
-  wind: { ...CELL, flex: 78 },
-  swell: { ...CELL, flex: 56 },
+  tide: { ...CELL, flex: 65 },
+  wind: { ...CELL, flex: 72 },
+  swell: { ...CELL, flex: 57 },
   score: { ...CELL, justifyContent: "center", width: 42 },
   scorePill: { paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
 });

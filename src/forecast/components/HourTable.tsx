@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -17,16 +18,18 @@ interface Props {
   currentTime: number;
 }
 
-const HOUR_MS = 3_600_000;
-
 export function HourTable({ hours, bestStart, isStale, currentTime }: Props) {
   const { t } = useTranslation("forecast");
-  const [isPastShown, setIsPastShown] = useState(false);
-  const remainingHours = hours.filter(({ time }) => Date.parse(time) + HOUR_MS > currentTime);
-  const [expandedTime, setExpandedTime] = useState(
-    remainingHours.find(({ time }) => bestStart && time >= bestStart)?.time,
+  const [isWholeDayShown, setIsWholeDayShown] = useState(false);
+  // The table starts at the first hour that is neither past nor before dawn.
+  const firstIndex = hours.findIndex(
+    ({ time, isEligible }) => isEligible && Date.parse(time) + millisecondsInHour > currentTime,
   );
-  const visibleHours = isPastShown ? hours : remainingHours;
+  const laterHours = hours.slice(Math.max(firstIndex, 0));
+  const [expandedTime, setExpandedTime] = useState(
+    laterHours.find(({ time }) => bestStart && time >= bestStart)?.time,
+  );
+  const visibleHours = isWholeDayShown ? hours : laterHours;
   return (
     <Card style={styles.card}>
       <HourRowHeader />
@@ -37,7 +40,7 @@ export function HourTable({ hours, bestStart, isStale, currentTime }: Props) {
             variant="text"
             size="small"
             label={t("day.earlierHours")}
-            onPress={() => setIsPastShown(true)}
+            onPress={() => setIsWholeDayShown(true)}
           />
         </>
       )}

@@ -5,6 +5,7 @@ import type { ConditionHour } from "@/api/generated";
 import { getScoreTone } from "@/forecast/verdictDays";
 import { shiftToLocalTime } from "@/i18n/localTime";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
+import { useHeroColors } from "@/theme/heroColors";
 import { SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { TONES } from "@/theme/tones";
@@ -24,13 +25,15 @@ export function ScoreBars({ hours, isStale }: Props) {
   const { t } = useTranslation("forecast");
   const { formatTime } = useTimeFormatter();
   const colors = useColors();
+  // The text colours of the light theme are too dull for a filled bar.
+  const barColors = useHeroColors();
   return (
     <View accessible role="img" aria-label={t("day.scoreBars")} style={styles.bars}>
       {hours.map(({ time, utcOffsetMinutes, score, isEligible }) => {
         const localHour = shiftToLocalTime(time, utcOffsetMinutes).getHours();
         const height = MIN_BAR_HEIGHT + (score / 100) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
         const backgroundColor = isEligible
-          ? colors[TONES[getScoreTone(score, isStale)].color]
+          ? barColors[TONES[getScoreTone(score, isStale)].color]
           : colors.border;
         return (
           <View key={time} style={styles.column}>

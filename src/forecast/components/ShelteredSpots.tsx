@@ -1,19 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useIsPro, useUser } from "@/account/accountState";
 import type { ShelteredSpot } from "@/api/generated";
 import { ShelterRose } from "@/forecast/components/ShelterRose";
 import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { createShelteredSpotsQuery } from "@/forecast/queries";
+import { formatSpotName } from "@/spots/spotName";
 import { SPACING } from "@/theme/metrics";
 import { useChosenStationId } from "@/tides/stationChoice";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { ListRow } from "@/ui/ListRow";
-import { StatusBadge } from "@/ui/StatusBadge";
+import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
 
 interface Props {
   areaId: string;
@@ -23,27 +24,30 @@ interface Props {
 function SuggestionRow({ areaId, date, suggestion }: Props & { suggestion: ShelteredSpot }) {
   const { t, time, units } = useFormatters();
   const { spot, window, distanceKm, windDirDeg } = suggestion;
-  const spotName = spot.name;
+  const spotName = formatSpotName(spot, units);
   const range = time.formatTimeRange(window.start, window.end, window.utcOffsetMinutes);
+  // A name generated from this area already states the distance.
+  const isDistanceInName = spot.nameParts !== null && spot.areaId === areaId;
+  const params = { date, areaId, spotId: spot.id, spotName };
   return (
-    <ListRow
-      title={spotName}
-      subtitle={`${units.formatDistance(distanceKm).text} · ${range}`}
-      leading={
-        <ShelterRose
-          bearingDeg={spot.seawardBearingDeg}
-          arcDeg={spot.exposureArcDeg}
-          windDirDeg={windDirDeg}
-        />
-      }
-      trailing={<StatusBadge tone="success" icon={null} label={t("sheltered.badge")} />}
-      onPress={() =>
-        router.push({
-          pathname: "/day/[date]",
-          params: { date, areaId, spotId: spot.id, spotName },
-        })
-      }
-    />
+    <Touchable style={styles.row} onPress={() => router.push({ pathname: "/day/[date]", params })}>
+      <ShelterRose
+        bearingDeg={spot.seawardBearingDeg}
+        arcDeg={spot.exposureArcDeg}
+        windDirDeg={windDirDeg}
+      />
+      <View style={styles.titles}>
+        <Text variant="strong">{spotName}</Text>
+        <Text variant="secondary" color="textMuted">
+          <Text variant="secondaryStrong" color="success">
+            {t("sheltered.badge")}
+          </Text>
+          {` ${range}`}
+          {!isDistanceInName && ` · ${units.formatDistance(distanceKm).text}`}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} color="textMuted" />
+    </Touchable>
   );
 }
 
@@ -83,5 +87,7 @@ export function ShelteredSpots({ areaId, date }: Props) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingVertical: SPACING.sm },
+  titles: { flex: 1 },
   message: { marginVertical: SPACING.sm },
 });

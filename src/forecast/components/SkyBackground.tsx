@@ -37,7 +37,8 @@ const CLOUDS = [
 export function SkyBackground({ conditions, glowPosition }: Props) {
   const colors = useColors();
   const id = useId();
-  const sky = useThemeName() !== "night" && conditions ? computeSky(conditions) : null;
+  const themeName = useThemeName();
+  const sky = themeName !== "night" && conditions ? computeSky(conditions) : null;
   return (
     <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
       <Defs>
@@ -58,6 +59,9 @@ export function SkyBackground({ conditions, glowPosition }: Props) {
       <Rect width="100%" height="100%" fill={`url(#${id}sky)`} />
       {sky && (
         <>
+          {themeName === "dark" && (
+            <Rect width="100%" height="100%" fill={colors.background} opacity={0.35} />
+          )}
           <Ellipse
             cx={`${glowPosition * 100}%`}
             cy="84%"

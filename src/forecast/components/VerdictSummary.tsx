@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import type { Verdict } from "@/api/generated";
 import { useFormatters } from "@/forecast/hooks/useFormatters";
-import { useHeroColors } from "@/theme/heroColors";
 import { getVerdictTone } from "@/forecast/verdictDays";
 import { describeHeadline, describeReason } from "@/forecast/verdictText";
+import { useHeroColors } from "@/theme/heroColors";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { TONES } from "@/theme/tones";
 import { Text } from "@/ui/Text";

@@ -39,7 +39,7 @@ interface Props {
   onRangeSelect?: (range: TimeRange) => void;
 }
 
-export const TIDE_CURVE_HEIGHT = 180;
+export const TIDE_CURVE_HEIGHT = 188;
 
 export function TideCurve(props: Props) {
   const { table, range, isOnHero = false, highlight, markers = [], catchTimes = [] } = props;
@@ -53,7 +53,7 @@ export function TideCurve(props: Props) {
   const points = sliceCurvePoints(table, range);
   if (points.length < 2) return null;
 
-  const frame = { width, height: TIDE_CURVE_HEIGHT, padding: EXTREME_LABEL_HEIGHT + 2 };
+  const frame = { width, height: TIDE_CURVE_HEIGHT, padding: EXTREME_LABEL_HEIGHT };
   const geometry = createCurveGeometry(points, range, frame);
   const { getX, getY } = geometry;
   const extremes = selectEventsInRange(table.extremes, range);

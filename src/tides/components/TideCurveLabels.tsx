@@ -21,7 +21,7 @@ interface Props {
   formatTime: (time: number) => string;
 }
 
-export const EXTREME_LABEL_HEIGHT = 46;
+export const EXTREME_LABEL_HEIGHT = 52;
 const LABEL_WIDTH = 68;
 const MAX_FONT_SCALE = 1.1;
 

@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { millisecondsInHour } from "date-fns/constants";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -18,7 +19,6 @@ interface Props {
 }
 
 const STEP_MS = 10 * 60_000;
-const HOUR_MS = 3_600_000;
 const READOUT_TIMEOUT_MS = 4000;
 const READOUT_WIDTH = 232;
 const DOT_SIZE = 16;
@@ -29,7 +29,8 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
   const styles = useStyles();
   const [time, setTime] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
-  const drag = useRef({ anchorTime: 0, lastTime: 0 });
+  // A screen reader's position does not time out with the visible read-out.
+  const [spokenHour, setSpokenHour] = useState(0);
   const { range, getX, getY, getHeight, width } = geometry;
 
   useEffect(() => {
@@ -40,14 +41,8 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
 
   const getTimeAt = (x: number) => Math.round(getX.invert(x) / STEP_MS) * STEP_MS;
 
-  function beginDrag(x: number) {
-    drag.current = { anchorTime: getTimeAt(x), lastTime: getTimeAt(x) };
-  }
-
-  function continueDrag(x: number) {
-    const { anchorTime, lastTime } = drag.current;
-    const nextTime = getTimeAt(x);
-    drag.current.lastTime = nextTime;
+  function continueDrag(x: number, lastX: number, anchorX: number) {
+    const [nextTime, lastTime, anchorTime] = [x, lastX, anchorX].map(getTimeAt);
     setTime(nextTime);
     if (extremeTimes.some((extreme) => extreme > lastTime !== extreme > nextTime)) {
       getServices().haptics.play("selection");
@@ -65,17 +60,14 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
     .runOnJS(true)
     .activeOffsetX([-6, 6])
     .failOffsetY([-14, 14])
-    .onBegin(({ x }) => beginDrag(x))
     .onStart(() => setIsDragging(true))
-    .onUpdate(({ x }) => continueDrag(x))
+    .onChange(({ x, changeX, translationX }) => continueDrag(x, x - changeX, x - translationX))
     .onFinalize(() => setIsDragging(false));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .onEnd(({ x }) => setTime(getTimeAt(x)));
 
-  // A screen reader's position does not time out with the visible read-out.
-  const [spokenHour, setSpokenHour] = useState(0);
-  const lastHour = Math.floor((range.end - range.start) / HOUR_MS);
+  const lastHour = Math.floor((range.end - range.start) / millisecondsInHour);
 
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)}>
@@ -83,7 +75,7 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
         accessible
         role="slider"
         aria-label={t("curve.label")}
-        aria-valuetext={describeTime(range.start + spokenHour * HOUR_MS).join(", ")}
+        aria-valuetext={describeTime(range.start + spokenHour * millisecondsInHour).join(", ")}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) => {
           const step = nativeEvent.actionName === "increment" ? 1 : -1;
