@@ -5,7 +5,7 @@ from typing import TypedDict
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy.sparse.csgraph import dijkstra
+from scipy.sparse.csgraph import connected_components, dijkstra
 from tqdm import tqdm
 
 from leemark.areas.building.water_graph import build_water_graph
@@ -22,6 +22,8 @@ MAX_ALTERNATIVE_DETOUR_KM = 60
 # Harbour gauges plot slightly inland. One farther inland may be up a creek, with another tide.
 INLAND_TOLERANCE_KM = 0.5
 INLAND_PENALTY_FACTOR = 10
+# Smaller waters are creeks that simplification has cut off. Their shores join the nearest water.
+MIN_COMPONENT_NODE_COUNT = 60
 
 
 class StationRoute(TypedDict):
@@ -39,10 +41,11 @@ def move_offshore(lat: float, lon: float) -> tuple[float, float] | None:
 
 def measure_routes_km(shores: Positions, stations: Positions) -> NDArray[np.float32]:
     """Return the distances by water, of shape (shore, station). Infinity is out of reach."""
-    terminals = np.vstack([shores, stations])
-    nodes, graph = build_water_graph(shores, terminals)
-    _, node_indices = PositionTree(nodes).find_nearest(terminals)
-    shore_nodes, station_nodes = np.split(node_indices, [len(shores)])
+    nodes, graph = build_water_graph(shores, terminals=np.vstack([shores, stations]))
+    _, labels = connected_components(graph, directed=False)
+    connected_nodes = np.flatnonzero(np.bincount(labels)[labels] >= MIN_COMPONENT_NODE_COUNT)
+    shore_nodes = connected_nodes[PositionTree(nodes[connected_nodes]).find_nearest(shores)[1]]
+    _, station_nodes = PositionTree(nodes).find_nearest(stations)
     routes_km = np.empty((len(shores), len(stations)), dtype=np.float32)
     for index, node in enumerate(tqdm(station_nodes, unit=" stations", disable=None)):
         routes_km[:, index] = dijkstra(graph, indices=node, limit=MAX_ROUTE_KM)[shore_nodes]

@@ -19,6 +19,7 @@ MAX_EDGE_LENGTH_KM = 50
 # Inlets that the coastline closes, each as a position in the lagoon and one at sea.
 MISSING_INLETS = {
     "Venice, Lido": [(45.41, 12.34), (45.40, 12.41)],
+    "Venice, Lido to Murano": [(45.465, 12.335), (45.40, 12.41)],
     "Venice, Malamocco": [(45.335, 12.29), (45.33, 12.36)],
 }
 
