@@ -12,15 +12,13 @@ export interface DaySummary {
   highestM: number | undefined;
 }
 
-const NEGLIGIBLE_SPRING_RANGE_M = 0.3;
-
 /** Returns `YYYY-MM`. */
 export function getMonth(localDate: string): string {
   return localDate.slice(0, 7);
 }
 
 export function isTideNegligible({ station }: TideTable): boolean {
-  return station !== null && station.springRangeM < NEGLIGIBLE_SPRING_RANGE_M;
+  return station?.isTideNegligible ?? false;
 }
 
 export function listMonths(table: TideTable): string[] {

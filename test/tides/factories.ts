@@ -16,6 +16,7 @@ export function buildStation(overrides: Partial<TideStation> = {}): TideStation 
     datum: "CD",
     source: "Test data",
     springRangeM: 4,
+    isTideNegligible: false,
     ...overrides,
   };
 }

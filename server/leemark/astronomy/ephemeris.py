@@ -8,12 +8,13 @@ import ephem
 import numpy as np
 from numpy.typing import NDArray
 
+from leemark.core.time_series import J2000_UNIX_S
+
 Body = Literal["Sun", "Moon"]
 
 # Interpolation over this interval displaces the moon by at most 0.02 degrees.
 SAMPLE_INTERVAL_S = 6 * 3600
 UNIX_EPOCH = ephem.Date("1970/1/1")
-J2000_UNIX_S = 946_728_000
 
 
 @dataclass(frozen=True)

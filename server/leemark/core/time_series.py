@@ -5,6 +5,9 @@ from numpy.typing import ArrayLike, NDArray
 
 Floats = NDArray[np.float64]
 
+# The epoch of astronomical polynomials: 2000-01-01 12:00.
+J2000_UNIX_S = 946_728_000
+
 
 def find_zero_crossings(times: Floats, values: Floats) -> tuple[Floats, Floats]:
     """Return the linearly interpolated times of the upward and of the downward crossings."""

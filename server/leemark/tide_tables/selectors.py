@@ -4,7 +4,7 @@ from typing import Any
 
 from leemark.areas.models import Area
 from leemark.tide_tables.errors import UnknownStationChoiceError
-from leemark.tides.prediction import get_spring_range
+from leemark.tides.prediction import NEGLIGIBLE_SPRING_RANGE_M, get_spring_range
 from leemark.tides.stations import TideStation, get_station
 
 MAX_EXACT_DISTANCE_KM = 25
@@ -39,6 +39,7 @@ def describe_station(area: Area, station: TideStation) -> dict[str, Any]:
         "datum": station.datum,
         "source": station.source,
         "springRangeM": round(get_spring_range(station), 2),
+        "isTideNegligible": get_spring_range(station) < NEGLIGIBLE_SPRING_RANGE_M,
     }
 
 

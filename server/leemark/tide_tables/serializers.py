@@ -38,6 +38,7 @@ class TideStationSerializer(ApiSerializer):
     datum = serializers.ChoiceField(TideDatum.choices)
     source = serializers.CharField(help_text="The credit to display.")  # type: ignore[assignment]  # DRF's metaclass removes declared fields from the class.
     spring_range_m = serializers.FloatField()
+    is_tide_negligible = serializers.BooleanField(help_text="True under a spring range of 0.3 m.")
 
 
 class TideStationListSerializer(ApiSerializer):

@@ -6,11 +6,10 @@ Tides (US Coast and Geodetic Survey Special Publication 98, 1958).
 
 import numpy as np
 
-from leemark.core.time_series import Floats
+from leemark.core.time_series import J2000_UNIX_S, Floats
 
 SECONDS_PER_DAY = 86_400
 SECONDS_PER_CENTURY = 36_525 * SECONDS_PER_DAY
-J2000_UNIX_S = 946_728_000
 
 # The Doodson arguments (tau, s, h, p, -N, p1) and a constant 90, in degrees: the value at J2000
 # and the change per Julian century. tau is the hour angle of the mean sun plus h minus s.

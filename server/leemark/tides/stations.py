@@ -37,10 +37,6 @@ class TideStation:
     harmonics: Harmonics
     offsets: TideOffsets | None
 
-    @property
-    def is_subordinate(self) -> bool:
-        return self.offsets is not None
-
 
 def get_station(station_id: str) -> TideStation:
     station = load_stations().station_by_id.get(station_id)

@@ -84,7 +84,10 @@ def test_springs_and_neaps_follow_the_moon_quarters(api_client, area):
 def test_negligible_tide_has_no_springs_or_neaps(api_client):
     area = AreaFactory(tide_station_id=station_ids.MARSEILLE, tide_station_distance_km=2)
 
-    assert list_marked_days(request_tides(api_client, area, days=30).json(), "springNeap") == {}
+    body = request_tides(api_client, area, days=30).json()
+
+    assert body["station"]["isTideNegligible"]
+    assert list_marked_days(body, "springNeap") == {}
 
 
 @pytest.mark.parametrize(("first_date", "is_sun_up"), [("2026-12-21", False), ("2026-06-21", True)])

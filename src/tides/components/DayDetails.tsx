@@ -21,14 +21,14 @@ interface Props {
 
 /** The part of a tide table row that opens on a tap: the curve, currents and markers. */
 export function DayDetails({ areaId, table, day, currentTime }: Props) {
-  const { t } = useTranslation(["tides", "common"]);
+  const { t } = useTranslation("tides");
   const { formatQuantity } = useUnitFormatter();
   const formatTime = useTableTime(table);
   const markers = useHeightMarkers(areaId);
   const range = getDayRange(day);
   const currentEvents = selectEventsInRange(table.current?.events ?? [], range).map((event) => {
     const speed = formatQuantity("speed", event.speedKn, 1).text;
-    const name = event.type === "slack" ? t("table.slack") : t(`common:tideStages.${event.type}`);
+    const name = t(`table.${event.type}`);
     const caption = event.type === "slack" ? name : `${name}\n${speed}`;
     const time = formatTime(event.time);
     const isEmphasized = event.type === "slack";

@@ -47,9 +47,8 @@ export function MarkerRow({ marker, chosenStationId, currentTime }: Props) {
   return (
     <ListRow
       icon={marker.isAlarmOn ? "bell-ring" : "ruler"}
-      title={marker.name}
+      title={`${marker.name} · ${formatQuantity("height", marker.heightM).text}`}
       subtitle={lines.filter(Boolean).join("\n")}
-      value={formatQuantity("height", marker.heightM).text}
       onPress={() => router.push({ pathname: "/tides/marker", params: { id: marker.id } })}
     />
   );

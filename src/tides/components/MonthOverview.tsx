@@ -41,8 +41,8 @@ export function MonthOverview({ summaries, selectedDate, onSelect }: Props) {
                 marginTop: (topM - highestM) * pixelsPerMetre,
                 height: (highestM - lowestM) * pixelsPerMetre + MIN_BAR_HEIGHT,
                 borderRadius: RADIUS.pill,
-                backgroundColor: day.date === selectedDate ? colors.text : colors.waveDeep,
-                opacity: day.date === selectedDate || day.springNeap === "spring" ? 1 : 0.55,
+                backgroundColor: day.date === selectedDate ? colors.text : colors.primary,
+                opacity: day.date === selectedDate || day.springNeap === "spring" ? 1 : 0.45,
               }}
             />
           </View>

@@ -55,8 +55,8 @@ export function MonthTable({ areaId, table, initialDate }: Props) {
     setIsExpanded(shouldExpand);
   }
 
-  function scrollToDate(date: string) {
-    selectDate(date, false);
+  function scrollToDate(date: string, shouldExpand = false) {
+    selectDate(date, shouldExpand);
     void listRef.current?.scrollToIndex({ index: findIndex(date), animated: true });
   }
 
@@ -102,7 +102,9 @@ export function MonthTable({ areaId, table, initialDate }: Props) {
                 summary={summary}
                 isToday={day.date === today}
                 isExpanded={isDayExpanded}
-                onPress={() => selectDate(day.date, !isDayExpanded)}
+                onPress={() =>
+                  isDayExpanded ? setIsExpanded(false) : scrollToDate(day.date, true)
+                }
               />
               {isDayExpanded && (
                 <DayDetails areaId={areaId} table={table} day={day} currentTime={currentTime} />

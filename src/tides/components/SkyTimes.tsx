@@ -12,14 +12,14 @@ export function SkyTimes({ table, day }: { table: TideTable; day: TideTableDay }
   const { t } = useTranslation("tides");
   const formatTime = useTableTime(table);
 
-  /** Returns "↑06:40 ↓18:05" to show, and the same in words to speak. */
+  /** Returns "↑ 06:40  ↓ 18:05" to show, and the same in words to speak. */
   function describeEvents(rise: "sunrise" | "moonrise", set: "sunset" | "moonset") {
     const events = [rise, set].flatMap((name) => {
       const instant = day[name];
       return instant ? [{ name, time: formatTime(instant) }] : [];
     });
     return {
-      text: events.map(({ name, time }) => `${name === rise ? "↑" : "↓"}${time}`).join(" "),
+      text: events.map(({ name, time }) => `${name === rise ? "↑" : "↓"} ${time}`).join("  "),
       label: events.map(({ name, time }) => `${t(`sky.${name}`)} ${time}`).join(", "),
     };
   }
