@@ -12,6 +12,7 @@ import { createCatch, MARK_VALUES, SESSION_VALUES } from "@/test/sync/factories"
 import { createAccessToken, SyncDevice } from "./SyncDevice";
 
 const test = baseTest.extend<{ accessToken: string; phone: SyncDevice; tablet: SyncDevice }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   accessToken: async ({}, use) => use(await createAccessToken()),
   phone: async ({ accessToken }, use) => use(await SyncDevice.create(accessToken)),
   tablet: async ({ accessToken }, use) => use(await SyncDevice.create(accessToken)),

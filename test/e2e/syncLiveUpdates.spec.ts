@@ -10,15 +10,15 @@ test("the open app pulls another phone's edit without any action", async ({ app 
   const { access } = await app.signIn();
   await isReady;
   const tablet = await SyncDevice.create(access);
-  await tablet.write((transaction) => createRecord(transaction, "marks", MARK_VALUES));
 
-  const pull = app.page.waitForResponse(
-    async (response) => response.url().endsWith("/sync") && /Gully/.test(await response.text()),
-  );
-  await tablet.sync();
-  await pull;
+  // The second pull has cursor 1 only when the app has stored the first mark.
+  for (const expectedCursor of [0, 1]) {
+    const pull = app.page.waitForResponse(
+      async (response) => response.url().endsWith("/sync") && /Gully/.test(await response.text()),
+    );
+    await tablet.write((transaction) => createRecord(transaction, "marks", MARK_VALUES));
+    await tablet.sync();
 
-  const requestAfterRestart = app.page.waitForRequest("**/sync");
-  await app.restart();
-  expect((await requestAfterRestart).postDataJSON().cursor).toBe(1);
+    expect((await pull).request().postDataJSON().cursor).toBe(expectedCursor);
+  }
 });

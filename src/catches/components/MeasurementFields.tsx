@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { CatchForm } from "@/catches/hooks/useCatchForm";
+import { MEASUREMENT_RANGES, type MeasurementTexts } from "@/catches/measurements";
+import { SPACING } from "@/theme/metrics";
+import { TextField } from "@/ui/TextField";
+import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
+
+const MAX_TEXT_LENGTH = 8;
+
+export function MeasurementFields({ form }: { form: CatchForm }) {
+  const { t } = useTranslation("catches");
+  const { choices, formatQuantity, getSymbol } = useUnitFormatter();
+  const hasSizeWarning = form.check?.findings.some(
+    ({ kind }) => kind === "undersize" || kind === "oversize",
+  );
+
+  function describeError(quantity: "length" | "weight"): string | null {
+    const error = form.errors[quantity];
+    const { min, max } = MEASUREMENT_RANGES[quantity];
+    const range = {
+      min: formatQuantity(quantity, min).text,
+      max: formatQuantity(quantity, max).text,
+    };
+    return error && t(`errors.${error}`, range);
+  }
+
+  const getFieldProps = (name: keyof MeasurementTexts) =>
+    ({
+      isLarge: true,
+      inputMode: "decimal",
+      returnKeyType: "done",
+      maxLength: MAX_TEXT_LENGTH,
+      placeholder: UNKNOWN_VALUE,
+      style: styles.field,
+      value: form.texts[name],
+      onChangeText: (text: string) => form.setText(name, text),
+    }) as const;
+
+  return (
+    <View style={styles.row}>
+      <TextField
+        {...getFieldProps("length")}
+        label={t("fields.lengthCm")}
+        unit={getSymbol("length")}
+        error={describeError("length")}
+        hasWarning={hasSizeWarning}
+      />
+      <TextField
+        {...getFieldProps("weight")}
+        label={t("fields.weightKg")}
+        unit={getSymbol("weight")}
+        error={describeError("weight")}
+      />
+      {choices.weight === "lb" && (
+        <TextField {...getFieldProps("ounces")} label={t("ounces")} unit="oz" />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.sm },
+  field: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import type { CatchValues } from "@/catches/catchActions";
+import { CameraStep } from "@/catches/components/CameraStep";
+import { CatchFormScreen, type CameraProblem } from "@/catches/components/CatchFormScreen";
+import { StoredCatchForm } from "@/catches/components/EditCatchScreen";
+import { buildUnsavedCatch, createDraft } from "@/catches/newCatch";
+import { readDatabase } from "@/database/accountStorage";
+import { useLocalAction } from "@/ui/useLocalAction";
+
+export function NewCatchScreen() {
+  const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
+  const [draftId, setDraftId] = useState<string | null>(null);
+  const [unsavedCatch, setUnsavedCatch] = useState<CatchValues | null>(null);
+  const [cameraProblem, setCameraProblem] = useState<CameraProblem>();
+  const manualEntry = useLocalAction(async (repeatId: string | undefined) =>
+    setUnsavedCatch(
+      await readDatabase((reader) => buildUnsavedCatch(reader, { sessionId, repeatId })),
+    ),
+  );
+
+  if (draftId) return <StoredCatchForm id={draftId} />;
+  if (unsavedCatch) return <CatchFormScreen record={unsavedCatch} cameraProblem={cameraProblem} />;
+  return (
+    <CameraStep
+      onPhoto={async (photo) => setDraftId((await createDraft(photo, { sessionId })).id)}
+      onSkip={manualEntry.mutate}
+      onUnavailable={(problem) => {
+        setCameraProblem(problem);
+        manualEntry.mutate(undefined);
+      }}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import type { CatchValues } from "@/catches/catchActions";
+import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
+import { useUnitFormatter } from "@/units/unitFormatter";
+
+export function joinTexts(texts: (string | false | null | undefined)[]): string {
+  return texts.filter(Boolean).join(" · ");
+}
+
+export function useCatchText() {
+  const { t } = useTranslation("catches");
+  const { getSpeciesName } = useCatalogueNames();
+  const { formatQuantity } = useUnitFormatter();
+  return {
+    /** "6 × Mackerel". */
+    describeSpecies({ species, quantity }: CatchValues): string {
+      const name = species ? getSpeciesName(species) : t("draft.title");
+      return quantity > 1 ? `${quantity} × ${name}` : name;
+    },
+    /** "46 cm · 1.2 kg", or an empty string. */
+    describeSize: ({ lengthCm, weightKg }: CatchValues) =>
+      joinTexts([
+        lengthCm !== null && formatQuantity("length", lengthCm).text,
+        weightKg !== null && formatQuantity("weight", weightKg).text,
+      ]),
+  };
+}

@@ -1,0 +1,41 @@
+import { buildCatch, type CatchValues, createCatch, storePhoto } from "@/catches/catchActions";
+import { formatInstant, isDuringSession } from "@/catches/catchTime";
+import { findCatch, findSession } from "@/catches/queries";
+import { readDatabase } from "@/database/accountStorage";
+import type { Reader } from "@/database/Database";
+import type { Photo } from "@/services/camera";
+import { getServices } from "@/services/services";
+
+export interface NewCatchOptions {
+  /** The past trip to add the catch to. */
+  sessionId?: string;
+  /** The catch whose species and tackle are repeated. */
+  repeatId?: string;
+}
+
+/** Uses the time of the photo, or now. In a past trip that does not cover it, uses its middle. */
+async function chooseTime(reader: Reader, sessionId: string | null, photoTime: number | null) {
+  const time = formatInstant(Math.min(photoTime ?? Infinity, getServices().clock.getTime()));
+  const session = await findSession(reader, sessionId);
+  if (!session?.start || !session.end || isDuringSession(time, session)) return time;
+  return formatInstant((Date.parse(session.start) + Date.parse(session.end)) / 2);
+}
+
+/** Saves the photo before the form opens, so that it survives the app being killed. */
+export async function createDraft(photo: Photo, { sessionId }: NewCatchOptions) {
+  const time = await readDatabase((reader) => chooseTime(reader, sessionId ?? null, photo.time));
+  return createCatch({ ...(await storePhoto(photo)), sessionId, time });
+}
+
+/** The initial values of a catch without a photo, which is stored only when it is saved. */
+export async function buildUnsavedCatch(
+  reader: Reader,
+  { sessionId, repeatId }: NewCatchOptions,
+): Promise<CatchValues> {
+  const time = await chooseTime(reader, sessionId ?? null, null);
+  const repeated = repeatId ? await findCatch(reader, repeatId) : null;
+  const record = await buildCatch(reader, { sessionId, time });
+  if (!repeated) return record;
+  const { species, bait, technique, released } = repeated;
+  return { ...record, species, bait, technique, released };
+}

@@ -1,0 +1,95 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { describeError } from "@/api/errors";
+import { useLiveQuery } from "@/database/useLiveQuery";
+import { AddMenu } from "@/logbook/components/AddMenu";
+import { EmptyLogbook } from "@/logbook/components/EmptyLogbook";
+import { FilterBar } from "@/logbook/components/FilterBar";
+import { LogbookItem } from "@/logbook/components/LogbookItem";
+import { ReviewNotice } from "@/logbook/components/ReviewNotice";
+import { TotalsCard } from "@/logbook/components/TotalsCard";
+import type { LogbookFilter } from "@/logbook/filters";
+import { type LogbookView, selectListItems } from "@/logbook/listItems";
+import { syncNow } from "@/sync/accountSync";
+import { SPACING } from "@/theme/metrics";
+import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { Skeleton } from "@/ui/Skeleton";
+import { useLocalAction } from "@/ui/useLocalAction";
+
+const PAGE_SIZE = 20;
+
+export function LogbookScreen() {
+  const { t } = useTranslation(["logbook", "common"]);
+  const [view, setView] = useState<LogbookView>("trips");
+  const [filter, setFilter] = useState<LogbookFilter>({});
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { data, error, isLoading } = useLiveQuery(selectListItems, view, filter, limit);
+  const refresh = useLocalAction(syncNow);
+  const header = { kind: "tab", title: t("common:tabs.logbook"), actions: <AddMenu /> } as const;
+
+  if (!data || data.isLogbookEmpty) {
+    return (
+      <Screen {...header}>
+        <ReviewNotice />
+        {data && <EmptyLogbook />}
+        {!data && (error ? <Notice tone="danger" message={describeError(error)} /> : <Skeleton />)}
+      </Screen>
+    );
+  }
+  return (
+    <Screen {...header} isScrollable={false}>
+      <FlashList
+        data={data.items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.kind}
+        renderItem={({ item }) => <LogbookItem item={item} />}
+        contentContainerStyle={styles.list}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => data.hasMore && !isLoading && setLimit(limit + PAGE_SIZE)}
+        onEndReachedThreshold={2}
+        refreshing={refresh.isPending}
+        onRefresh={() => refresh.mutate()}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ReviewNotice />
+            <TotalsCard filter={filter} />
+            <FilterBar
+              view={view}
+              filter={filter}
+              onViewChange={setView}
+              onFilterChange={setFilter}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          Object.values(filter).some(Boolean) ? (
+            <EmptyState picture="filter-off-outline" title={t("filters.noMatch")}>
+              <Button
+                variant="secondary"
+                label={t("filters.clear")}
+                onPress={() => setFilter({})}
+              />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              picture="fish"
+              title={t("empty.noCatches")}
+              message={t("empty.noCatchesMessage")}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+});
