@@ -35,6 +35,7 @@ INSTALLED_APPS = [
     "leemark.billing",
     "leemark.coastline",
     "leemark.core",
+    "leemark.datasets",
     "leemark.forecasts",
     "leemark.groups",
     "leemark.health",

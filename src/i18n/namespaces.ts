@@ -8,6 +8,7 @@ import * as forecast from "@/forecast/locales";
 import * as groups from "@/groups/locales";
 import * as guidance from "@/guidance/locales";
 import * as common from "@/i18n/locales";
+import * as identification from "@/identification/locales";
 import * as logbook from "@/logbook/locales";
 import * as map from "@/map/locales";
 import * as onboarding from "@/onboarding/locales";
@@ -35,6 +36,7 @@ export const NAMESPACES = {
   forecast,
   groups,
   guidance,
+  identification,
   logbook,
   map,
   onboarding,
