@@ -1,0 +1,1 @@
+export { EditCatchScreen as default } from "@/catches/components/EditCatchScreen";

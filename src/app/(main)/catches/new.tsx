@@ -1,0 +1,1 @@
+export { NewCatchScreen as default } from "@/catches/components/NewCatchScreen";
