@@ -26,6 +26,7 @@ module.exports = {
   },
   android: {
     package: "app.leemark",
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: resolveAsset("logo.png"),
       monochromeImage: resolveAsset("logo.png"),

@@ -13,6 +13,7 @@ import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
 import { FakeHaptics } from "@/test/fakes/FakeHaptics";
 import { FakeLocation } from "@/test/fakes/FakeLocation";
 import { FakeNotifications } from "@/test/fakes/FakeNotifications";
+import { FakePush } from "@/test/fakes/FakePush";
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -27,6 +28,7 @@ export function createBrowserServices(apiUrl: string): Services {
     haptics: new FakeHaptics(),
     location: new FakeLocation(shiftedClock),
     notifications: new FakeNotifications(),
+    push: new FakePush(),
     secureStorage: AsyncStorage,
     sharing: browserSharing,
     sqlite: deviceSqlite,

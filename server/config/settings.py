@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 django_stubs_ext.monkeypatch()
 
@@ -112,6 +113,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 
 MEDIA_ROOT = Path(env.str("MEDIA_DIR"))
 WEATHER_IMPORT_DIR = Path(env.str("WEATHER_IMPORT_DIR"))
+IDENTIFICATION_MODEL_DIR = env.str("IDENTIFICATION_MODEL_DIR", default="")
 STATIC_ROOT = SERVER_DIR / "var" / "static"
 STATIC_URL = "static/"
 
@@ -127,7 +129,25 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
         "schedule": 3600,
     },
     "import-weather-files": {"task": "leemark.weather.tasks.import_weather_files", "schedule": 60},
+    "queue-alert-jobs": {
+        "task": "leemark.alerts.tasks.queue_alert_jobs",
+        "schedule": crontab(minute=5),
+    },
+    "retrain-classifier": {
+        "task": "leemark.identification.tasks.retrain_classifier",
+        "schedule": crontab(hour=3, minute=0),
+    },
 }
+
+# Push notifications. Without the credentials of a platform, its phones fetch their alerts.
+
+APNS_KEY_FILE = env.str("APNS_KEY_FILE", default="")
+APNS_KEY_ID = env.str("APNS_KEY_ID") if APNS_KEY_FILE else ""
+APNS_TEAM_ID = env.str("APNS_TEAM_ID") if APNS_KEY_FILE else ""
+APNS_TOPIC = env.str("APNS_TOPIC", default="app.leemark")
+APNS_URL = env.str("APNS_URL", default="https://api.push.apple.com")
+FCM_SERVICE_ACCOUNT_FILE = env.str("FCM_SERVICE_ACCOUNT_FILE", default="")
+FCM_URL = "https://fcm.googleapis.com"
 
 # Stand-ins that `dev.settings` names by dotted path. Production has none.
 

@@ -20,3 +20,8 @@ DEFAULT_VARIABLES = {
 environ.Env.read_env(SERVER_DIR.parent / ".env")
 for name, value in DEFAULT_VARIABLES.items():
     os.environ.setdefault(name, value)
+
+if os.environ.get("DATASET_DIR"):
+    model_directory = Path(os.environ["DATASET_DIR"]) / "identification" / "models"
+    if model_directory.is_dir():
+        os.environ.setdefault("IDENTIFICATION_MODEL_DIR", str(model_directory))

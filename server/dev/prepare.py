@@ -48,6 +48,8 @@ def create_database(*, recreate: bool) -> None:
 def import_dataset_directory(directory: Path) -> None:
     if (directory / "grib").is_dir():
         call_command("import_weather", directory / "grib")
+    if (directory / "identification").is_dir():
+        call_command("import_reference_photos", directory / "identification")
 
 
 def prepare_development(*, recreate: bool) -> None:

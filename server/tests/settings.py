@@ -11,6 +11,7 @@ from config.settings import CHANNEL_LAYERS
 SECURE_SSL_REDIRECT = False
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+APNS_KEY_FILE = FCM_SERVICE_ACCOUNT_FILE = IDENTIFICATION_MODEL_DIR = ""
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
 
 CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = f"test-{uuid.uuid4()}"

@@ -8,6 +8,7 @@ import { deviceFiles } from "@/services/files";
 import { deviceHaptics } from "@/services/haptics";
 import { deviceLocation } from "@/services/location";
 import { createDeviceNotifications } from "@/services/notifications";
+import { devicePush } from "@/services/push";
 import { deviceSecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/services";
 import { deviceSharing } from "@/services/sharing";
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: deviceHaptics,
     location: deviceLocation,
     notifications: createDeviceNotifications(),
+    push: devicePush,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     sqlite: deviceSqlite,

@@ -8,6 +8,7 @@ import type { FileService } from "@/services/files";
 import type { HapticService } from "@/services/haptics";
 import type { LocationService } from "@/services/location";
 import type { NotificationService } from "@/services/notifications";
+import type { PushService } from "@/services/push";
 import type { SecureStorageService } from "@/services/secureStorage";
 import type { SharingService } from "@/services/sharing";
 import type { SqliteService } from "@/services/sqlite";
@@ -25,6 +26,7 @@ export interface Services {
   haptics: HapticService;
   location: LocationService;
   notifications: NotificationService;
+  push: PushService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
   sqlite: SqliteService;

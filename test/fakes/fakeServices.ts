@@ -9,6 +9,7 @@ import { FakeFiles } from "@/test/fakes/FakeFiles";
 import { FakeHaptics } from "@/test/fakes/FakeHaptics";
 import { FakeLocation } from "@/test/fakes/FakeLocation";
 import { FakeNotifications } from "@/test/fakes/FakeNotifications";
+import { FakePush } from "@/test/fakes/FakePush";
 import { FakeSecureStorage } from "@/test/fakes/FakeSecureStorage";
 import { FakeSharing } from "@/test/fakes/FakeSharing";
 import { FakeSqlite } from "@/test/fakes/FakeSqlite";
@@ -27,6 +28,7 @@ export function createFakeServices() {
     haptics: new FakeHaptics(),
     location: new FakeLocation(clock),
     notifications: new FakeNotifications(),
+    push: new FakePush(),
     secureStorage: new FakeSecureStorage(),
     sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
+import { TourTarget } from "@/tour/components/TourTarget";
 import { Icon } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
@@ -42,13 +43,15 @@ export function HomeHero({ areaName, dateText, background, children }: Props) {
             </Text>
           )}
         </Touchable>
-        <IconButton
-          icon="cog-outline"
-          label={t("home.settings")}
-          color="onHero"
-          fill="heroControl"
-          onPress={() => router.push("/settings")}
-        />
+        <TourTarget name="settings">
+          <IconButton
+            icon="cog-outline"
+            label={t("home.settings")}
+            color="onHero"
+            fill="heroControl"
+            onPress={() => router.push("/settings")}
+          />
+        </TourTarget>
       </View>
       {children}
     </View>

@@ -32,6 +32,7 @@ import { createThemedStyles } from "@/theme/theme";
 import { DepartureBanner } from "@/tides/components/DepartureBanner";
 import { TIDE_CURVE_HEIGHT } from "@/tides/components/TideCurve";
 import { useTideTable } from "@/tides/hooks/useTideTable";
+import { TourTarget } from "@/tour/components/TourTarget";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
@@ -88,12 +89,14 @@ export function HomeScreen() {
         >
           {data && lead && (
             <>
-              <VerdictSummary
-                verdict={lead}
-                isStale={isStale}
-                isSample={data.isSample}
-                onPress={() => openDay(lead.date)}
-              />
+              <TourTarget name="verdict">
+                <VerdictSummary
+                  verdict={lead}
+                  isStale={isStale}
+                  isSample={data.isSample}
+                  onPress={() => openDay(lead.date)}
+                />
+              </TourTarget>
               <View style={data.station ? styles.curve : styles.noCurve}>
                 {table && (
                   <ForecastCurve
@@ -114,13 +117,15 @@ export function HomeScreen() {
                 error={verdicts.error}
                 currentTime={currentTime}
               />
-              <DayChips
-                verdicts={days}
-                selectedDate={lead.date}
-                isStale={isStale}
-                currentTime={currentTime}
-                onSelect={openDay}
-              />
+              <TourTarget name="days">
+                <DayChips
+                  verdicts={days}
+                  selectedDate={lead.date}
+                  isStale={isStale}
+                  currentTime={currentTime}
+                  onSelect={openDay}
+                />
+              </TourTarget>
             </>
           )}
           <DepartureBanner areaId={area.id} />
