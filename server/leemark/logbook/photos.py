@@ -24,14 +24,14 @@ class InvalidImageError(ApiError):
     default_detail = "The request body is not a complete JPEG, PNG or WebP image."
 
 
-def decode_photo(content: bytes) -> Image.Image:
-    """Return the upright RGB pixels of `content`, within `STORED_SIZE` and without metadata."""
+def decode_photo(content: bytes, max_size: tuple[int, int] = STORED_SIZE) -> Image.Image:
+    """Return the upright RGB pixels of `content`, within `max_size` and without metadata."""
     size_error = PayloadTooLargeError(f"The image has more than {MAX_PIXEL_COUNT} pixels.")
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise size_error
-        image.thumbnail(STORED_SIZE)
+        image.thumbnail(max_size)
         upright_image = ImageOps.exif_transpose(image).convert("RGB")
     except Image.DecompressionBombError as error:
         raise size_error from error
