@@ -16,12 +16,25 @@ interface Props extends Omit<TextInputProps, "style"> {
   /** Shows the text as a large reading. */
   isLarge?: boolean;
   hasWarning?: boolean;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
 export function TextField(props: Props) {
-  const { label, isLabelHidden, icon, unit, error, isLarge, hasWarning, style, ...input } = props;
+  const {
+    label,
+    isLabelHidden,
+    icon,
+    unit,
+    error,
+    isLarge,
+    hasWarning,
+    isInvalid,
+    style,
+    ...input
+  } = props;
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -32,7 +45,7 @@ export function TextField(props: Props) {
           styles.box,
           isFocused && { borderColor: colors.primary },
           hasWarning && { borderColor: colors.warning },
-          !!error && { borderColor: colors.danger },
+          (!!error || isInvalid) && { borderColor: colors.danger },
         ]}
       >
         {!isLabelHidden && (
