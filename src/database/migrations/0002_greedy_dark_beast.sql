@@ -1,0 +1,1 @@
+ALTER TABLE `saved_spots` ADD `name_parts` text;
