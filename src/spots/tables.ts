@@ -1,7 +1,7 @@
 import { integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { Seabed, SpotType } from "@/api/generated";
-import { createFlagColumn, createRecordColumns } from "@/database/columns";
+import type { NameParts, Seabed, SpotType } from "@/api/generated";
+import { createFlagColumn, createJsonColumn, createRecordColumns } from "@/database/columns";
 
 /** The user's own spots. The server sets the area, the region, the bearing and the arc. */
 export const marks = sqliteTable("marks", {
@@ -23,6 +23,7 @@ export const savedSpots = sqliteTable("saved_spots", {
   ...createRecordColumns(),
   spotId: text().notNull(),
   name: text().notNull(),
+  nameParts: createJsonColumn<NameParts>(),
   lat: real().notNull(),
   lon: real().notNull(),
   type: text().$type<SpotType>().notNull(),
