@@ -2,6 +2,7 @@ const permissionTexts = require("./src/i18n/permissions/en.json").ios;
 
 const BRAND_COLOR = "#0B3C5D";
 const LANGUAGES = ["en", "fr", "es", "it", "pt"];
+const googleMapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
 // Absolute paths, because dev/app.config.js extends this file from another directory.
 const resolveAsset = (name) => require.resolve(`./assets/${name}`);
@@ -35,6 +36,7 @@ module.exports = {
     permissions: ["SCHEDULE_EXACT_ALARM"],
   },
   experiments: { typedRoutes: true, reactCompiler: true },
+  extra: { hasGoogleMapsKey: !!googleMapsKey },
   plugins: [
     "expo-router",
     "expo-asset",
@@ -44,6 +46,7 @@ module.exports = {
     "expo-sharing",
     "expo-sqlite",
     "@react-native-community/datetimepicker",
+    ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     ["expo-localization", { supportedLocales: LANGUAGES }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-notifications", { icon: resolveAsset("notification_icon.png"), color: BRAND_COLOR }],

@@ -9,6 +9,7 @@ import { shiftedClock } from "@/dev/devState";
 import { unavailableBilling } from "@/services/billing";
 import type { Services } from "@/services/services";
 import { deviceSqlite } from "@/services/sqlite";
+import { fakeAerialView } from "@/test/fakes/fakeAerialView";
 import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
 import { FakeHaptics } from "@/test/fakes/FakeHaptics";
 import { FakeLocation } from "@/test/fakes/FakeLocation";
@@ -18,6 +19,7 @@ import { FakePush } from "@/test/fakes/FakePush";
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    aerialView: fakeAerialView,
     billing: unavailableBilling,
     camera: createBrowserCamera(),
     clock: shiftedClock,

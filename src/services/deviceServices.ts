@@ -1,3 +1,4 @@
+import { deviceAerialView } from "@/services/aerialView";
 import { unavailableBilling } from "@/services/billing";
 import { deviceCamera } from "@/services/camera";
 import { systemClock } from "@/services/clock";
@@ -17,6 +18,7 @@ import { deviceSqlite } from "@/services/sqlite";
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    aerialView: deviceAerialView,
     billing: unavailableBilling,
     camera: deviceCamera,
     clock: systemClock,

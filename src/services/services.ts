@@ -1,3 +1,4 @@
+import type { AerialViewService } from "@/services/aerialView";
 import type { BillingService } from "@/services/billing";
 import type { CameraService } from "@/services/camera";
 import type { ClockService } from "@/services/clock";
@@ -16,6 +17,7 @@ import type { SqliteService } from "@/services/sqlite";
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface Services {
   apiUrl: string;
+  aerialView: AerialViewService;
   billing: BillingService;
   camera: CameraService;
   clock: ClockService;

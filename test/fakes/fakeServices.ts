@@ -1,5 +1,6 @@
 import { FakeBilling } from "@/dev/fakeBilling";
 import type { Services } from "@/services/services";
+import { fakeAerialView } from "@/test/fakes/fakeAerialView";
 import { FakeCamera } from "@/test/fakes/FakeCamera";
 import { FakeClock } from "@/test/fakes/FakeClock";
 import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
@@ -18,6 +19,7 @@ export function createFakeServices() {
   const clock = new FakeClock();
   return {
     apiUrl: "http://api.test",
+    aerialView: fakeAerialView,
     billing: new FakeBilling(clock),
     camera: new FakeCamera(),
     clock,
