@@ -9,7 +9,7 @@ from rest_framework.exceptions import AuthenticationFailed, ValidationError
 from rest_framework_simplejwt.authentication import JWTAuthentication
 
 from leemark.core.serializers import ApiSerializer
-from leemark.live_updates.services import get_group_name
+from leemark.live_updates.services import BROADCAST_GROUP_NAME, get_group_name
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
@@ -51,13 +51,15 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]  # See a
             await self.close(UNAUTHORIZED_CLOSE_CODE)
             return
         self.schedule_close(lifetime_seconds)
-        await self.channel_layer.group_add(self.group_name, self.channel_name)
+        for group_name in (self.group_name, BROADCAST_GROUP_NAME):
+            await self.channel_layer.group_add(group_name, self.channel_name)
         await self.send('{"type":"ready"}')
 
     async def disconnect(self, code: int) -> None:
         self.cancel_close()
         if self.group_name is not None:
-            await self.channel_layer.group_discard(self.group_name, self.channel_name)
+            for group_name in (self.group_name, BROADCAST_GROUP_NAME):
+                await self.channel_layer.group_discard(group_name, self.channel_name)
 
     async def forward_message(self, event: dict[str, str]) -> None:
         await self.send(event["text"])

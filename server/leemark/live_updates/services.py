@@ -1,6 +1,6 @@
 import asyncio
 import logging
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from typing import Any
 from uuid import UUID
 
@@ -14,29 +14,44 @@ from leemark.core.json_codec import encode_json
 logger = logging.getLogger(__name__)
 
 PUBLISH_TIMEOUT_SECONDS = 1
+BROADCAST_GROUP_NAME = "broadcast"
 
 
 def get_group_name(user_id: UUID | str) -> str:
     return f"user.{user_id}"
 
 
+def build_message_event(message: Mapping[str, Any]) -> dict[str, str]:
+    return {"type": "forward_message", "text": encode_json(message).decode()}
+
+
 def send_to_user(user_id: UUID, message: Mapping[str, Any]) -> None:
     """Send `message`, which has a `type`, to the user's connected devices after the commit."""
-    publish_on_commit(user_id, {"type": "forward_message", "text": encode_json(message).decode()})
+    send_to_users([user_id], message)
+
+
+def send_to_users(user_ids: Iterable[UUID], message: Mapping[str, Any]) -> None:
+    publish_on_commit(list(map(get_group_name, user_ids)), build_message_event(message))
+
+
+def broadcast_message(message: Mapping[str, Any]) -> None:
+    """Send `message` to every authenticated socket after the commit."""
+    publish_on_commit([BROADCAST_GROUP_NAME], build_message_event(message))
 
 
 def disconnect_user(user_id: UUID) -> None:
-    publish_on_commit(user_id, {"type": "close_unauthorized"})
+    publish_on_commit([get_group_name(user_id)], {"type": "close_unauthorized"})
 
 
-def publish_on_commit(user_id: UUID, event: dict[str, str]) -> None:
-    transaction.on_commit(lambda: async_to_sync(publish_event)(user_id, event))
+def publish_on_commit(group_names: list[str], event: dict[str, str]) -> None:
+    transaction.on_commit(lambda: async_to_sync(publish_event)(group_names, event))
 
 
-async def publish_event(user_id: UUID, event: dict[str, str]) -> None:
+async def publish_event(group_names: list[str], event: dict[str, str]) -> None:
     """Publish on a best-effort basis: devices also pull on foreground and on reconnection."""
     try:
-        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
-            await get_channel_layer().group_send(get_group_name(user_id), event)
+        for group_name in group_names:
+            async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS):
+                await get_channel_layer().group_send(group_name, event)
     except (RedisError, TimeoutError) as error:
-        logger.warning("Dropped event %s for user_id=%s: %r", event["type"], user_id, error)
+        logger.warning("Dropped event %s for group_name=%s: %r", event["type"], group_name, error)

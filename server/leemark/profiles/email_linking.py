@@ -6,6 +6,7 @@ from leemark.accounts.sign_in_codes import redeem_code
 from leemark.accounts.tokens import Credentials, issue_credentials
 from leemark.billing.services import move_entitlement
 from leemark.core.errors import ApiError
+from leemark.groups.merging import move_social_data
 from leemark.sync.services import move_records
 
 
@@ -46,6 +47,7 @@ def add_email(*, user: User, email: str, code: str, confirm_merge: bool) -> Cred
 
 def merge_accounts(*, source: User, target: User) -> None:
     """Move the data of `source`, then delete it. `target` keeps its own preferences."""
+    move_social_data(source=source, target=target)
     move_records(source=source, target=target)
     move_entitlement(source=source, target=target)
     source.delete()
