@@ -3,6 +3,34 @@ info:
   title: Leemark API
   version: 1.0.0
 paths:
+  /alerts:
+    get:
+      operationId: listAlerts
+      description: List the unexpired alerts that no push delivers to the requesting
+        device.
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /areas:
     get:
       operationId: searchAreas
@@ -297,6 +325,89 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /blocks:
+    get:
+      operationId: listBlockedAnglers
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /blocks/{userId}:
+    put:
+      operationId: blockAngler
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: unblockAngler
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /catches/{catchId}/photos/{photoId}:
     get:
       operationId: downloadCatchPhoto
@@ -421,6 +532,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /feed:
+    get:
+      operationId: getFeed
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 1
+          format: int64
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it for the public feed.
+      tags:
+      - feed
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /forecast:
     get:
       operationId: getForecast
@@ -491,6 +642,255 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /groups:
+    get:
+      operationId: listGroups
+      tags:
+      - groups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createGroup
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupNameRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupDetails'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{groupId}:
+    get:
+      operationId: getGroup
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupDetails'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: renameGroup
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupNameRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteGroup
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{groupId}/invite-code:
+    post:
+      operationId: rotateInviteCode
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/{groupId}/members/{userId}:
+    delete:
+      operationId: removeGroupMember
+      description: With the caller's own id, leave the group.
+      parameters:
+      - in: path
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /groups/join:
+    post:
+      operationId: joinGroup
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupJoinRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupDetails'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -508,6 +908,104 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /identify:
+    post:
+      operationId: identifySpecies
+      parameters:
+      - in: query
+        name: prior
+        schema:
+          type: string
+          default: ''
+          maxLength: 4000
+        description: Comma-separated `speciesId:weight` pairs, from region, month
+          and history.
+      tags:
+      - identify
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Identification'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /identify/consent:
+    get:
+      operationId: getTrainingConsent
+      tags:
+      - identify
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrainingConsent'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: setTrainingConsent
+      tags:
+      - identify
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrainingConsentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrainingConsent'
           description: ''
         4XX:
           description: Error
@@ -630,6 +1128,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - push-token
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /regulations:
     get:
       operationId: getRegulations
@@ -652,6 +1178,176 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RegulationList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: reportShare
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShareReportRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shared-catches/{catchId}/photos/{photoId}:
+    get:
+      operationId: downloadSharedPhoto
+      parameters:
+      - in: path
+        name: catchId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: photoId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shared-catches
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shares:
+    get:
+      operationId: listAudiences
+      tags:
+      - shares
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AudienceList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: setAudience
+      description: Replace the feeds that show one record. An empty audience unshares
+        it.
+      tags:
+      - shares
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AudienceChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /shares/preview:
+    get:
+      operationId: previewShare
+      parameters:
+      - in: query
+        name: hideLocation
+        schema:
+          type: boolean
+        required: true
+      - in: query
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: recordType
+        schema:
+          enum:
+          - session
+          - catch
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - shares
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharePreview'
           description: ''
         4XX:
           description: Error
@@ -943,6 +1639,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /trophies:
+    get:
+      operationId: listTrophies
+      tags:
+      - trophies
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TrophyList'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /trophies/celebrations:
+    post:
+      operationId: markTrophiesCelebrated
+      tags:
+      - trophies
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrophyCelebrationRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /verdicts:
     get:
       operationId: getVerdicts
@@ -1022,6 +1772,43 @@ components:
           type: string
       required:
       - access
+    AlertList:
+      type: object
+      properties:
+        alerts:
+          type: array
+          items:
+            $ref: '#/components/schemas/AlertMessage'
+      required:
+      - alerts
+    AlertMessage:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        body:
+          type: string
+        path:
+          type: string
+      required:
+      - body
+      - id
+      - path
+      - title
+    Angler:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+      required:
+      - displayName
+      - id
     Area:
       type: object
       properties:
@@ -1074,6 +1861,75 @@ components:
             $ref: '#/components/schemas/Area'
       required:
       - areas
+    Audience:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/SharedRecordType'
+        recordId:
+          type: string
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+        isPublic:
+          type: boolean
+      required:
+      - groupIds
+      - isPublic
+      - recordId
+      - recordType
+    AudienceChangeRequest:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/SharedRecordType'
+        recordId:
+          type: string
+          format: uuid
+        groupIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 60
+        isPublic:
+          type: boolean
+        hideLocation:
+          type: boolean
+          description: False keeps the session's value.
+      required:
+      - groupIds
+      - hideLocation
+      - isPublic
+      - recordId
+      - recordType
+    AudienceList:
+      type: object
+      properties:
+        audiences:
+          type: array
+          items:
+            $ref: '#/components/schemas/Audience'
+      required:
+      - audiences
+    Basis:
+      enum:
+      - photo
+      - place_and_season
+      type: string
+    BlockList:
+      type: object
+      properties:
+        anglers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Angler'
+      required:
+      - anglers
     CatchRecord:
       type: object
       description: A response has every field. A change is parsed with `partial=True`.
@@ -1576,6 +2432,29 @@ components:
       - high
       - low
       type: string
+    FeedItem:
+      type: object
+      properties:
+        shareId:
+          type: integer
+        post:
+          $ref: '#/components/schemas/Post'
+      required:
+      - post
+      - shareId
+    FeedPage:
+      type: object
+      properties:
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+        nextCursor:
+          type: integer
+          nullable: true
+      required:
+      - items
+      - nextCursor
     FishingStyle:
       enum:
       - shore
@@ -1662,6 +2541,95 @@ components:
       - shore
       - boat
       type: string
+    GroupDetails:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        inviteCode:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+        seasonYear:
+          type: integer
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupMember'
+      required:
+      - id
+      - inviteCode
+      - members
+      - name
+      - ownerId
+      - seasonYear
+    GroupJoinRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 40
+      required:
+      - code
+    GroupList:
+      type: object
+      properties:
+        groups:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupSummary'
+      required:
+      - groups
+    GroupMember:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: '#/components/schemas/MemberRole'
+        speciesCount:
+          type: integer
+        longestCatch:
+          allOf:
+          - $ref: '#/components/schemas/LongestCatch'
+          nullable: true
+      required:
+      - displayName
+      - id
+      - longestCatch
+      - role
+      - speciesCount
+    GroupNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
+    GroupSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        memberCount:
+          type: integer
+      required:
+      - id
+      - memberCount
+      - name
     Health:
       type: object
       properties:
@@ -1732,6 +2700,18 @@ components:
       - m
       - ft
       type: string
+    Identification:
+      type: object
+      properties:
+        basis:
+          $ref: '#/components/schemas/Basis'
+        suggestions:
+          type: array
+          items:
+            $ref: '#/components/schemas/SpeciesSuggestion'
+      required:
+      - basis
+      - suggestions
     Language:
       enum:
       - en
@@ -1771,6 +2751,17 @@ components:
       - strong_gusts
       - gale
       type: string
+    LongestCatch:
+      type: object
+      properties:
+        species:
+          type: string
+        lengthCm:
+          type: number
+          format: double
+      required:
+      - lengthCm
+      - species
     MapSpot:
       type: object
       properties:
@@ -1940,6 +2931,11 @@ components:
       - regionCode
       - seabed
       - seawardBearingDeg
+    MemberRole:
+      enum:
+      - owner
+      - member
+      type: string
     MoonQuarter:
       enum:
       - new
@@ -2007,11 +3003,62 @@ components:
       required:
       - end
       - start
+    Platform:
+      enum:
+      - ios
+      - android
+      type: string
+    Post:
+      type: object
+      properties:
+        recordType:
+          $ref: '#/components/schemas/SharedRecordType'
+        recordId:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/Angler'
+        date:
+          type: string
+          format: date
+          nullable: true
+        fishCount:
+          type: integer
+        catches:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedCatch'
+        whereabouts:
+          allOf:
+          - $ref: '#/components/schemas/Whereabouts'
+          nullable: true
+          description: Null when hidden.
+      required:
+      - author
+      - catches
+      - date
+      - fishCount
+      - recordId
+      - recordType
+      - whereabouts
     PressureUnit:
       enum:
       - hpa
       - inhg
       type: string
+    PushTokenRequest:
+      type: object
+      properties:
+        platform:
+          $ref: '#/components/schemas/Platform'
+        token:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          pattern: ^[A-Za-z0-9:_-]+$
+      required:
+      - platform
+      - token
     Reason:
       type: object
       properties:
@@ -2088,23 +3135,18 @@ components:
         tideHeightM:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
+          description: Null without a station.
         tideStage:
           allOf:
           - $ref: '#/components/schemas/TideStage'
           nullable: true
         coefficient:
           type: integer
-          maximum: 10000
-          minimum: -10000
           nullable: true
         currentKn:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         solunar:
           $ref: '#/components/schemas/SolunarPeriod'
@@ -2113,64 +3155,42 @@ components:
         windKn:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         gustKn:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         windDirDeg:
           type: integer
-          maximum: 10000
-          minimum: -10000
           nullable: true
         swellM:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         swellPeriodS:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         swellDirDeg:
           type: integer
-          maximum: 10000
-          minimum: -10000
           nullable: true
         waterTempC:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         pressureHpa:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         cloudPct:
           type: integer
-          maximum: 10000
-          minimum: -10000
           nullable: true
         precipMm:
           type: number
           format: double
-          maximum: 10000
-          minimum: -10000
           nullable: true
         score:
           type: integer
-          maximum: 10000
-          minimum: -10000
         isSample:
           type: boolean
           description: The weather is development sample data.
@@ -2352,6 +3372,13 @@ components:
       - legal_text
       - agency
       - secondary
+      type: string
+    ReportReason:
+      enum:
+      - offensive
+      - spam
+      - revealsMark
+      - illegalFishing
       type: string
     SavedSpotRecord:
       type: object
@@ -2570,6 +3597,123 @@ components:
       - group
       - public
       type: string
+    SharePreview:
+      type: object
+      properties:
+        post:
+          $ref: '#/components/schemas/Post'
+        isNearPrivateMark:
+          type: boolean
+      required:
+      - isNearPrivateMark
+      - post
+    ShareReportRequest:
+      type: object
+      properties:
+        shareId:
+          type: integer
+          maximum: 9007199254740992
+          minimum: 1
+          format: int64
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+      required:
+      - reason
+      - shareId
+    SharedCatch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        species:
+          type: string
+          nullable: true
+        quantity:
+          type: integer
+        lengthCm:
+          type: number
+          format: double
+          nullable: true
+        weightKg:
+          type: number
+          format: double
+          nullable: true
+        bait:
+          type: string
+          nullable: true
+        technique:
+          type: string
+          nullable: true
+        released:
+          type: boolean
+        photoId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - bait
+      - id
+      - lengthCm
+      - photoId
+      - quantity
+      - released
+      - species
+      - technique
+      - weightKg
+    SharedCell:
+      type: object
+      description: The centre of a cell of the 5 km grid.
+      properties:
+        lat:
+          type: number
+          format: double
+        lon:
+          type: number
+          format: double
+        areaName:
+          type: string
+          nullable: true
+      required:
+      - areaName
+      - lat
+      - lon
+    SharedConditions:
+      type: object
+      properties:
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        windKn:
+          type: number
+          format: double
+          nullable: true
+        windDirDeg:
+          type: integer
+          nullable: true
+        swellM:
+          type: number
+          format: double
+          nullable: true
+        waterTempC:
+          type: number
+          format: double
+          nullable: true
+        isSample:
+          type: boolean
+      required:
+      - isSample
+      - swellM
+      - tideStage
+      - waterTempC
+      - windDirDeg
+      - windKn
+    SharedRecordType:
+      enum:
+      - session
+      - catch
+      type: string
     ShelterColor:
       enum:
       - green
@@ -2653,6 +3797,17 @@ components:
       - minor
       - none
       type: string
+    SpeciesSuggestion:
+      type: object
+      properties:
+        species:
+          type: string
+        confidence:
+          type: number
+          format: double
+      required:
+      - confidence
+      - species
     SpeedUnit:
       enum:
       - kn
@@ -3237,11 +4392,88 @@ components:
       - lat
       - lon
       - t
+    TrainingConsent:
+      type: object
+      properties:
+        isGranted:
+          type: boolean
+      required:
+      - isGranted
+    TrainingConsentRequest:
+      type: object
+      properties:
+        isGranted:
+          type: boolean
+      required:
+      - isGranted
     TravelMode:
       enum:
       - foot
       - boat
       type: string
+    Trophy:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/TrophyKind'
+        earnedAt:
+          type: string
+          format: date-time
+          nullable: true
+        isCelebrated:
+          type: boolean
+        progress:
+          allOf:
+          - $ref: '#/components/schemas/TrophyProgress'
+          nullable: true
+          description: Null once earned.
+      required:
+      - earnedAt
+      - isCelebrated
+      - kind
+      - progress
+    TrophyCelebrationRequest:
+      type: object
+      properties:
+        kinds:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrophyKind'
+          maxItems: 4
+      required:
+      - kinds
+    TrophyKind:
+      enum:
+      - firstCatch
+      - tenSessions
+      - speciesFive
+      - bigFish
+      type: string
+    TrophyList:
+      type: object
+      properties:
+        trophies:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trophy'
+      required:
+      - trophies
+    TrophyProgress:
+      type: object
+      properties:
+        current:
+          type: number
+          format: double
+        target:
+          type: number
+          format: double
+        species:
+          type: string
+          nullable: true
+      required:
+      - current
+      - species
+      - target
     Units:
       type: object
       properties:
@@ -3536,6 +4768,33 @@ components:
       - kg
       - lb
       type: string
+    Whereabouts:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+          nullable: true
+        end:
+          type: string
+          format: date-time
+          nullable: true
+        utcOffsetMinutes:
+          type: integer
+        cell:
+          allOf:
+          - $ref: '#/components/schemas/SharedCell'
+          nullable: true
+        conditions:
+          allOf:
+          - $ref: '#/components/schemas/SharedConditions'
+          nullable: true
+      required:
+      - cell
+      - conditions
+      - end
+      - start
+      - utcOffsetMinutes
   securitySchemes:
     jwtAuth:
       type: http
