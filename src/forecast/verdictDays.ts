@@ -49,7 +49,11 @@ export function getVerdictTone(result: VerdictResult, isStale: boolean): Tone {
   return isStale && result === "go" ? "neutral" : RESULT_TONES[result];
 }
 
+export function getScoreResult(score: number): VerdictResult {
+  if (score >= 65) return "go";
+  return score >= 45 ? "marginal" : "no";
+}
+
 export function getScoreTone(score: number, isStale: boolean): Tone {
-  if (score >= 65) return getVerdictTone("go", isStale);
-  return getVerdictTone(score >= 45 ? "marginal" : "no", isStale);
+  return getVerdictTone(getScoreResult(score), isStale);
 }
