@@ -1,0 +1,1 @@
+CREATE INDEX `drafts_by_time` ON `catches` (`time`) WHERE is_draft = 1;
