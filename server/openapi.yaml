@@ -3394,6 +3394,11 @@ components:
         name:
           type: string
           readOnly: true
+        nameParts:
+          allOf:
+          - $ref: '#/components/schemas/NameParts'
+          readOnly: true
+          nullable: true
         lat:
           type: number
           format: double
@@ -3417,6 +3422,7 @@ components:
       - lat
       - lon
       - name
+      - nameParts
       - spotId
       - type
     ScoreBreakdown:
