@@ -1,7 +1,9 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { computeDestinationPoint } from "geolib";
 import { Platform } from "react-native";
 
 import { accountState } from "@/account/accountState";
+import { type Area, getSpots, type Spot } from "@/api/generated";
 import { storePhoto } from "@/catches/catchActions";
 import { formatInstant } from "@/catches/catchTime";
 import { writeDatabase } from "@/database/accountStorage";
@@ -26,20 +28,29 @@ const FISH = [
 const CATCH_COUNTS = [3, 2, 1, 0, 4, 2, 3];
 const TRACK_POINT_COUNT = 12;
 const PHOTO_TRIP_COUNT = 3;
+const TRACK_LENGTH_M = 400;
 
-async function addDemoTrip(index: number): Promise<void> {
-  const { homeArea } = accountState;
-  if (!homeArea) throw new Error("addDemoLogbook() was called while no account is set.");
+/** Returns the spots around `area`, or none when the server cannot be reached. */
+function fetchSpots({ lat, lon }: Area): Promise<Spot[]> {
+  const bbox = [lon - 0.1, lat - 0.07, lon + 0.1, lat + 0.07].join(",");
+  return getSpots({ query: { bbox } }).then(
+    ({ data }) => data.spots,
+    () => [],
+  );
+}
+
+async function addDemoTrip(index: number, homeArea: Area, origin: Area | Spot): Promise<void> {
   const today = Math.floor(getServices().clock.getTime() / millisecondsInDay) * millisecondsInDay;
   const start =
     today - (1 + index * 4) * millisecondsInDay + (6 + ((index * 5) % 12)) * millisecondsInHour;
   const durationMs = (150 + ((index * 35) % 110)) * millisecondsInMinute;
   const tackle = TACKLE[index % TACKLE.length];
   const shared = { areaId: homeArea.id, utcOffsetMinutes: getDeviceUtcOffsetMinutes(start) };
-  const getPosition = (fraction: number) => ({
-    lat: homeArea.lat + 0.0006 * Math.sin(fraction * 5),
-    lon: homeArea.lon + 0.008 * fraction,
-  });
+  const getPosition = (fraction: number) => {
+    const alongShoreDeg = (origin.seawardBearingDeg ?? 0) + 90 + 8 * Math.sin(fraction * 5);
+    const point = computeDestinationPoint(origin, (fraction - 0.5) * TRACK_LENGTH_M, alongShoreDeg);
+    return { lat: point.latitude, lon: point.longitude };
+  };
 
   const { id: sessionId } = await writeDatabase(async (transaction) => {
     const session = await createRecord(transaction, "sessions", {
@@ -86,5 +97,10 @@ async function addDemoTrip(index: number): Promise<void> {
 
 /** Adds invented trips at the home area, one every four days. The server adds their conditions. */
 export async function addDemoLogbook(tripCount = 24): Promise<void> {
-  for (let index = 0; index < tripCount; index++) await addDemoTrip(index);
+  const { homeArea } = accountState;
+  if (!homeArea) throw new Error("addDemoLogbook() was called while no account is set.");
+  const spots = (await fetchSpots(homeArea)).filter(({ type }) => type === "shore").slice(0, 2);
+  for (let index = 0; index < tripCount; index++) {
+    await addDemoTrip(index, homeArea, spots[index % spots.length] ?? homeArea);
+  }
 }

@@ -13,12 +13,14 @@ export interface NewCatchOptions {
   repeatId?: string;
 }
 
-/** Uses the time of the photo, or now. In a past trip that does not cover it, uses its middle. */
+/** Uses the time of the photo, or now, unless that is outside the session with `sessionId`. */
 async function chooseTime(reader: Reader, sessionId: string | null, photoTime: number | null) {
-  const time = formatInstant(Math.min(photoTime ?? Infinity, getServices().clock.getTime()));
+  const currentTime = getServices().clock.getTime();
+  const time = formatInstant(Math.min(photoTime ?? Infinity, currentTime));
   const session = await findSession(reader, sessionId);
-  if (!session?.start || !session.end || isDuringSession(time, session)) return time;
-  return formatInstant((Date.parse(session.start) + Date.parse(session.end)) / 2);
+  if (!session?.start || isDuringSession(time, session)) return time;
+  const { start, end } = session;
+  return formatInstant(end ? (Date.parse(start) + Date.parse(end)) / 2 : currentTime);
 }
 
 /** Saves the photo before the form opens, so that it survives the app being killed. */

@@ -6,7 +6,7 @@ import { catches } from "@/catches/tables";
 import type { Reader } from "@/database/Database";
 import { sessions } from "@/sessions/tables";
 import type { Row } from "@/sync/syncedTables";
-import { buildSyncStateColumn, type SyncState } from "@/sync/syncState";
+import { buildCatchSyncStateColumn, type SyncState } from "@/sync/syncState";
 
 export type CatchEntry = Row<"catches"> & { syncState: SyncState };
 
@@ -14,7 +14,7 @@ export const IS_CONFIRMED = eq(catches.isDraft, false);
 
 export function selectCatchEntries(reader: Reader) {
   return reader
-    .select({ ...getTableColumns(catches), syncState: buildSyncStateColumn(catches.id) })
+    .select({ ...getTableColumns(catches), syncState: buildCatchSyncStateColumn() })
     .from(catches);
 }
 

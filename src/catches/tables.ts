@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { RecordedConditions } from "@/api/generated";
@@ -31,6 +32,9 @@ export const catches = sqliteTable(
   },
   (table) => [
     index("catches_by_time").on(table.time),
+    index("drafts_by_time")
+      .on(table.time)
+      .where(sql`is_draft = 1`),
     index("catches_by_session").on(table.sessionId, table.time),
     index("catches_by_species").on(table.species, table.time),
     index("catches_by_length").on(table.lengthCm),

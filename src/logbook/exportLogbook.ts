@@ -12,11 +12,12 @@ import { getTripDate } from "@/logbook/listItems";
 import { matchStartedTrips } from "@/logbook/queries";
 import { getServices } from "@/services/services";
 import { sessions } from "@/sessions/tables";
+import { GPX_MIME_TYPE } from "@/spots/gpxWriter";
 import { selectTrack } from "@/sync/tracks";
 
 export type ExportFormat = keyof typeof MIME_TYPES;
 
-const MIME_TYPES = { csv: "text/csv", gpx: "application/gpx+xml" };
+const MIME_TYPES = { csv: "text/csv", gpx: GPX_MIME_TYPE };
 
 async function selectExportedTrips(reader: Reader, sessionId?: string): Promise<ExportedTrip[]> {
   const sessionRows = await reader

@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, type SQL, sql } from "drizzle-orm";
+import { and, eq, exists, inArray, isNotNull, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import { IS_CONFIRMED } from "@/catches/queries";
@@ -51,7 +51,10 @@ export function matchSessions(reader: Reader, { species, spot, year }: LogbookFi
 export async function selectFilterValues(reader: Reader, name: FilterName): Promise<string[]> {
   const queries = {
     species: reader.selectDistinct({ value: catches.species }).from(catches).where(IS_CONFIRMED),
-    spot: reader.selectDistinct({ value: sessions.spotName }).from(sessions),
+    spot: reader
+      .selectDistinct({ value: sessions.spotName })
+      .from(sessions)
+      .where(isNotNull(sessions.start)),
     year: reader.selectDistinct({ value: SESSION_YEAR }).from(sessions),
   };
   return (await queries[name]).flatMap(({ value }) => value || []);

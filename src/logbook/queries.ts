@@ -77,7 +77,10 @@ export function selectCatches(reader: Reader, filter: LogbookFilter, limit: numb
 }
 
 export function selectDrafts(reader: Reader) {
-  return selectCatchEntries(reader).where(eq(catches.isDraft, true)).orderBy(desc(catches.time));
+  // The literal lets SQLite match the partial index.
+  return selectCatchEntries(reader)
+    .where(sql`${catches.isDraft} = 1`)
+    .orderBy(desc(catches.time));
 }
 
 /** Sums the time in SQL, so that opening the logbook does not load every session. */

@@ -56,7 +56,8 @@ export function restoreLosingValues({ table, recordId, values }: SyncIssue): Pro
     // These two tables have no updates, and so no conflicts.
     if (table !== "trackChunks" && table !== "savedSpots") {
       const photoValues = "photoId" in values && { isPhotoUploaded: false };
-      await updateRecord(transaction, table, recordId, { ...values, ...photoValues });
+      const restoredValues: FieldValues = { ...values, ...photoValues };
+      await updateRecord(transaction, table, recordId, restoredValues);
     }
     await dismissConflicts(transaction, recordId);
   });

@@ -20,7 +20,7 @@ export function validateTripTimes(
   trip: Pick<TripValues, "start" | "end">,
   catchTimes: string[],
   currentTime: number,
-) {
+): "endBeforeStart" | "futureEnd" | "catchOutside" | null {
   if (trip.end <= trip.start) return "endBeforeStart";
   if (Date.parse(trip.end) > currentTime) return "futureEnd";
   return catchTimes.every((time) => isDuringSession(time, trip)) ? null : "catchOutside";

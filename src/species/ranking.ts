@@ -17,7 +17,7 @@ const METHOD_COUNTS = new Map(
   profileFile.profiles.map(({ species, methods }) => [species, methods.length]),
 );
 
-function computeScore(
+export function computeSpeciesScore(
   species: Species,
   { regionCode, month, catchCounts }: RankingContext,
 ): number {
@@ -31,7 +31,7 @@ function computeScore(
 
 /** Returns every species, the most likely catch first. */
 export function rankSpecies(context: RankingContext): Species[] {
-  return SPECIES.map((species) => ({ species, score: computeScore(species, context) }))
+  return SPECIES.map((species) => ({ species, score: computeSpeciesScore(species, context) }))
     .sort((first, second) => second.score - first.score)
     .map(({ species }) => species);
 }

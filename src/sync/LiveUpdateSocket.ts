@@ -5,6 +5,10 @@ export interface LiveUpdates {
   /** The socket is authenticated. Messages sent while it was closed are lost, so refetch. */
   ready: object;
   recordsChanged: { revision: number };
+  /** A null `groupId` is the public feed. */
+  feedChanged: { groupId: string | null };
+  groupsChanged: object;
+  trophyEarned: object;
 }
 
 type Listener<Type extends keyof LiveUpdates> = (message: LiveUpdates[Type]) => void;

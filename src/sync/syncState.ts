@@ -13,7 +13,7 @@ function hasRow(table: SQLiteTable, ...conditions: SQL[]): SQL {
   return sql`exists (select 1 from ${table} where ${and(...conditions)})`;
 }
 
-/** A column for a select list, such as `{ syncState: buildSyncStateColumn(catches.id) }`. */
+/** A column for a select list, such as `{ syncState: buildSyncStateColumn(marks.id) }`. */
 export function buildSyncStateColumn(idColumn: SQLiteColumn): SQL<SyncState> {
   const isOwnChange = eq(outbox.recordId, idColumn);
   return sql<SyncState>`case
@@ -21,6 +21,15 @@ export function buildSyncStateColumn(idColumn: SQLiteColumn): SQL<SyncState> {
     when ${hasRow(outbox, isOwnChange, isNull(outbox.rejection))} then 'local'
     when ${hasRow(outbox, isOwnChange)} then 'rejected'
     else 'synced' end`;
+}
+
+/** A catch is not backed up until its photo is. */
+export function buildCatchSyncStateColumn(): SQL<SyncState> {
+  const isUnsentPhoto = [eq(photoFiles.id, catches.photoId), eq(catches.isPhotoUploaded, false)];
+  return sql<SyncState>`coalesce(nullif(${buildSyncStateColumn(catches.id)}, 'synced'), case
+    when ${hasRow(photoFiles, ...isUnsentPhoto, isNotNull(photoFiles.rejection))} then 'rejected'
+    when ${hasRow(photoFiles, ...isUnsentPhoto)} then 'local'
+    else 'synced' end)`;
 }
 
 /** The conflicts, rejected changes and rejected photos of one record, or of all records. */

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import type { CameraProblem } from "@/catches/components/CameraNotice";
 import { RepeatChip } from "@/catches/components/RepeatChip";
 import type { Photo, ViewfinderHandle } from "@/services/camera";
 import { getServices } from "@/services/services";
@@ -19,7 +20,7 @@ import { useLocalAction } from "@/ui/useLocalAction";
 interface Props {
   onPhoto: (photo: Photo) => Promise<void>;
   onSkip: (repeatId?: string) => void;
-  onUnavailable: (reason: "denied" | "failed") => void;
+  onUnavailable: (problem: CameraProblem) => void;
 }
 
 const SHUTTER_SIZE = 84;

@@ -1,5 +1,5 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 
 import { getPosition } from "@/catches/areas";
 import { type CatchValues, deleteCatch, storePhoto } from "@/catches/catchActions";
@@ -19,21 +19,19 @@ import { Button } from "@/ui/Button";
 import { DateTimeRow } from "@/ui/DateTimeRow";
 import { IconButton } from "@/ui/IconButton";
 import { ListSection } from "@/ui/ListSection";
-import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { useLocalAction } from "@/ui/useLocalAction";
 
-export type CameraProblem = "denied" | "failed";
-
 interface Props {
   record: CatchValues;
   isStored?: boolean;
-  cameraProblem?: CameraProblem;
+  /** Shown above the photo. */
+  children?: ReactNode;
 }
 
-export function CatchFormScreen({ record, isStored = false, cameraProblem }: Props) {
-  const { t } = useTranslation(["catches", "common"]);
+export function CatchFormScreen({ record, isStored = false, children }: Props) {
+  const { t } = useTranslation("catches");
   const form = useCatchForm(record);
   const { values, applyEdits, saving } = form;
   const photoPicking = useLocalAction(async () => {
@@ -44,10 +42,6 @@ export function CatchFormScreen({ record, isStored = false, cameraProblem }: Pro
     await deleteCatch(record.id);
     form.closeForm();
   });
-  const settingsAction = {
-    label: t("common:actions.openSystemSettings"),
-    onPress: () => void Linking.openSettings(),
-  };
 
   return (
     <Screen
@@ -69,14 +63,7 @@ export function CatchFormScreen({ record, isStored = false, cameraProblem }: Pro
         />
       }
     >
-      {cameraProblem && (
-        <Notice
-          tone="info"
-          icon="camera-off-outline"
-          message={t(`camera.${cameraProblem}`)}
-          action={cameraProblem === "denied" ? settingsAction : undefined}
-        />
-      )}
+      {children}
       <CatchHero record={values} heightFraction={0.22}>
         {values.photoId && !record.isDraft && (
           <IconButton

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { CatchForm } from "@/catches/hooks/useCatchForm";
 import { MEASUREMENT_RANGES, type MeasurementTexts } from "@/catches/measurements";
 import { SPACING } from "@/theme/metrics";
+import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
 
@@ -23,7 +24,8 @@ export function MeasurementFields({ form }: { form: CatchForm }) {
       min: formatQuantity(quantity, min).text,
       max: formatQuantity(quantity, max).text,
     };
-    return error && t(`errors.${error}`, range);
+    const label = t(quantity === "length" ? "fields.lengthCm" : "fields.weightKg");
+    return error && t(`errors.${error}`, { ...range, label });
   }
 
   const getFieldProps = (name: keyof MeasurementTexts) =>
@@ -39,28 +41,50 @@ export function MeasurementFields({ form }: { form: CatchForm }) {
     }) as const;
 
   return (
-    <View style={styles.row}>
-      <TextField
-        {...getFieldProps("length")}
-        label={t("fields.lengthCm")}
-        unit={getSymbol("length")}
-        error={describeError("length")}
-        hasWarning={hasSizeWarning}
-      />
-      <TextField
-        {...getFieldProps("weight")}
-        label={t("fields.weightKg")}
-        unit={getSymbol("weight")}
-        error={describeError("weight")}
-      />
-      {choices.weight === "lb" && (
-        <TextField {...getFieldProps("ounces")} label={t("ounces")} unit="oz" />
+    <>
+      <View style={styles.row}>
+        <TextField
+          {...getFieldProps("length")}
+          label={t("fields.lengthCm")}
+          unit={getSymbol("length")}
+          isInvalid={!!form.errors.length}
+          hasWarning={hasSizeWarning}
+        />
+        <TextField
+          {...getFieldProps("weight")}
+          label={t("fields.weightKg")}
+          unit={getSymbol("weight")}
+          isInvalid={!!form.errors.weight}
+        />
+        {choices.weight === "lb" && (
+          <TextField
+            {...getFieldProps("ounces")}
+            label={t("ounces")}
+            unit="oz"
+            isInvalid={!!form.errors.weight}
+          />
+        )}
+      </View>
+      {(["length", "weight"] as const).map(
+        (quantity) =>
+          form.errors[quantity] && (
+            <Text
+              key={quantity}
+              role="alert"
+              variant="secondary"
+              color="danger"
+              style={styles.error}
+            >
+              {describeError(quantity)}
+            </Text>
+          ),
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: SPACING.sm },
   field: { flex: 1 },
+  error: { paddingHorizontal: SPACING.lg },
 });

@@ -2,9 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import type { CatchValues } from "@/catches/catchActions";
+import { CameraNotice, type CameraProblem } from "@/catches/components/CameraNotice";
 import { CameraStep } from "@/catches/components/CameraStep";
-import { CatchFormScreen, type CameraProblem } from "@/catches/components/CatchFormScreen";
+import { CatchFormScreen } from "@/catches/components/CatchFormScreen";
 import { StoredCatchForm } from "@/catches/components/EditCatchScreen";
+import { RepeatChip } from "@/catches/components/RepeatChip";
 import { buildUnsavedCatch, createDraft } from "@/catches/newCatch";
 import { readDatabase } from "@/database/accountStorage";
 import { useLocalAction } from "@/ui/useLocalAction";
@@ -21,7 +23,14 @@ export function NewCatchScreen() {
   );
 
   if (draftId) return <StoredCatchForm id={draftId} />;
-  if (unsavedCatch) return <CatchFormScreen record={unsavedCatch} cameraProblem={cameraProblem} />;
+  if (unsavedCatch) {
+    return (
+      <CatchFormScreen record={unsavedCatch}>
+        {cameraProblem && <CameraNotice problem={cameraProblem} />}
+        {cameraProblem && !unsavedCatch.species && <RepeatChip onPress={manualEntry.mutate} />}
+      </CatchFormScreen>
+    );
+  }
   return (
     <CameraStep
       onPhoto={async (photo) => setDraftId((await createDraft(photo, { sessionId })).id)}

@@ -44,6 +44,7 @@ export function useCatchForm(record: CatchValues) {
   const measurements = parseMeasurements(texts, record, units);
   const answers = {
     species: edited.species ?? suggestions.preselectedId,
+    confidence: edited.species ? edited.confidence : suggestions.confidence,
     lengthCm: measurements.length.value,
     weightKg: measurements.weight.value,
   };

@@ -12,17 +12,18 @@ export function useCatchText() {
   const { t } = useTranslation("catches");
   const { getSpeciesName } = useCatalogueNames();
   const { formatQuantity } = useUnitFormatter();
+  const listSizes = ({ lengthCm, weightKg }: CatchValues) => [
+    ...(lengthCm === null ? [] : [formatQuantity("length", lengthCm).text]),
+    ...(weightKg === null ? [] : [formatQuantity("weight", weightKg).text]),
+  ];
   return {
+    listSizes,
     /** "6 × Mackerel". */
     describeSpecies({ species, quantity }: CatchValues): string {
       const name = species ? getSpeciesName(species) : t("draft.title");
       return quantity > 1 ? `${quantity} × ${name}` : name;
     },
     /** "46 cm · 1.2 kg", or an empty string. */
-    describeSize: ({ lengthCm, weightKg }: CatchValues) =>
-      joinTexts([
-        lengthCm !== null && formatQuantity("length", lengthCm).text,
-        weightKg !== null && formatQuantity("weight", weightKg).text,
-      ]),
+    describeSize: (record: CatchValues) => joinTexts(listSizes(record)),
   };
 }

@@ -12,13 +12,13 @@ import { findCatch, findSession, isPersonalBest } from "@/catches/queries";
 import type { Reader } from "@/database/Database";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { ConditionsCard } from "@/logbook/components/ConditionsCard";
+import { DetailActions } from "@/logbook/components/DetailActions";
 import { MapCard } from "@/logbook/components/MapCard";
 import { RecordIssues } from "@/logbook/components/RecordIssues";
 import { TideCard } from "@/logbook/components/TideCard";
 import { useFieldText } from "@/logbook/hooks/useFieldText";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
-import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
 import { closeScreen } from "@/ui/navigation";
@@ -39,7 +39,7 @@ async function findCatchDetails(reader: Reader, id: string) {
 }
 
 export function CatchScreen() {
-  const { t } = useTranslation(["catches", "logbook", "common"]);
+  const { t } = useTranslation(["catches", "logbook"]);
   const { formatQuantity } = useUnitFormatter();
   const { describeSpecies } = useCatchText();
   const { formatField, getLabel } = useFieldText();
@@ -60,10 +60,9 @@ export function CatchScreen() {
     <Screen
       title={formatField("time", record)}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          label={t("common:actions.edit")}
-          onPress={() => router.push({ pathname: "/catches/edit", params: { id } })}
+        <DetailActions
+          sharePath={{ pathname: "/share", params: { catchId: id } }}
+          editPath={{ pathname: "/catches/edit", params: { id } }}
         />
       }
     >

@@ -51,7 +51,8 @@ export function ConditionsCard({ conditions, areaId, utcOffsetMinutes, isSynced 
   const { tideStage, coefficient } = conditions;
   const readings = [
     {
-      label: tideStage ? t(`common:tideStages.${tideStage}`) : t("forecast:fields.tide"),
+      label: t("forecast:fields.tide"),
+      caption: tideStage ? t(`common:tideStages.${tideStage}`) : undefined,
       ...describeValue("height", conditions.tideHeightM),
     },
     { label: t("forecast:fields.coefficient"), value: String(coefficient ?? UNKNOWN_VALUE) },

@@ -27,7 +27,7 @@ export function IssueCard({ issue }: { issue: SyncIssue }) {
   const { t } = useTranslation(["logbook", "catches", "common"]);
   const { listFields, getLabel, formatField } = useFieldText();
   const { kind, recordId, row = issue.values, values, rejection } = issue;
-  const action = useLocalAction(writeDatabase);
+  const action = useLocalAction(writeDatabase<void>);
   const restoration = useLocalAction(() => restoreLosingValues(issue));
   const confirmDiscard = useDeletion(
     { title: t("issues.discardTitle"), message: t("issues.discardMessage") },

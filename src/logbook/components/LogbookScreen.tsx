@@ -5,14 +5,15 @@ import { StyleSheet, View } from "react-native";
 
 import { describeError } from "@/api/errors";
 import { useLiveQuery } from "@/database/useLiveQuery";
-import { AddMenu } from "@/logbook/components/AddMenu";
 import { EmptyLogbook } from "@/logbook/components/EmptyLogbook";
 import { FilterBar } from "@/logbook/components/FilterBar";
+import { LogbookActions } from "@/logbook/components/LogbookActions";
 import { LogbookItem } from "@/logbook/components/LogbookItem";
 import { ReviewNotice } from "@/logbook/components/ReviewNotice";
 import { TotalsCard } from "@/logbook/components/TotalsCard";
 import type { LogbookFilter } from "@/logbook/filters";
 import { type LogbookView, selectListItems } from "@/logbook/listItems";
+import { StartSessionButton } from "@/sessions/components/StartSessionButton";
 import { syncNow } from "@/sync/accountSync";
 import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
@@ -31,7 +32,11 @@ export function LogbookScreen() {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data, error, isLoading } = useLiveQuery(selectListItems, view, filter, limit);
   const refresh = useLocalAction(syncNow);
-  const header = { kind: "tab", title: t("common:tabs.logbook"), actions: <AddMenu /> } as const;
+  const header = {
+    kind: "tab",
+    title: t("common:tabs.logbook"),
+    actions: <LogbookActions />,
+  } as const;
 
   if (!data || data.isLogbookEmpty) {
     return (
@@ -59,6 +64,7 @@ export function LogbookScreen() {
           <View style={styles.header}>
             <ReviewNotice />
             <TotalsCard filter={filter} />
+            <StartSessionButton />
             <FilterBar
               view={view}
               filter={filter}

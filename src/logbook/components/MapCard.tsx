@@ -15,7 +15,7 @@ interface Props {
   isPinPressable?: boolean;
 }
 
-const POINT_ZOOM = 13;
+const POINT_ZOOM = 12;
 
 export function MapCard({ catches, track = [], center, isPinPressable = true }: Props) {
   const color = useColors().track;

@@ -12,6 +12,7 @@ import { useDeletion } from "@/catches/hooks/useDeletion";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { ConditionsCard } from "@/logbook/components/ConditionsCard";
+import { DetailActions } from "@/logbook/components/DetailActions";
 import { MapCard } from "@/logbook/components/MapCard";
 import { RecordIssues } from "@/logbook/components/RecordIssues";
 import { TideCard } from "@/logbook/components/TideCard";
@@ -24,7 +25,6 @@ import { deleteTrip } from "@/logbook/tripActions";
 import { selectTrack } from "@/sync/tracks";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
-import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
 import { closeScreen } from "@/ui/navigation";
@@ -33,7 +33,7 @@ import { Screen } from "@/ui/Screen";
 import { useLocalAction } from "@/ui/useLocalAction";
 
 function TripDetails({ trip }: { trip: Trip }) {
-  const { t } = useTranslation(["logbook", "catches", "common"]);
+  const { t } = useTranslation(["logbook", "catches"]);
   const { formatDate, formatDuration, formatTimeRange } = useTimeFormatter();
   const { id, utcOffsetMinutes } = trip;
   const { title, period, fishingMs, fishCount, catchTimes } = useTripSummary(trip);
@@ -59,10 +59,9 @@ function TripDetails({ trip }: { trip: Trip }) {
         formatTimeRange(period.start, period.end, utcOffsetMinutes),
       ])}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          label={t("common:actions.edit")}
-          onPress={() => router.push({ pathname: "/sessions/edit", params: { id } })}
+        <DetailActions
+          sharePath={{ pathname: "/share", params: { sessionId: id } }}
+          editPath={{ pathname: "/sessions/edit", params: { id } }}
         />
       }
     >

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable } from "react-native";
@@ -7,25 +7,27 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { Button } from "@/ui/Button";
+import type { IconName } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
 
-const ENTRIES = [
-  { name: "catch", icon: "camera-outline", path: "/catches/new" },
-  { name: "plan", icon: "calendar-clock", path: "/sessions/plan" },
-  { name: "pastTrip", icon: "history", path: "/sessions/edit" },
-] as const;
+interface Props {
+  icon: IconName;
+  label: string;
+  entries: { title: string; icon: IconName; path: Href }[];
+}
 
-export function AddMenu() {
-  const { t } = useTranslation(["logbook", "common"]);
+/** Opens a list of links at the bottom of the screen. */
+export function MenuButton({ icon, label, entries }: Props) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const [isOpen, setIsOpen] = useState(false);
   const closeMenu = () => setIsOpen(false);
   return (
     <>
-      <IconButton icon="plus" label={t("add.title")} onPress={() => setIsOpen(true)} />
+      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
       <Modal
         visible={isOpen}
         transparent
@@ -35,11 +37,10 @@ export function AddMenu() {
       >
         <Pressable accessible={false} style={[styles.scrim, { paddingBottom }]} onPress={closeMenu}>
           <ListSection>
-            {ENTRIES.map(({ name, icon, path }) => (
+            {entries.map(({ path, ...row }) => (
               <ListRow
-                key={name}
-                icon={icon}
-                title={t(`add.${name}`)}
+                key={row.title}
+                {...row}
                 onPress={() => {
                   closeMenu();
                   router.push(path);
@@ -47,7 +48,7 @@ export function AddMenu() {
               />
             ))}
           </ListSection>
-          <Button variant="secondary" label={t("common:actions.cancel")} onPress={closeMenu} />
+          <Button variant="secondary" label={t("actions.cancel")} onPress={closeMenu} />
         </Pressable>
       </Modal>
     </>

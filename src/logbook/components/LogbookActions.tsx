@@ -1,0 +1,36 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { MenuButton } from "@/logbook/components/MenuButton";
+import { IconButton } from "@/ui/IconButton";
+
+export function LogbookActions() {
+  const { t } = useTranslation(["logbook", "regulations"]);
+  return (
+    <>
+      <MenuButton
+        icon="dots-horizontal"
+        label={t("links.more")}
+        entries={[
+          { title: t("bests.title"), icon: "medal-outline", path: "/logbook/bests" },
+          { title: t("links.trophies"), icon: "trophy-outline", path: "/trophies" },
+          { title: t("regulations:title"), icon: "ruler", path: "/regulations" },
+        ]}
+      />
+      <IconButton
+        icon="chart-bar"
+        label={t("links.analysis")}
+        onPress={() => router.push("/analysis")}
+      />
+      <MenuButton
+        icon="plus"
+        label={t("add.title")}
+        entries={[
+          { title: t("add.catch"), icon: "camera-outline", path: "/catches/new" },
+          { title: t("add.plan"), icon: "calendar-clock", path: "/sessions/plan" },
+          { title: t("add.pastTrip"), icon: "history", path: "/sessions/edit" },
+        ]}
+      />
+    </>
+  );
+}

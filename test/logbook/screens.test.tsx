@@ -1,0 +1,56 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { findCatch } from "@/catches/queries";
+import { readDatabase, writeDatabase } from "@/database/accountStorage";
+import { conflicts } from "@/sync/tables";
+import { buildArea } from "@/test/account/factories";
+import { api, services } from "@/test/environment";
+import { storeTrip } from "@/test/logbook/factories";
+import { BASS, buildRegulation } from "@/test/regulations/factories";
+import { renderApp, signIn } from "@/test/renderApp";
+
+beforeEach(() => signIn());
+
+test("with the camera denied, the last catch can be repeated in the form", async () => {
+  services.clock.setTime("2026-05-16T07:20:00Z");
+  services.camera.permission.answer = "denied";
+  await storeTrip({}, [{ released: true }]);
+  await renderApp("/catches/new");
+
+  fireEvent.press(await screen.findByText("Same again: European bass"));
+
+  expect(await screen.findByText("Save as released")).toBeOnTheScreen();
+  expect(screen.getByText(/The camera is off/)).toBeOnTheScreen();
+});
+
+test("the bag counts a Los Angeles day across sessions and preselects Released", async () => {
+  api.setResponse("GET /regulations", {
+    regulations: [buildRegulation({ species: BASS, bagLimit: 1 })],
+  });
+  const shared = { utcOffsetMinutes: -420, areaId: buildArea().id };
+  await storeTrip({}, [{ ...shared, time: "2026-05-16T20:00:00.000Z" }]);
+  const { catches } = await storeTrip({}, [
+    { ...shared, time: "2026-05-17T02:00:00.000Z", isDraft: true },
+  ]);
+
+  await renderApp(`/catches/edit?id=${catches[0].id}`);
+
+  expect(await screen.findByText("Bag limit reached")).toBeOnTheScreen();
+  expect(screen.getByText("Save as released")).toBeOnTheScreen();
+});
+
+test("a conflict shows the losing value, which can be restored", async () => {
+  const [{ id }] = (await storeTrip({}, [{ lengthCm: 44 }])).catches;
+  await writeDatabase(async (transaction) =>
+    transaction
+      .insert(conflicts)
+      .values({ id: "change", table: "catches", recordId: id, losingValues: { lengthCm: 46 } }),
+  );
+  await renderApp("/logbook/review");
+  expect(await screen.findByText("Not saved: 46 cm")).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByText("Use the other version"));
+
+  expect(await screen.findByText("Nothing to check")).toBeOnTheScreen();
+  expect((await readDatabase((reader) => findCatch(reader, id)))?.lengthCm).toBe(46);
+});
