@@ -47,6 +47,18 @@ def decode_depths_m(chunk: DepthGridChunk) -> NDArray[np.float64]:
     return depths_m.reshape(chunk.row_count + 2 * CHUNK_MARGIN, -1)
 
 
+def sample_chunk(
+    chunk: DepthGridChunk, lons: NDArray[np.float64], lats: NDArray[np.float64]
+) -> NDArray[np.float64]:
+    """Return the depths at positions inside `chunk`. `lons` and `lats` have the same shape."""
+    rows = (chunk.north - lats) / (chunk.north - chunk.south) * chunk.row_count
+    columns = (lons - chunk.west) / (chunk.east - chunk.west) * chunk.column_count
+    indexes = np.array([rows, columns]) + CHUNK_MARGIN - 0.5
+    # An unfiltered quadratic B-spline is smooth and never overshoots the measured depths.
+    samples = ndimage.map_coordinates(decode_depths_m(chunk), indexes, order=2, prefilter=False)
+    return np.asarray(samples)
+
+
 def sample_depths_m(
     chunks: Iterable[DepthGridChunk], lons: NDArray[np.float64], lats: NDArray[np.float64]
 ) -> NDArray[np.float64]:
@@ -55,11 +67,7 @@ def sample_depths_m(
     for chunk in chunks:
         row_mask = (lats >= chunk.south) & (lats <= chunk.north)
         column_mask = (lons >= chunk.west) & (lons <= chunk.east)
-        rows = (chunk.north - lats[row_mask]) / (chunk.north - chunk.south) * chunk.row_count
-        columns = (lons[column_mask] - chunk.west) / (chunk.east - chunk.west) * chunk.column_count
-        indexes = np.array(np.meshgrid(rows, columns, indexing="ij")) + CHUNK_MARGIN - 0.5
-        # An unfiltered quadratic B-spline is smooth and never overshoots the measured depths.
-        samples = ndimage.map_coordinates(decode_depths_m(chunk), indexes, order=2, prefilter=False)
+        samples = sample_chunk(chunk, *np.meshgrid(lons[column_mask], lats[row_mask]))
         window = np.ix_(row_mask, column_mask)
         depths_m[window] = np.where(np.isnan(depths_m[window]), samples, depths_m[window])
     return depths_m

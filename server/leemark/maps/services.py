@@ -20,10 +20,14 @@ def replace_source(*, name: str, footprint: float) -> ChartSource:
 
 
 @transaction.atomic
-def replace_depth_grid(*, source_name: str, grid: DepthGrid) -> int:
-    """Return the number of stored chunks."""
-    source = replace_source(name=source_name, footprint=grid.cell_width * grid.cell_height)
-    return len(DepthGridChunk.objects.bulk_create(split_grid(grid, source), BATCH_SIZE))
+def replace_depth_grids(*, source_name: str, grids: Iterable[DepthGrid]) -> int:
+    """`grids` are the blocks of one grid. Return the number of stored chunks."""
+    source, chunk_count = replace_source(name=source_name, footprint=0), 0
+    for grid in grids:
+        source.footprint = grid.cell_width * grid.cell_height
+        chunk_count += len(DepthGridChunk.objects.bulk_create(split_grid(grid, source), BATCH_SIZE))
+    source.save()
+    return chunk_count
 
 
 def build_feature(

@@ -4,7 +4,7 @@ import shapely
 
 from leemark.maps.chart_data import DepthShape, SeabedShape
 from leemark.maps.serializers import ChartTileSerializer
-from leemark.maps.services import replace_chart_features, replace_depth_grid
+from leemark.maps.services import replace_chart_features, replace_depth_grids
 from leemark.maps.tile_geometry import TILE_EXTENT, Tile
 from tests.maps.factories import (
     SOLENT_TILE,
@@ -43,7 +43,7 @@ def import_sloping_grid():
     """The depth is 20 m along 50.6° N, and grows southwards."""
     lats = 52 - (np.arange(400) + 0.5) / 200
     depths_m = np.tile((20 + (50.6 - lats) * 100)[:, np.newaxis], (1, 400))
-    replace_depth_grid(source_name="slope.tif", grid=create_grid(depths_m))
+    replace_depth_grids(source_name="slope.tif", grids=[create_grid(depths_m)])
 
 
 def test_reports_no_data_without_imports(api_client):
@@ -84,20 +84,20 @@ def test_grid_contours_are_approximate(api_client):
 def test_grid_without_values_is_no_data(api_client):
     depths_m = np.full((20, 20), np.nan)
     depths_m[0, 0] = 30
-    replace_depth_grid(source_name="sparse.tif", grid=create_grid(depths_m))
+    replace_depth_grids(source_name="sparse.tif", grids=[create_grid(depths_m)])
 
     assert request_tile(api_client)["hasDepth"] is False
 
 
 def test_finer_grid_hides_a_coarser_one(api_client):
-    replace_depth_grid(source_name="fine.tif", grid=create_flat_grid(12, size=50))
-    replace_depth_grid(source_name="coarse.tif", grid=create_flat_grid(60, size=10))
+    replace_depth_grids(source_name="fine.tif", grids=[create_flat_grid(12, size=50)])
+    replace_depth_grids(source_name="coarse.tif", grids=[create_flat_grid(60, size=10)])
 
     assert get_depth_at(request_tile(api_client), 2000, 2000) == 10
 
 
 def test_chart_hides_the_grid_only_where_it_has_depth_areas(api_client):
-    replace_depth_grid(source_name="grid.tif", grid=create_flat_grid(60))
+    replace_depth_grids(source_name="grid.tif", grids=[create_flat_grid(60)])
     import_depth_area("harbour.000", (1000, 1000, 2000, 2000), depth_m=5.4)
 
     tile_json = request_tile(api_client)
@@ -138,10 +138,10 @@ def test_self_intersecting_seabed_polygon_is_repaired(api_client):
 
 
 def test_import_invalidates_the_cached_tile(api_client):
-    replace_depth_grid(source_name="grid.tif", grid=create_flat_grid(12))
+    replace_depth_grids(source_name="grid.tif", grids=[create_flat_grid(12)])
     request_tile(api_client)
 
-    replace_depth_grid(source_name="grid.tif", grid=create_flat_grid(60))
+    replace_depth_grids(source_name="grid.tif", grids=[create_flat_grid(60)])
 
     assert get_depth_at(request_tile(api_client), 2000, 2000) == 50
 

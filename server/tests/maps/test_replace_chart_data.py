@@ -5,7 +5,7 @@ import shapely
 from leemark.maps.chart_data import SeabedShape
 from leemark.maps.grid_chunks import sample_depths_m
 from leemark.maps.models import ChartFeature, DepthGridChunk
-from leemark.maps.services import replace_chart_features, replace_depth_grid
+from leemark.maps.services import replace_chart_features, replace_depth_grids
 from tests.maps.factories import create_flat_grid, create_grid
 
 pytestmark = pytest.mark.django_db
@@ -13,18 +13,18 @@ pytestmark = pytest.mark.django_db
 
 def test_repeated_grid_import_adds_no_chunks():
     for _ in range(2):
-        replace_depth_grid(source_name="grid.tif", grid=create_flat_grid(30, size=200))
+        replace_depth_grids(source_name="grid.tif", grids=[create_flat_grid(30, size=200)])
 
     assert DepthGridChunk.objects.count() == 4
 
 
 def test_chunks_of_land_are_not_stored():
-    assert replace_depth_grid(source_name="land.tif", grid=create_flat_grid(-100)) == 0
+    assert replace_depth_grids(source_name="land.tif", grids=[create_flat_grid(-100)]) == 0
 
 
 def test_interpolation_is_continuous_across_chunks():
     depths_m = np.random.default_rng(1).uniform(5, 100, (10, 256))
-    replace_depth_grid(source_name="grid.tif", grid=create_grid(depths_m, west=0, east=2))
+    replace_depth_grids(source_name="grid.tif", grids=[create_grid(depths_m, west=0, east=2)])
 
     (samples,) = sample_depths_m(
         DepthGridChunk.objects.all(), np.array([1 - 1e-9, 1 + 1e-9]), np.array([51.0])
