@@ -29,7 +29,10 @@ export type Trip = Row<"sessions"> & {
 };
 
 const SYNC_STATES_BY_URGENCY = ["rejected", "conflict", "local"] as const;
-const IS_COMPLETED_TRIP = and(eq(sessions.status, "completed"), eq(sessions.isImplicit, false));
+export const IS_COMPLETED_TRIP = and(
+  eq(sessions.status, "completed"),
+  eq(sessions.isImplicit, false),
+);
 
 async function selectTrips(reader: Reader, condition: SQL | undefined, order: SQL, limit: number) {
   const rows = await reader

@@ -18,6 +18,7 @@ from leemark.logbook.conditions import MAX_SESSION_HOURS
 from leemark.logbook.models import Catch, FishingSession, HeightMarker, TrackChunk
 from leemark.logbook.serializers import RecordedConditionsSerializer
 from leemark.spots.models import SavedSpot, Spot, SpotType
+from leemark.spots.serializers import NamePartsSerializer
 from leemark.sync.fields import DocumentField, InstantField
 
 MAX_LIST_LENGTH = 500
@@ -140,6 +141,7 @@ class SavedSpotRecordSerializer(RecordSerializer[SavedSpot]):
 
     spot_id = serializers.UUIDField()
     name = serializers.CharField(source="spot.name", read_only=True)
+    name_parts = NamePartsSerializer(source="spot.name_parts", read_only=True, allow_null=True)
     lat = serializers.FloatField(source="spot.lat", read_only=True)
     lon = serializers.FloatField(source="spot.lon", read_only=True)
     type = serializers.ChoiceField(SpotType.choices, source="spot.type", read_only=True)
@@ -147,7 +149,7 @@ class SavedSpotRecordSerializer(RecordSerializer[SavedSpot]):
 
     class Meta:
         model = SavedSpot
-        fields = ["id", "spot_id", "name", "lat", "lon", "type", "area_id"]
+        fields = ["id", "spot_id", "name", "name_parts", "lat", "lon", "type", "area_id"]
 
 
 class HeightMarkerRecordSerializer(RecordSerializer[HeightMarker]):

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
+from leemark.groups.private_marks import flag_sessions_before_mark_change
 from leemark.logbook.models import FishingSession, HeightMarker
 from leemark.revisions.models import SyncTable
 from leemark.spots.models import SavedSpot, Spot, SpotType
@@ -24,10 +25,13 @@ class MarkHandler(TableHandler[Spot]):
         return Spot(id=record_id, owner=self.user, type=SpotType.MARK, is_private=True)
 
     def prepare_record(self, record: Spot, values: Values) -> None:
+        if values and not record._state.adding:
+            flag_sessions_before_mark_change(log=self.log, mark_id=record.id)
         if "lat" in values or "lon" in values:
             locate_spot(record)
 
     def release_dependents(self, record: Spot) -> None:
+        flag_sessions_before_mark_change(log=self.log, mark_id=record.id)
         # The database nulls these references. A session keeps its `spot_name`.
         for session in FishingSession.objects.filter(spot=record).only("id"):
             self.log.record_change(SyncTable.SESSIONS, session.id)
