@@ -10,7 +10,7 @@ import django
 import psycopg
 import redis
 from django.conf import settings
-from django.core.management import call_command
+from django.core.management import CommandError, call_command
 from django.db import connection
 from psycopg import sql
 
@@ -46,8 +46,14 @@ def create_database(*, recreate: bool) -> None:
 
 
 def import_dataset_directory(directory: Path) -> None:
-    if (directory / "grib").is_dir():
-        call_command("import_weather", directory / "grib")
+    # The weather models can be imported only after `django.setup`.
+    from leemark.weather.import_directory import import_changed_files
+
+    try:
+        call_command("import_datasets", directory)
+    except CommandError as error:
+        print(error, file=sys.stderr)
+    import_changed_files(directory=directory.resolve() / "grib")
     if (directory / "identification").is_dir():
         call_command("import_reference_photos", directory / "identification")
 

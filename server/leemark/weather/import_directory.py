@@ -25,7 +25,8 @@ def import_changed_files(*, directory: Path) -> None:
     if not try_acquire_store_lock():
         return
     statuses = {path: path.stat() for path in list_grib_files(directory)}
-    ProcessedFile.objects.exclude(path__in=[str(path) for path in statuses]).delete()
+    known_files = ProcessedFile.objects.filter(path__startswith=f"{directory}{os.sep}")
+    known_files.exclude(path__in=[str(path) for path in statuses]).delete()
     processed = set(ProcessedFile.objects.values_list("path", "signature"))
     changed_paths = [
         path for path in statuses if (str(path), format_signature(statuses[path])) not in processed
