@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.identification.views import IdentifyView, TrainingConsentView
+
+urlpatterns = [
+    path("identify", IdentifyView.as_view()),
+    path("identify/consent", TrainingConsentView.as_view()),
+]
