@@ -6,8 +6,13 @@ import type { StoredRequest } from "@/map/storedResponses";
 import { getTileKey, type TileAddress } from "@/map/tiles";
 
 export type SpotTile = GetSpotsResponse & { address: TileAddress };
-/** `time` is any instant of the requested day. The tier decides which spots are sent. */
-export type SpotScope = { time: number; isPro: boolean };
+export interface SpotScope {
+  /** Any instant of the requested day. */
+  time: number;
+  isPro: boolean;
+  /** The latest sync version of the user's marks, which a response includes. */
+  markVersion: number;
+}
 
 export const MAX_SPOT_TILE_ZOOM = 10;
 const MAX_AGE_MS = 30 * 60_000;
@@ -22,12 +27,13 @@ function formatBoundingBox({ zoom, x, y }: TileAddress): string {
 
 export function createSpotTileRequest(
   address: TileAddress,
-  { time, isPro }: SpotScope,
+  { time, isPro, markVersion }: SpotScope,
 ): StoredRequest<GetSpotsResponse, SpotTile> {
   const query = { bbox: formatBoundingBox(address), hour: new Date(time).toISOString() };
   return {
     key: `spots/${isPro ? "pro" : "free"}/${getTileKey(address)}`,
     variant: getLocalDate(time, getDeviceUtcOffsetMinutes(time)),
+    minVersion: markVersion,
     maxAgeMs: MAX_AGE_MS,
     fetchBody: async () => (await getSpots({ query })).data,
     decodeBody: (body) => ({ ...body, address }),

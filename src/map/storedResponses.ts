@@ -6,12 +6,21 @@ export interface StoredRequest<Body, Value> {
   key: string;
   /** Without a stored response of this variant, the newest one of the same `key` is read. */
   variant: string;
+  /** A response that was stored for a lower version is stale at any age. */
+  minVersion?: number;
   maxAgeMs: number;
   fetchBody: () => Promise<Body>;
   decodeBody: (body: Body) => Value;
 }
 
-type Entry = { key: string; fetchedAt: number; isPinned: boolean };
+interface Entry {
+  key: string;
+  version: number;
+  fetchedAt: number;
+  /** The time of the latest fetch or prefetch, which decides what is evicted. */
+  neededAt: number;
+  isPinned: boolean;
+}
 
 export const MAP_DIRECTORY = "map";
 /** For pinned responses (around home and saved spots), and again for all others. */
@@ -30,7 +39,7 @@ function getPath({ key, variant }: { key: string; variant: string }): string {
 function listPathsNewestFirst(isIncluded: (entry: Entry) => boolean): string[] {
   return Object.entries(indexState.entriesByPath)
     .flatMap(([path, entry]) => (entry && isIncluded(entry) ? [{ path, ...entry }] : []))
-    .sort((first, second) => second.fetchedAt - first.fetchedAt)
+    .sort((first, second) => second.neededAt - first.neededAt)
     .map(({ path }) => path);
 }
 
@@ -63,14 +72,20 @@ export async function refreshResponse<Body, Value>(
   const { clock, files } = getServices();
   const path = getPath(request);
   const storedEntry = indexState.entriesByPath[path];
-  if (storedEntry && isPinned) storedEntry.isPinned = true;
-  if (storedEntry && clock.getTime() - storedEntry.fetchedAt < request.maxAgeMs) return null;
+  const version = request.minVersion ?? 0;
+  if (storedEntry) {
+    if (isPinned) Object.assign(storedEntry, { isPinned, neededAt: clock.getTime() });
+    const isFresh = clock.getTime() - storedEntry.fetchedAt < request.maxAgeMs;
+    if (isFresh && storedEntry.version >= version) return null;
+  }
 
   const body = await request.fetchBody();
   await files.write(path, JSON.stringify(body));
   const entry = {
     key: request.key,
+    version,
     fetchedAt: clock.getTime(),
+    neededAt: clock.getTime(),
     isPinned: isPinned || !!indexState.entriesByPath[path]?.isPinned,
   };
   indexState.entriesByPath[path] = entry;

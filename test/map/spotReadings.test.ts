@@ -1,4 +1,4 @@
-import { listSpotReadings } from "@/map/spotReadings";
+import { applyMarks, listSpotReadings } from "@/map/spotReadings";
 import { buildMapSpot, buildSpotTile, DAY_START, fillDay, HOUR_MS } from "@/test/map/factories";
 
 const redAtNoon = buildMapSpot({
@@ -34,4 +34,23 @@ test("a forecast older than 48 hours still gives red", () => {
 
 test("a spot in two tiles has one reading", () => {
   expect(listSpotReadings([tile, tile], DAY_START, DAY_START)).toHaveLength(1);
+});
+
+describe("the phone's marks", () => {
+  const mark = buildMapSpot({ type: "mark" });
+  const readings = listSpotReadings([buildSpotTile({ spots: [mark] })], DAY_START, DAY_START);
+
+  test("a renamed mark keeps its shelter", () => {
+    expect(applyMarks(readings, [{ ...mark, name: "Ledge" }])).toMatchObject([
+      { spot: { name: "Ledge" }, shelter: "green" },
+    ]);
+  });
+
+  test("a moved mark has unknown shelter", () => {
+    expect(applyMarks(readings, [{ ...mark, lat: 51 }])).toMatchObject([{ shelter: "unknown" }]);
+  });
+
+  test("a deleted mark is removed from a stored response", () => {
+    expect(applyMarks(readings, [])).toEqual([]);
+  });
 });

@@ -29,6 +29,12 @@ test("a stale response is fetched again", async () => {
   expect(await refreshResponse(buildRequest())).toBe("spots/1 on monday");
 });
 
+test("a fresh response of a lower version is fetched again", async () => {
+  await refreshResponse(buildRequest());
+
+  expect(await refreshResponse({ ...buildRequest(), minVersion: 1 })).toBe("spots/1 on monday");
+});
+
 test("a failed refresh keeps the stored response", async () => {
   const request = buildRequest();
   await refreshResponse(request);

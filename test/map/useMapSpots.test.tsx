@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { queryClient } from "@/api/queryClient";
 import { useMapSpots } from "@/map/hooks/useMapSpots";
-import { prefetchMapAround } from "@/map/prefetch";
+import { prefetchOfflineMap } from "@/map/prefetch";
 import { api, services } from "@/test/environment";
 import {
   buildMapSpot,
@@ -60,7 +60,7 @@ test("another hour of the day recolours a spot without a request", async () => {
 });
 
 test("prefetched spots have tomorrow's shelter when the server is unreachable", async () => {
-  await prefetchMapAround(SOLENT);
+  await prefetchOfflineMap(SOLENT, []);
   api.setError("GET /spots", 503, "unavailable");
   services.clock.offsetMs += 24 * HOUR_MS;
 

@@ -1,4 +1,5 @@
 import type BottomSheet from "@gorhom/bottom-sheet";
+import { router } from "expo-router";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,19 +13,25 @@ import { LayersPanel } from "@/map/components/LayersPanel";
 import { MapControls } from "@/map/components/MapControls";
 import { MapHeader } from "@/map/components/MapHeader";
 import { MapSheet } from "@/map/components/MapSheet";
-import { SpotSummary } from "@/map/components/SpotSummary";
 import { useLayerMessages } from "@/map/hooks/useLayerMessages";
 import { useMapLink } from "@/map/hooks/useMapLink";
 import { type SpotSelection, useMapSpots } from "@/map/hooks/useMapSpots";
 import { useMapTime } from "@/map/hooks/useMapTime";
 import { useOwnPosition } from "@/map/hooks/useOwnPosition";
 import { useSpotPins } from "@/map/hooks/useSpotPins";
+import { getServices } from "@/services/services";
+import { SpotSheet } from "@/spots/components/SpotSheet";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { IconButton } from "@/ui/IconButton";
 
 const HOME_ZOOM = 10.8;
 const OWN_POSITION_ZOOM = 13;
 const CLUSTER_ZOOM_STEP = 1.5;
+
+function openNewMark({ lat, lon }: Position): void {
+  getServices().haptics.play("selection");
+  router.push({ pathname: "/spots/edit", params: { lat, lon } });
+}
 
 interface Props {
   center: Position;
@@ -33,7 +40,7 @@ interface Props {
 }
 
 function SpotMap({ center, zoom, initialSelection }: Props) {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "spots"]);
   const chartRef = useRef<ChartHandle>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const sheetTop = useSharedValue(Number.MAX_SAFE_INTEGER);
@@ -73,25 +80,40 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
 
   const closeSheet = () => sheetRef.current?.close();
   const mapHeight = viewport?.height ?? 0;
-  const sheetContent =
-    sheet === "layers" ? (
-      <LayersPanel messages={layerMessages} onClose={closeSheet} />
-    ) : (
-      spots.selectedReading && <SpotSummary reading={spots.selectedReading} />
-    );
+  const hasSheet = sheet === "layers" || !!spots.selectedReading;
+  const sheetProps = {
+    ref: sheetRef,
+    mapHeight,
+    animatedTop: sheetTop,
+    onHeightChange: setSheetHeight,
+    onClose: () => setSheet(null),
+  };
 
   return (
     <View style={styles.screen}>
       <Chart
         ref={chartRef}
         view={{ center, zoom }}
-        insets={{ top: headerHeight, bottom: sheetContent ? sheetHeight : 0 }}
+        insets={{ top: headerHeight, bottom: hasSheet ? sheetHeight : 0 }}
         pins={pins}
         ownPosition={ownPosition}
         onPress={closeSheet}
+        onLongPress={openNewMark}
         onViewportChange={setViewport}
       />
-      <MapControls mapHeight={mapHeight} sheetTop={sheetContent ? sheetTop : null}>
+      <MapControls
+        mapHeight={mapHeight}
+        sheetTop={hasSheet ? sheetTop : null}
+        maxRise={sheetHeight}
+      >
+        {!hasSheet && (
+          <IconButton
+            isFloating
+            icon="star-outline"
+            label={t("spots:list.title")}
+            onPress={() => router.push("/spots")}
+          />
+        )}
         <IconButton
           isFloating
           icon="layers-outline"
@@ -110,16 +132,18 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
         {...{ mapTime, spots, layerMessages, isFiltered }}
         onFilterChange={setIsFiltered}
       />
-      {sheetContent && viewport && (
-        <MapSheet
-          ref={sheetRef}
-          mapHeight={mapHeight}
-          animatedTop={sheetTop}
-          onHeightChange={setSheetHeight}
-          onClose={() => setSheet(null)}
-        >
-          {sheetContent}
+      {viewport && sheet === "layers" && (
+        <MapSheet {...sheetProps}>
+          <LayersPanel messages={layerMessages} onClose={closeSheet} />
         </MapSheet>
+      )}
+      {viewport && spots.selectedReading && (
+        <SpotSheet
+          {...sheetProps}
+          reading={spots.selectedReading}
+          time={mapTime.time}
+          ownPosition={ownPosition}
+        />
       )}
     </View>
   );

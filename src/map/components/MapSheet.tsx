@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, type RefObject, useCallback } from "react";
-import { BackHandler } from "react-native";
+import { type ReactNode, type RefObject, useCallback, useState } from "react";
+import { BackHandler, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { FLOATING_SHADOW, RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -12,12 +13,16 @@ interface Props {
   mapHeight: number;
   /** Receives the distance from the top of the map to the sheet, on every frame. */
   animatedTop: SharedValue<number>;
+  /** Reports the height of the collapsed sheet, which shows `children`. */
   onHeightChange: (height: number) => void;
   onClose: () => void;
   children: ReactNode;
+  /** Follows `children`, and shows when the sheet is expanded. */
+  details?: ReactNode;
+  onExpandedChange?: (isExpanded: boolean) => void;
 }
 
-const MAX_HEIGHT_FRACTION = 0.62;
+const MAX_COLLAPSED_FRACTION = 0.66;
 const HANDLE_HEIGHT = 24;
 
 export function MapSheet({
@@ -27,9 +32,21 @@ export function MapSheet({
   onHeightChange,
   onClose,
   children,
+  details,
+  onExpandedChange,
 }: Props) {
   const styles = useStyles();
-  const maxHeight = mapHeight * MAX_HEIGHT_FRACTION;
+  const maxCollapsedHeight = mapHeight * MAX_COLLAPSED_FRACTION;
+  const expandedHeight = mapHeight - useSafeAreaInsets().top - SPACING.sm;
+  const [collapsedHeight, setCollapsedHeight] = useState(maxCollapsedHeight / 2);
+
+  function updateCollapsedHeight(contentHeight: number): void {
+    // A hidden screen can report an empty layout.
+    if (contentHeight === 0) return;
+    const height = Math.min(contentHeight + HANDLE_HEIGHT, maxCollapsedHeight);
+    setCollapsedHeight(height);
+    onHeightChange(height);
+  }
 
   useFocusEffect(
     useCallback(() => {
@@ -46,19 +63,22 @@ export function MapSheet({
       ref={ref}
       accessible={false}
       enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
+      enableDynamicSizing={false}
+      snapPoints={details ? [collapsedHeight, expandedHeight] : [collapsedHeight]}
       animatedPosition={animatedTop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={(index) => onExpandedChange?.(index > 0)}
       onClose={onClose}
     >
-      <BottomSheetScrollView
-        contentContainerStyle={styles.content}
-        onContentSizeChange={(_, height) =>
-          onHeightChange(Math.min(height + HANDLE_HEIGHT, maxHeight))
-        }
-      >
-        {children}
+      <BottomSheetScrollView contentContainerStyle={styles.scrollContent}>
+        <View
+          style={styles.content}
+          onLayout={(event) => updateCollapsedHeight(event.nativeEvent.layout.height)}
+        >
+          {children}
+        </View>
+        {details}
       </BottomSheetScrollView>
     </BottomSheet>
   );
@@ -73,5 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   handle: { width: 36, backgroundColor: colors.border },
+  scrollContent: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));

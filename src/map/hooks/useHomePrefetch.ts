@@ -1,15 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useHomeArea, useIsPro } from "@/account/accountState";
-import { prefetchMapAround } from "@/map/prefetch";
+import { useLiveQuery } from "@/database/useLiveQuery";
+import { prefetchOfflineMap } from "@/map/prefetch";
+import { getLatestVersion, selectMySpots } from "@/spots/queries";
 
-const HOME_RADIUS_M = 20_000;
-
-/** Keeps the map around home on the phone. It runs again on reconnect and on app focus. */
+/**
+ * Keeps the map around home and the user's spots on the phone. It runs again on reconnect, on app
+ * focus and when a spot has synced.
+ */
 export function useHomePrefetch(): void {
   const homeArea = useHomeArea();
+  const { data: spots } = useLiveQuery(selectMySpots);
   useQuery({
-    queryKey: ["homeMapPrefetch", homeArea.id, useIsPro()],
-    queryFn: () => prefetchMapAround(homeArea, HOME_RADIUS_M).then(() => null),
+    queryKey: ["homeMapPrefetch", homeArea.id, useIsPro(), getLatestVersion(spots ?? [])],
+    queryFn: ({ signal }) => prefetchOfflineMap(homeArea, spots ?? [], signal).then(() => null),
+    enabled: !!spots,
   });
 }

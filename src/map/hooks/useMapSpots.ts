@@ -1,13 +1,12 @@
 import { useIsPro } from "@/account/accountState";
 import { useIsOnline } from "@/api/queryClient";
+import { useLiveQuery } from "@/database/useLiveQuery";
 import { convertPositionToScreen, isOnScreen, type Position, type Viewport } from "@/map/camera";
 import type { MapTime } from "@/map/hooks/useMapTime";
-import { useSpotTiles } from "@/map/hooks/useSpotTiles";
-import { useStoredResponses } from "@/map/hooks/useStoredResponses";
+import { useSpotTiles, useTilesAt } from "@/map/hooks/useSpotTiles";
 import { getSpotStatus } from "@/map/mapStatus";
-import { findHourIndex, listSpotReadings, type SpotReading } from "@/map/spotReadings";
-import { createSpotTileRequest, MAX_SPOT_TILE_ZOOM } from "@/map/spotTiles";
-import { getTileAt } from "@/map/tiles";
+import { applyMarks, findHourIndex, listSpotReadings, type SpotReading } from "@/map/spotReadings";
+import { getLatestVersion, selectMarks } from "@/spots/queries";
 
 export type SpotSelection = Position & { id: string };
 
@@ -30,24 +29,22 @@ function findCentralReading(readings: SpotReading[], viewport: Viewport): SpotRe
 /** The spots of the view at the selected hour. Changing the hour sends no request. */
 export function useMapSpots({ viewport, mapTime, selection, isFiltered }: Options) {
   const { time, dayTime, currentTime } = mapTime;
-  const scope = { time: dayTime, isPro: useIsPro() };
+  const { data: marks = [] } = useLiveQuery(selectMarks);
+  const scope = { time: dayTime, isPro: useIsPro(), markVersion: getLatestVersion(marks) };
   const isOnline = useIsOnline();
   const { tiles, isComplete, isError, retry } = useSpotTiles(viewport, scope);
   // The selected spot stays loaded when the angler pans away from it.
-  const { values: selectionTiles } = useStoredResponses(
-    selection ? [createSpotTileRequest(getTileAt(selection, MAX_SPOT_TILE_ZOOM), scope)] : [],
-  );
+  const selectedMark = marks.find(({ id }) => id === selection?.id);
+  const selectionTiles = useTilesAt(selectedMark ?? selection, scope);
 
   const isVisible = (position: Position) =>
     viewport !== null && isOnScreen(convertPositionToScreen(position, viewport), viewport);
-  const readings = listSpotReadings(tiles, time, currentTime);
+  const serverReadings = listSpotReadings([...selectionTiles, ...tiles], time, currentTime);
+  const readings = applyMarks(serverReadings, marks);
   const visibleReadings = readings.filter(({ spot }) => isVisible(spot));
   const clusters = tiles.flatMap((tile) => tile.clusters);
   const visibleClusters = clusters.filter(isVisible);
-  const selectedReading = [
-    ...readings,
-    ...listSpotReadings(selectionTiles, time, currentTime),
-  ].find(({ spot }) => spot.id === selection?.id);
+  const selectedReading = readings.find(({ spot }) => spot.id === selection?.id);
   const day = tiles.find(({ hours }) => findHourIndex(hours, time) >= 0);
 
   return {
@@ -57,7 +54,9 @@ export function useMapSpots({ viewport, mapTime, selection, isFiltered }: Option
     selectedReading,
     /** The spot whose weather the map's header shows. */
     referenceReading:
-      selectedReading ?? (viewport ? findCentralReading(readings, viewport) : undefined),
+      selectedReading?.windKn != null
+        ? selectedReading
+        : viewport && findCentralReading(serverReadings, viewport),
     day,
     status: getSpotStatus({
       // Online, the spots stored for another day only stand in until this day arrives.

@@ -6,8 +6,9 @@ import { ClusterSymbol, LockedSymbol } from "@/map/components/ClusterSymbols";
 import { SpotSymbol } from "@/map/components/SpotSymbol";
 import type { ChartPin } from "@/map/overlays";
 import { createSingleGroup, GROUP_RADII, groupSpots, type SpotGroup } from "@/map/spotGroups";
-import type { MapSpot, SpotReading } from "@/map/spotReadings";
+import type { SpotReading } from "@/map/spotReadings";
 import type { SpotTile } from "@/map/spotTiles";
+import type { SpotFields } from "@/spots/queries";
 import { formatSpotName } from "@/spots/spotName";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
@@ -16,7 +17,7 @@ interface Options {
   readings: SpotReading[];
   clusters: SpotTile["clusters"];
   selectedReading: SpotReading | undefined;
-  onSpotPress: (spot: MapSpot) => void;
+  onSpotPress: (spot: SpotFields) => void;
   onClusterPress: (position: Position) => void;
 }
 
@@ -60,14 +61,20 @@ export function useSpotPins(options: Options): ChartPin[] {
       .filter((item) => item.isLocked === isLocked)
       .map((item) => ({ ...item, readings: [] }));
   const summaries = listSummaries(false);
-  const singles = readings
-    .filter(({ spot }) => spot.id !== selectedReading?.spot.id)
-    .map(createSingleGroup);
+  const listSingles = (isMark: boolean): SpotGroup[] =>
+    readings
+      .filter(({ spot }) => spot.id !== selectedReading?.spot.id)
+      .filter(({ spot }) => (spot.type === "mark") === isMark)
+      .map(createSingleGroup);
   const radius = summaries.length > 0 ? GROUP_RADII.summaries : GROUP_RADII.spots;
+  // Marks are grouped apart, so that the catalogue never hides them.
   const groups =
     viewport.zoom >= UNCLUSTERED_ZOOM
-      ? singles
-      : groupSpots([...singles, ...summaries], viewport, radius);
+      ? [...listSingles(false), ...listSingles(true)]
+      : [
+          ...groupSpots([...listSingles(false), ...summaries], viewport, radius),
+          ...groupSpots(listSingles(true), viewport, GROUP_RADII.spots),
+        ];
 
   return [
     ...groupSpots(listSummaries(true), viewport, GROUP_RADII.locked).map(createLockedPin),

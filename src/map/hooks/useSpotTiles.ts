@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { Viewport } from "@/map/camera";
+import type { Position, Viewport } from "@/map/camera";
 import { useStoredResponses } from "@/map/hooks/useStoredResponses";
 import {
   createSpotTileRequest,
@@ -9,7 +9,7 @@ import {
   type SpotScope,
   type SpotTile,
 } from "@/map/spotTiles";
-import { doTilesOverlap, listVisibleTiles } from "@/map/tiles";
+import { doTilesOverlap, getTileAt, listVisibleTiles } from "@/map/tiles";
 
 /** Used only inside a tile that has too many spots for one response. */
 const DENSE_TILE_ZOOM = 12;
@@ -43,4 +43,11 @@ export function useSpotTiles(viewport: Viewport | null, scope: SpotScope) {
   const tiles = fillGaps(subtiles, isComplete ? values : fillGaps(values, lastCompleteTiles));
 
   return { tiles, isComplete: isComplete && viewport !== null, isError, retry };
+}
+
+/** The tile that contains `position`, wherever the map is. */
+export function useTilesAt(position: Position | null, scope: SpotScope): SpotTile[] {
+  return useStoredResponses(
+    position ? [createSpotTileRequest(getTileAt(position, MAX_SPOT_TILE_ZOOM), scope)] : [],
+  ).values;
 }

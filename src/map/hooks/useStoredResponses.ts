@@ -39,7 +39,7 @@ export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Va
   const { isError, retry } = useQueries({
     combine: combineRefreshes,
     queries: requests.map((request, index) => ({
-      queryKey: ["mapRefresh", request.key, request.variant],
+      queryKey: ["mapRefresh", request.key, request.variant, request.minVersion],
       queryFn: async () => {
         const body = await refreshResponse(request);
         if (body) queryClient.setQueryData(getReadKey(request), request.decodeBody(body));

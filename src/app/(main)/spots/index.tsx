@@ -1,0 +1,1 @@
+export { MySpotsScreen as default } from "@/spots/components/MySpotsScreen";
