@@ -1,8 +1,12 @@
-import { Tabs } from "expo-router/js-tabs";
+import { BottomTabBar, type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LockBar } from "@/guidance/components/LockBar";
+import { NavigationBar } from "@/guidance/components/NavigationBar";
+import { RecordingBar } from "@/sessions/components/RecordingBar";
 import { useColors } from "@/theme/theme";
+import { TourTarget } from "@/tour/components/TourTarget";
 import { Icon } from "@/ui/Icon";
 
 const TAB_BAR_HEIGHT = 58;
@@ -15,12 +19,24 @@ const TABS = [
   { name: "groups", labelKey: "tabs.groups", icon: "account-group-outline" },
 ] as const;
 
+function TabBarWithActivities(props: BottomTabBarProps) {
+  return (
+    <>
+      <NavigationBar />
+      <LockBar />
+      <RecordingBar />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function TabLayout() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
+      tabBar={(props) => <TabBarWithActivities {...props} />}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
@@ -37,7 +53,9 @@ export function TabLayout() {
           options={{
             title: t(labelKey),
             tabBarIcon: ({ focused }) => (
-              <Icon name={icon} color={focused ? "primary" : "textMuted"} />
+              <TourTarget name={`tab:${name}`}>
+                <Icon name={icon} color={focused ? "primary" : "textMuted"} />
+              </TourTarget>
             ),
           }}
         />

@@ -7,6 +7,9 @@ export class FakeNotifications implements NotificationService {
   scheduled = new Map<string, LocalNotification>();
   /** Every notification that was shown immediately, in order. */
   shown: LocalNotification[] = [];
+  /** The shown notifications that have not been replaced or cancelled, by id. */
+  visible = new Map<string, LocalNotification>();
+  private actionHandler?: (actionId: string) => Promise<void>;
   private tapListeners = new Set<(path: string) => void>();
 
   async getPermission() {
@@ -18,12 +21,19 @@ export class FakeNotifications implements NotificationService {
   }
 
   async schedule(notification: LocalNotification) {
-    if (notification.time === undefined) this.shown.push(notification);
-    else this.scheduled.set(notification.id, notification);
+    const isImmediate = notification.time === undefined;
+    if (isImmediate) this.shown.push(notification);
+    (isImmediate ? this.visible : this.scheduled).set(notification.id, notification);
   }
 
   async cancel(id: string) {
     this.scheduled.delete(id);
+    this.visible.delete(id);
+  }
+
+  async dismissAll() {
+    this.shown = [];
+    this.visible.clear();
   }
 
   async listScheduledIds() {
@@ -33,6 +43,14 @@ export class FakeNotifications implements NotificationService {
   subscribeToTaps(listener: (path: string) => void) {
     this.tapListeners.add(listener);
     return () => void this.tapListeners.delete(listener);
+  }
+
+  setActionHandler(handler: (actionId: string) => Promise<void>): void {
+    this.actionHandler = handler;
+  }
+
+  async pressAction(actionId: string): Promise<void> {
+    await this.actionHandler?.(actionId);
   }
 
   tap(path: string): void {

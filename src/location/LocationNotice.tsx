@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { Linking } from "react-native";
+
+import { requestLocationPermission, updateLocationFeed } from "@/location/locationFeed";
+import { useFeedStatus } from "@/location/useLocationFeed";
+import { getServices } from "@/services/services";
+import { Notice } from "@/ui/Notice";
+
+async function enableLocation(): Promise<void> {
+  if ((await getServices().location.getPermission()) === "denied") await Linking.openSettings();
+  else await requestLocationPermission();
+}
+
+/** Says why there are no fixes. `consequence` names what does not work without them. */
+export function LocationNotice({ consequence }: { consequence: string }) {
+  const { t } = useTranslation(["sessions", "common"]);
+  const status = useFeedStatus();
+  if (status !== "noPermission" && status !== "unavailable") return null;
+  const action =
+    status === "noPermission"
+      ? { label: t("location.allow"), onPress: enableLocation }
+      : { label: t("common:actions.retry"), onPress: () => updateLocationFeed() };
+  return (
+    <Notice
+      tone="warning"
+      icon="crosshairs-off"
+      title={t(`location.${status}`)}
+      message={consequence}
+      action={action}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { countFish } from "@/catches/fishCount";
+import { formatDurationReading } from "@/sessions/durationReading";
+import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
+import { useRecording } from "@/sessions/hooks/useRecording";
+import { useCurrentTime } from "@/state/useCurrentTime";
+import { ActivityBar } from "@/ui/ActivityBar";
+import { Button } from "@/ui/Button";
+
+export function RecordingBar() {
+  const { t } = useTranslation("sessions");
+  const currentTime = useCurrentTime();
+  const recording = useRecording().data;
+  if (!recording) return null;
+
+  const isSessionPaused = isPaused(recording.session);
+  const { value, unit } = formatDurationReading(computeFishingMs(recording.session, currentTime));
+  const state = t(isSessionPaused ? "readings.paused" : "readings.fishing");
+  return (
+    <ActivityBar
+      icon={isSessionPaused ? "pause-circle" : "record-circle"}
+      color={isSessionPaused ? "textMuted" : "danger"}
+      label={`${state} · ${value} ${unit}`}
+      value={t("fishCount", { count: countFish(recording.catches) })}
+      onPress={() => router.push("/sessions/recording")}
+      action={
+        <Button
+          size="small"
+          icon="camera"
+          label={t("logCatch")}
+          onPress={() => router.push("/catches/new")}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { RecordFallback } from "@/catches/components/RecordFallback";
+import { RecordingPanel } from "@/sessions/components/RecordingPanel";
+import { RecordingReadings } from "@/sessions/components/RecordingReadings";
+import { StartSessionButton } from "@/sessions/components/StartSessionButton";
+import { TrackChart } from "@/sessions/components/TrackChart";
+import { TrackNotice } from "@/sessions/components/TrackNotice";
+import { isPaused } from "@/sessions/fishingTime";
+import { useRecording } from "@/sessions/hooks/useRecording";
+import { useSessionStop } from "@/sessions/hooks/useSessionStop";
+import type { Recording } from "@/sessions/queries";
+import { SPACING } from "@/theme/metrics";
+import { DepartureBanner } from "@/tides/components/DepartureBanner";
+import { EmptyState } from "@/ui/EmptyState";
+import { IconButton } from "@/ui/IconButton";
+import { closeScreen } from "@/ui/navigation";
+import { Screen } from "@/ui/Screen";
+
+function RunningSession({ recording, onStop }: { recording: Recording; onStop: () => void }) {
+  const { t } = useTranslation(["sessions", "guidance"]);
+  const paddingTop = useSafeAreaInsets().top + SPACING.md;
+  const [top, setTop] = useState<number | null>(null);
+  const [bottom, setBottom] = useState<number | null>(null);
+  const { session } = recording;
+  return (
+    <View style={styles.screen}>
+      {top !== null && bottom !== null && <TrackChart {...recording} insets={{ top, bottom }} />}
+      <ScrollView
+        style={styles.header}
+        contentContainerStyle={[styles.cards, { paddingTop }]}
+        alwaysBounceVertical={false}
+        onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
+      >
+        <RecordingReadings {...recording} />
+        {session.areaId && <DepartureBanner areaId={session.areaId} />}
+        {!isPaused(session) && <TrackNotice sessionId={session.id} />}
+      </ScrollView>
+      <View style={styles.controls}>
+        <IconButton isFloating icon="chevron-down" label={t("minimize")} onPress={closeScreen} />
+        <IconButton
+          isFloating
+          icon="anchor"
+          label={t("guidance:lock.title")}
+          onPress={() => router.push("/navigate")}
+        />
+      </View>
+      <RecordingPanel
+        {...recording}
+        onStop={onStop}
+        onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height)}
+      />
+    </View>
+  );
+}
+
+export function RecordingScreen() {
+  const { t } = useTranslation("sessions");
+  const query = useRecording();
+  const stop = useSessionStop();
+  const recording = query.data ?? (stop.isPending ? stop.variables : null);
+  if (recording) {
+    return <RunningSession recording={recording} onStop={() => stop.mutate(recording)} />;
+  }
+  if (query.isLoading || query.error) return <RecordFallback query={query} />;
+  return (
+    <Screen kind="modal" title="">
+      <EmptyState picture="waves" title={t("idle.title")} message={t("idle.message")}>
+        <StartSessionButton />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { flexGrow: 0 },
+  cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  controls: {
+    flexGrow: 1,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+    pointerEvents: "box-none",
+  },
+});

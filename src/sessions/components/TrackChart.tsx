@@ -1,0 +1,66 @@
+import { getDistance } from "geolib";
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useHomeArea } from "@/account/accountState";
+import { getPosition } from "@/catches/areas";
+import { useCatchPins } from "@/catches/components/catchPins";
+import { useLiveQuery } from "@/database/useLiveQuery";
+import { useCurrentFix } from "@/location/useLocationFeed";
+import type { Position } from "@/map/camera";
+import { Chart, type ChartHandle } from "@/map/components/Chart";
+import type { Recording } from "@/sessions/queries";
+import { selectTrack } from "@/sync/tracks";
+import { SPACING } from "@/theme/metrics";
+import { useColors } from "@/theme/theme";
+import { IconButton } from "@/ui/IconButton";
+
+const INITIAL_ZOOM = 14;
+/** The chart is centred again after a move of this distance, so that a pan is not undone at once. */
+const FOLLOW_DISTANCE_M = 200;
+
+interface Props extends Recording {
+  insets: { top: number; bottom: number };
+}
+
+export function TrackChart({ session, catches, insets }: Props) {
+  const { t } = useTranslation("sessions");
+  const color = useColors().track;
+  const homeArea = useHomeArea();
+  const fix = useCurrentFix();
+  const pins = useCatchPins(catches);
+  const { data: track = [] } = useLiveQuery(selectTrack, session.id);
+  const position: Position = fix ?? track.at(-1) ?? getPosition(session) ?? homeArea;
+  const [initialCenter] = useState(position);
+  const chartRef = useRef<ChartHandle>(null);
+  const centerRef = useRef(position);
+
+  useEffect(() => {
+    if (!chartRef.current || getDistance(centerRef.current, position) < FOLLOW_DISTANCE_M) return;
+    centerRef.current = position;
+    chartRef.current.moveTo(position);
+  }, [position]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Chart
+        ref={chartRef}
+        view={{ center: initialCenter, zoom: INITIAL_ZOOM }}
+        insets={insets}
+        lines={track.length > 1 ? [{ id: "track", positions: track, color }] : []}
+        pins={pins}
+        ownPosition={fix}
+      />
+      <IconButton
+        isFloating
+        icon="crosshairs-gps"
+        label={t("recenter")}
+        style={[styles.recenter, { bottom: insets.bottom + SPACING.xxl }]}
+        onPress={() => chartRef.current?.moveTo(position)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ recenter: { position: "absolute", right: SPACING.lg } });
