@@ -15,6 +15,7 @@ from leemark.accounts.models import RefreshToken, User
 from leemark.core.errors import ApiError
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
+DEVICE_CLAIM = "device_id"
 
 
 class InvalidRefreshTokenError(ApiError):
@@ -34,25 +35,31 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
+def create_access_token(device: RefreshToken) -> str:
+    token = AccessToken.for_user(device.user)
+    token[DEVICE_CLAIM] = device.id
+    return str(token)
+
+
 def issue_credentials(*, user: User) -> Credentials:
     refresh = secrets.token_urlsafe(32)
-    RefreshToken.objects.create(
+    device = RefreshToken.objects.create(
         user=user,
         token_hash=hash_token(refresh),
         expires_at=timezone.now() + REFRESH_TOKEN_LIFETIME,
     )
-    return Credentials(access=str(AccessToken.for_user(user)), refresh=refresh, user=user)
+    return Credentials(access=create_access_token(device), refresh=refresh, user=user)
 
 
 def refresh_access_token(*, refresh: str) -> str:
     """Return a new access token, and restart the lifetime of `refresh`."""
     now = timezone.now()
     tokens = RefreshToken.objects.filter(token_hash=hash_token(refresh), expires_at__gt=now)
-    user = User.objects.filter(refresh_tokens__in=tokens, is_active=True).first()
-    if user is None:
+    device = tokens.filter(user__is_active=True).select_related("user").first()
+    if device is None:
         raise InvalidRefreshTokenError
     tokens.update(expires_at=now + REFRESH_TOKEN_LIFETIME)
-    return str(AccessToken.for_user(user))
+    return create_access_token(device)
 
 
 def revoke_refresh_token(*, refresh: str) -> None:

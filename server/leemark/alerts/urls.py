@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.alerts import views
+
+urlpatterns = [
+    path("alerts", views.AlertListView.as_view()),
+    path("push-token", views.PushTokenView.as_view()),
+]
