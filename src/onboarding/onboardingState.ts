@@ -12,6 +12,7 @@ import {
   verifySignInCode,
 } from "@/api/generated";
 import { languageState } from "@/i18n/language";
+import { startTour } from "@/tour/tourState";
 import { setUnits, unitChoicesState } from "@/units/unitChoices";
 
 interface OnboardingState {
@@ -53,6 +54,7 @@ export async function completeOnboarding(credentials: Credentials): Promise<bool
     units: { ...unitChoicesState },
     ...(area && { level, style, homeAreaId: area.id }),
   });
+  if (area) startTour();
   updateOnboarding(INITIAL_STATE);
   return true;
 }
