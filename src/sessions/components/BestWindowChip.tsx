@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+
+import { useIsPro } from "@/account/accountState";
+import type { TravelMode } from "@/api/generated";
+import { useForecastQueries } from "@/forecast/hooks/useForecastQueries";
+import {
+  getWindowRange,
+  isDayLocked,
+  isDayOver,
+  isOutOfDate,
+  selectRemainingVerdicts,
+} from "@/forecast/verdictDays";
+import { useTimeFormatter } from "@/i18n/timeFormatter";
+import { useCurrentTime } from "@/state/useCurrentTime";
+import type { TimeRange } from "@/tides/curveGeometry";
+import { Chip } from "@/ui/Chip";
+
+interface Props {
+  areaId: string;
+  date: string;
+  mode: TravelMode;
+  utcOffsetMinutes: number;
+  onSelect: (range: TimeRange) => void;
+}
+
+/** Offers the forecast's best window on `date`. A No or a stale verdict offers nothing. */
+export function BestWindowChip({ areaId, date, mode, utcOffsetMinutes, onSelect }: Props) {
+  const { t } = useTranslation("sessions");
+  const { formatTimeRange } = useTimeFormatter();
+  const isPro = useIsPro();
+  const currentTime = useCurrentTime();
+  const { data } = useForecastQueries({
+    areaId,
+    style: mode === "boat" ? "boat" : "shore",
+  }).verdicts;
+  if (!data || isOutOfDate(data, currentTime)) return null;
+  const verdict = selectRemainingVerdicts(data.verdicts, currentTime, isPro).find(
+    (day, index) => day.date === date && !isDayLocked(index, isPro),
+  );
+  const range = verdict && getWindowRange(verdict);
+  if (!range || verdict.result === "no" || isDayOver(verdict, currentTime)) return null;
+  const times = formatTimeRange(range.start, range.end, utcOffsetMinutes);
+  return (
+    <Chip
+      icon="star-four-points"
+      fill="primaryContainer"
+      label={t("plan.bestWindow", { times })}
+      onPress={() => onSelect(range)}
+    />
+  );
+}

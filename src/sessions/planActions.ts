@@ -1,0 +1,36 @@
+import { millisecondsInWeek } from "date-fns/constants";
+
+import { writeDatabase } from "@/database/accountStorage";
+import { createRecord, updateRecord } from "@/sync/records";
+import type { Row } from "@/sync/syncedTables";
+
+export type PlanValues = Pick<
+  Row<"sessions">,
+  "spotId" | "spotName" | "areaId" | "lat" | "lon" | "mode" | "notes" | "utcOffsetMinutes"
+> & { plannedStart: string; plannedEnd: string };
+
+export function validatePlanTimes(
+  { plannedStart, plannedEnd }: Pick<PlanValues, "plannedStart" | "plannedEnd">,
+  currentTime: number,
+) {
+  const [start, end] = [Date.parse(plannedStart), Date.parse(plannedEnd)];
+  if (end <= start) return "endBeforeStart";
+  if (end <= currentTime) return "past";
+  return end - start > millisecondsInWeek ? "tooLong" : null;
+}
+
+export function createPlan(values: PlanValues): Promise<Row<"sessions">> {
+  return writeDatabase((transaction) =>
+    createRecord(transaction, "sessions", { ...values, status: "planned" }),
+  );
+}
+
+export function updatePlan(id: string, edits: Partial<PlanValues>): Promise<void> {
+  return writeDatabase((transaction) => updateRecord(transaction, "sessions", id, edits));
+}
+
+export function cancelPlan(id: string): Promise<void> {
+  return writeDatabase((transaction) =>
+    updateRecord(transaction, "sessions", id, { status: "cancelled" }),
+  );
+}
