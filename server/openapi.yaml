@@ -152,6 +152,65 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /assistant:
+    post:
+      operationId: askAssistant
+      description: 'Answers a question. Past the free tier''s limit: 429 with code=daily_limit_reached.'
+      tags:
+      - assistant
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuestionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Answer'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /assistant/usage:
+    get:
+      operationId: getAssistantUsage
+      tags:
+      - assistant
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssistantUsage'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -519,6 +578,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChartTile'
+          description: ''
+        4XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /coach:
+    get:
+      operationId: getCoachSuggestions
+      description: The next windows, each with a spot, a species and a method. Requires
+        tier=pro.
+      parameters:
+      - in: query
+        name: areaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: species
+        schema:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 400
+        description: The preferred species.
+      tags:
+      - coach
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CoachSuggestions'
           description: ''
         4XX:
           description: Error
@@ -1809,6 +1913,61 @@ components:
       required:
       - displayName
       - id
+    AnglingMethod:
+      type: object
+      description: Ids in data/angling_tackle.json.
+      properties:
+        technique:
+          type: string
+        rig:
+          type: string
+        hook:
+          type: string
+        hookSize:
+          type: string
+          nullable: true
+        bait:
+          type: string
+        retrieve:
+          type: string
+      required:
+      - bait
+      - hook
+      - hookSize
+      - retrieve
+      - rig
+      - technique
+    Answer:
+      type: object
+      properties:
+        card:
+          allOf:
+          - $ref: '#/components/schemas/TripCard'
+          nullable: true
+        refusal:
+          allOf:
+          - $ref: '#/components/schemas/RefusalCode'
+          nullable: true
+        understood:
+          $ref: '#/components/schemas/Intent'
+        unknownWords:
+          type: array
+          items:
+            type: string
+        lastDate:
+          type: string
+          format: date
+          nullable: true
+          description: The last day searched.
+        usage:
+          $ref: '#/components/schemas/AssistantUsage'
+      required:
+      - card
+      - lastDate
+      - refusal
+      - understood
+      - unknownWords
+      - usage
     Area:
       type: object
       properties:
@@ -1861,6 +2020,22 @@ components:
             $ref: '#/components/schemas/Area'
       required:
       - areas
+    AssistantUsage:
+      type: object
+      properties:
+        count:
+          type: integer
+        limit:
+          type: integer
+          nullable: true
+          description: Null on the Pro tier.
+        resetsAt:
+          type: string
+          format: date-time
+      required:
+      - count
+      - limit
+      - resetsAt
     Audience:
       type: object
       properties:
@@ -1916,6 +2091,11 @@ components:
             $ref: '#/components/schemas/Audience'
       required:
       - audiences
+    BaitKind:
+      enum:
+      - bait
+      - lure
+      type: string
     Basis:
       enum:
       - photo
@@ -2135,6 +2315,21 @@ components:
       required:
       - end
       - start
+    CoachSuggestions:
+      type: object
+      properties:
+        cards:
+          type: array
+          items:
+            $ref: '#/components/schemas/TripCard'
+          description: Go and Marginal days, in date order.
+        refusal:
+          allOf:
+          - $ref: '#/components/schemas/RefusalCode'
+          nullable: true
+      required:
+      - cards
+      - refusal
     CodeVerificationRequest:
       type: object
       properties:
@@ -2630,6 +2825,16 @@ components:
       - id
       - memberCount
       - name
+    HabitatFactor:
+      enum:
+      - tide_stage
+      - light
+      - sea_state
+      - water_temperature
+      - ground
+      - depth
+      - spot_type
+      type: string
     Health:
       type: object
       properties:
@@ -2712,6 +2917,162 @@ components:
       required:
       - basis
       - suggestions
+    Intent:
+      type: object
+      properties:
+        species:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 400
+        excludedSpecies:
+          type: array
+          items:
+            type: string
+            maxLength: 80
+          maxItems: 400
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 400
+        timeOfDay:
+          allOf:
+          - $ref: '#/components/schemas/TimeOfDay'
+          nullable: true
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        style:
+          allOf:
+          - $ref: '#/components/schemas/ForecastStyle'
+          nullable: true
+        baitKind:
+          allOf:
+          - $ref: '#/components/schemas/BaitKind'
+          nullable: true
+        bait:
+          type: string
+          nullable: true
+          maxLength: 80
+        technique:
+          type: string
+          nullable: true
+          maxLength: 80
+        place:
+          allOf:
+          - $ref: '#/components/schemas/QuestionPlace'
+          nullable: true
+        maxDistanceKm:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0
+          nullable: true
+        isSheltered:
+          type: boolean
+        isWreck:
+          type: boolean
+        isOwnSpot:
+          type: boolean
+      required:
+      - bait
+      - baitKind
+      - dates
+      - excludedSpecies
+      - isOwnSpot
+      - isSheltered
+      - isWreck
+      - maxDistanceKm
+      - place
+      - species
+      - style
+      - technique
+      - tideStage
+      - timeOfDay
+    IntentRequest:
+      type: object
+      properties:
+        species:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 400
+        excludedSpecies:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 80
+          maxItems: 400
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 400
+        timeOfDay:
+          allOf:
+          - $ref: '#/components/schemas/TimeOfDay'
+          nullable: true
+        tideStage:
+          allOf:
+          - $ref: '#/components/schemas/TideStage'
+          nullable: true
+        style:
+          allOf:
+          - $ref: '#/components/schemas/ForecastStyle'
+          nullable: true
+        baitKind:
+          allOf:
+          - $ref: '#/components/schemas/BaitKind'
+          nullable: true
+        bait:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 80
+        technique:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 80
+        place:
+          allOf:
+          - $ref: '#/components/schemas/QuestionPlaceRequest'
+          nullable: true
+        maxDistanceKm:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0
+          nullable: true
+        isSheltered:
+          type: boolean
+        isWreck:
+          type: boolean
+        isOwnSpot:
+          type: boolean
+      required:
+      - bait
+      - baitKind
+      - dates
+      - excludedSpecies
+      - isOwnSpot
+      - isSheltered
+      - isWreck
+      - maxDistanceKm
+      - place
+      - species
+      - style
+      - technique
+      - tideStage
+      - timeOfDay
     Language:
       enum:
       - en
@@ -3059,6 +3420,62 @@ components:
       required:
       - platform
       - token
+    QuestionPlace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of an area, or of a mark.
+        name:
+          type: string
+          maxLength: 200
+        isMark:
+          type: boolean
+      required:
+      - id
+      - isMark
+      - name
+    QuestionPlaceRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of an area, or of a mark.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        isMark:
+          type: boolean
+      required:
+      - id
+      - isMark
+      - name
+    QuestionRequest:
+      type: object
+      properties:
+        question:
+          type: string
+          minLength: 1
+          maxLength: 300
+        areaId:
+          type: string
+          format: uuid
+        previousIntent:
+          allOf:
+          - $ref: '#/components/schemas/IntentRequest'
+          description: '`understood` of the previous answer, for a follow-up.'
+        previousDistanceKm:
+          type: number
+          format: double
+          maximum: 200
+          minimum: 0
+          description: Of the previous card.
+      required:
+      - areaId
+      - question
     Reason:
       type: object
       properties:
@@ -3257,6 +3674,18 @@ components:
           maxLength: 200
       required:
       - refresh
+    RefusalCode:
+      enum:
+      - not_understood
+      - unknown_place
+      - date_needs_pro
+      - date_out_of_range
+      - species_out_of_range
+      - no_profile
+      - no_method
+      - no_spot
+      - no_window
+      type: string
     Regulation:
       type: object
       description: Documents the result of `serialize_regulation`.
@@ -3803,6 +4232,21 @@ components:
       - minor
       - none
       type: string
+    SpeciesLimits:
+      type: object
+      properties:
+        minSizeCm:
+          type: number
+          format: double
+          nullable: true
+        isClosedSeason:
+          type: boolean
+        isRetentionProhibited:
+          type: boolean
+      required:
+      - isClosedSeason
+      - isRetentionProhibited
+      - minSizeCm
     SpeciesSuggestion:
       type: object
       properties:
@@ -4356,6 +4800,14 @@ components:
       - free
       - pro
       type: string
+    TimeOfDay:
+      enum:
+      - dawn
+      - morning
+      - afternoon
+      - evening
+      - night
+      type: string
     TrackChunkRecord:
       type: object
       description: A response has every field. A change is parsed with `partial=True`.
@@ -4417,6 +4869,82 @@ components:
       - foot
       - boat
       type: string
+    TripCard:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        window:
+          allOf:
+          - $ref: '#/components/schemas/FishingWindow'
+          description: With result=no it is only the least bad window.
+        reason:
+          $ref: '#/components/schemas/Reason'
+        hasDangerousHours:
+          type: boolean
+        tideCurve:
+          allOf:
+          - $ref: '#/components/schemas/TripTideCurve'
+          nullable: true
+        spot:
+          $ref: '#/components/schemas/Spot'
+        distanceKm:
+          type: number
+          format: double
+          description: From the centre of the searched area.
+        shelter:
+          allOf:
+          - $ref: '#/components/schemas/ShelterColor'
+          nullable: true
+        species:
+          type: string
+        isInSeason:
+          type: boolean
+        limits:
+          $ref: '#/components/schemas/SpeciesLimits'
+        ownCatchCount:
+          type: integer
+        technique:
+          $ref: '#/components/schemas/AnglingMethod'
+        favourableFactors:
+          type: array
+          items:
+            $ref: '#/components/schemas/HabitatFactor'
+        unfavourableFactors:
+          type: array
+          items:
+            $ref: '#/components/schemas/HabitatFactor'
+      required:
+      - date
+      - distanceKm
+      - favourableFactors
+      - hasDangerousHours
+      - isInSeason
+      - limits
+      - ownCatchCount
+      - reason
+      - shelter
+      - species
+      - spot
+      - technique
+      - tideCurve
+      - unfavourableFactors
+      - window
+    TripTideCurve:
+      type: object
+      properties:
+        start:
+          type: string
+          format: date-time
+        hourlyHeightsM:
+          type: array
+          items:
+            type: number
+            format: double
+      required:
+      - hourlyHeightsM
+      - start
     Trophy:
       type: object
       properties:
