@@ -3,12 +3,14 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 
 import { AppRoot } from "@/AppRoot";
+import { defineBackgroundTasks } from "@/backgroundTasks";
 import { BrowserDialog } from "@/dev/browser/BrowserDialog";
 import { devActions } from "@/dev/devActions";
 import { devServices } from "@/dev/devServices";
 import { DevPanel } from "@/dev/panel/DevPanel";
 import { startApp } from "@/startApp";
 
+defineBackgroundTasks(devServices);
 void startApp(devServices).then(() => Object.assign(globalThis, { leemark: devActions }));
 
 function DevRoot() {

@@ -10,16 +10,20 @@ import { unavailableBilling } from "@/services/billing";
 import type { Services } from "@/services/services";
 import { deviceSqlite } from "@/services/sqlite";
 import { fakeAerialView } from "@/test/fakes/fakeAerialView";
+import { FakeAlarm } from "@/test/fakes/FakeAlarm";
 import { FakeConnectivity } from "@/test/fakes/FakeConnectivity";
 import { FakeHaptics } from "@/test/fakes/FakeHaptics";
+import { FakeKeepAwake } from "@/test/fakes/FakeKeepAwake";
 import { FakeLocation } from "@/test/fakes/FakeLocation";
 import { FakeNotifications } from "@/test/fakes/FakeNotifications";
+import { FakePeriodicTask } from "@/test/fakes/FakePeriodicTask";
 import { FakePush } from "@/test/fakes/FakePush";
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     aerialView: fakeAerialView,
+    alarm: new FakeAlarm(),
     billing: unavailableBilling,
     camera: createBrowserCamera(),
     clock: shiftedClock,
@@ -28,8 +32,10 @@ export function createBrowserServices(apiUrl: string): Services {
     dialogs: browserDialogs,
     files: browserFiles,
     haptics: new FakeHaptics(),
-    location: new FakeLocation(shiftedClock),
+    keepAwake: new FakeKeepAwake(),
+    location: new FakeLocation(shiftedClock, 1000),
     notifications: new FakeNotifications(),
+    periodicTask: new FakePeriodicTask(),
     push: new FakePush(),
     secureStorage: AsyncStorage,
     sharing: browserSharing,

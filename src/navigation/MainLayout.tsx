@@ -3,13 +3,21 @@ import { useEffect } from "react";
 
 import { useHomeArea } from "@/account/accountState";
 import { useAccountRefresh } from "@/account/hooks/useAccountRefresh";
+import { useAlerts } from "@/alerts/hooks/useAlerts";
 import { useHomePrefetch } from "@/map/hooks/useHomePrefetch";
 import { usePrefetchRegulations } from "@/regulations/hooks/useRegulations";
 import { getServices } from "@/services/services";
 import { useAccountSync } from "@/sync/hooks/useAccountSync";
 import { useOfflineTides } from "@/tides/hooks/useOfflineTides";
+import { GuidedTour } from "@/tour/components/GuidedTour";
 
-const MODAL_ROUTE_NAMES = new Set(["paywall", "catches/new"]);
+const MODAL_ROUTE_NAMES = new Set([
+  "paywall",
+  "catches/new",
+  "navigate",
+  "sessions/plan",
+  "sessions/recording",
+]);
 
 /** The stack of all screens that need an account. */
 export function MainLayout() {
@@ -18,17 +26,21 @@ export function MainLayout() {
   useHomePrefetch();
   useAccountRefresh();
   useAccountSync();
+  useAlerts();
   useEffect(
     () => getServices().notifications.subscribeToTaps((path) => router.navigate(path as Href)),
     [],
   );
 
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation: MODAL_ROUTE_NAMES.has(route.name) ? "slide_from_bottom" : "default",
-      })}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: MODAL_ROUTE_NAMES.has(route.name) ? "slide_from_bottom" : "default",
+        })}
+      />
+      <GuidedTour />
+    </>
   );
 }

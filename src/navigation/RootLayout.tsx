@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { useIsSignedIn } from "@/account/accountState";
 import { queryClient } from "@/api/queryClient";
+import { DriftAlert } from "@/guidance/components/DriftAlert";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { applyNativeColorScheme, themeState, useColors, useThemeName } from "@/theme/theme";
 import { Toast } from "@/ui/Toast";
@@ -35,6 +36,7 @@ export function RootLayout() {
                 <Stack.Screen name="onboarding" />
               </Stack.Protected>
             </Stack>
+            <DriftAlert />
             <Toast />
           </ThemeProvider>
         </QueryClientProvider>

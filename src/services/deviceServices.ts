@@ -1,4 +1,5 @@
 import { deviceAerialView } from "@/services/aerialView";
+import { deviceAlarm } from "@/services/alarm";
 import { unavailableBilling } from "@/services/billing";
 import { deviceCamera } from "@/services/camera";
 import { systemClock } from "@/services/clock";
@@ -7,8 +8,10 @@ import { deviceDateTimeInput } from "@/services/dateTimeInput";
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { deviceHaptics } from "@/services/haptics";
+import { deviceKeepAwake } from "@/services/keepAwake";
 import { deviceLocation } from "@/services/location";
 import { createDeviceNotifications } from "@/services/notifications";
+import { devicePeriodicTask } from "@/services/periodicTask";
 import { devicePush } from "@/services/push";
 import { deviceSecureStorage } from "@/services/secureStorage";
 import type { Services } from "@/services/services";
@@ -19,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
     aerialView: deviceAerialView,
+    alarm: deviceAlarm,
     billing: unavailableBilling,
     camera: deviceCamera,
     clock: systemClock,
@@ -27,8 +31,10 @@ export function createDeviceServices(apiUrl: string): Services {
     dialogs: deviceDialogs,
     files: deviceFiles,
     haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
     location: deviceLocation,
     notifications: createDeviceNotifications(),
+    periodicTask: devicePeriodicTask,
     push: devicePush,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,

@@ -1,4 +1,5 @@
 import type { AerialViewService } from "@/services/aerialView";
+import type { AlarmService } from "@/services/alarm";
 import type { BillingService } from "@/services/billing";
 import type { CameraService } from "@/services/camera";
 import type { ClockService } from "@/services/clock";
@@ -7,8 +8,10 @@ import type { DateTimeInputService } from "@/services/dateTimeInput";
 import type { DialogService } from "@/services/dialogs";
 import type { FileService } from "@/services/files";
 import type { HapticService } from "@/services/haptics";
+import type { KeepAwakeService } from "@/services/keepAwake";
 import type { LocationService } from "@/services/location";
 import type { NotificationService } from "@/services/notifications";
+import type { PeriodicTaskService } from "@/services/periodicTask";
 import type { PushService } from "@/services/push";
 import type { SecureStorageService } from "@/services/secureStorage";
 import type { SharingService } from "@/services/sharing";
@@ -18,6 +21,7 @@ import type { SqliteService } from "@/services/sqlite";
 export interface Services {
   apiUrl: string;
   aerialView: AerialViewService;
+  alarm: AlarmService;
   billing: BillingService;
   camera: CameraService;
   clock: ClockService;
@@ -26,8 +30,10 @@ export interface Services {
   dialogs: DialogService;
   files: FileService;
   haptics: HapticService;
+  keepAwake: KeepAwakeService;
   location: LocationService;
   notifications: NotificationService;
+  periodicTask: PeriodicTaskService;
   push: PushService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
