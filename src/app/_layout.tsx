@@ -1,2 +1,2 @@
 export { RootLayout as default } from "@/navigation/RootLayout";
-export { CrashScreen as ErrorBoundary } from "@/ui/CrashScreen";
+export { RootErrorBoundary as ErrorBoundary } from "@/navigation/RootErrorBoundary";

@@ -1,5 +1,5 @@
 import { useUser } from "@/account/accountState";
-import type { ForecastStyle } from "@/api/generated";
+import type { ForecastStyle, User } from "@/api/generated";
 import { createPersistedState } from "@/state/persistedState";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 
@@ -16,8 +16,13 @@ export function chooseForecastStyle(style: ForecastStyle): void {
   styleChoiceState.style = style;
 }
 
+export function getForecastStyle(
+  user: Pick<User, "style">,
+  chosenStyle = styleChoiceState.style,
+): ForecastStyle {
+  return user.style === "both" ? chosenStyle : user.style;
+}
+
 export function useForecastStyle(): ForecastStyle {
-  const choice = useStoreSnapshot(styleChoiceState);
-  const { style } = useUser();
-  return style === "both" ? choice.style : style;
+  return getForecastStyle(useUser(), useStoreSnapshot(styleChoiceState).style);
 }

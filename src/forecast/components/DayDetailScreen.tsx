@@ -9,6 +9,7 @@ import { DaySummary } from "@/forecast/components/DaySummary";
 import { ForecastCurve } from "@/forecast/components/ForecastCurve";
 import { ForecastRefreshControl } from "@/forecast/components/ForecastRefreshControl";
 import { HourTable } from "@/forecast/components/HourTable";
+import { PlanWindowButton } from "@/forecast/components/PlanWindowButton";
 import { ScoreBars } from "@/forecast/components/ScoreBars";
 import { SunAndMoon } from "@/forecast/components/SunAndMoon";
 import { VerdictNotices } from "@/forecast/components/VerdictNotices";
@@ -116,6 +117,13 @@ export function DayDetailScreen() {
         )}
       </View>
       <VerdictNotices verdict={verdict} context={data} isStale={isStale} />
+      {verdict.result !== "no" && verdict.bestStart && verdict.bestEnd && (
+        <PlanWindowButton
+          {...{ areaId, spotId, spotName }}
+          start={verdict.bestStart}
+          end={verdict.bestEnd}
+        />
+      )}
       {!forecast.data && <QueryFallback query={forecast} skeletonHeights={[320]} />}
       {forecast.data && hours.length === 0 && (
         <Notice tone="info" icon="cloud-off-outline" message={t("day.hoursNotSaved")} />

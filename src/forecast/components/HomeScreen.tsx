@@ -26,6 +26,7 @@ import {
   selectRemainingVerdicts,
 } from "@/forecast/verdictDays";
 import { capitalizeText } from "@/i18n/timeFormatter";
+import { SessionShortcuts } from "@/sessions/components/SessionShortcuts";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -143,6 +144,7 @@ export function HomeScreen() {
             />
           )}
           {currentHour && <CurrentReadings hour={currentHour} />}
+          <SessionShortcuts />
           {table?.station && (
             <ListSection>
               <ListRow
