@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import type { SpeciesSuggestions } from "@/catches/hooks/useSpeciesSuggestions";
 import { SpeciesPicker } from "@/species/components/SpeciesPicker";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
-import { SPACING } from "@/theme/metrics";
+import { SIZE, SPACING } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
 import { IconButton } from "@/ui/IconButton";
 import { ModalScreen } from "@/ui/ModalScreen";
+import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
 
 interface Props {
@@ -19,15 +20,16 @@ interface Props {
 }
 
 export function SpeciesChoice({ prompt, selectedId, suggestions, onSelect }: Props) {
-  const { t } = useTranslation("catches");
+  const { t } = useTranslation(["catches", "identification"]);
   const { getSpeciesName } = useCatalogueNames();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { shortlist, isIdentifying } = suggestions;
   return (
     <View style={styles.container}>
       <View style={styles.heading}>
         <View style={styles.titles}>
           <Text variant="secondary" color="textMuted">
-            {prompt}
+            {selectedId ? prompt : t("fields.species")}
           </Text>
           <Text role="heading" variant="title">
             {selectedId ? getSpeciesName(selectedId) : t("species.choose")}
@@ -39,17 +41,26 @@ export function SpeciesChoice({ prompt, selectedId, suggestions, onSelect }: Pro
           onPress={() => setIsPickerOpen(true)}
         />
       </View>
-      <View style={styles.chips}>
-        {suggestions.speciesIds.map((id) => (
-          <Chip
-            key={id}
-            label={getSpeciesName(id)}
-            icon={id === selectedId ? "check" : undefined}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </View>
+      <Text aria-live="polite" variant="label" color="textMuted">
+        {isIdentifying
+          ? t("identification:identifying")
+          : t(`identification:sources.${shortlist?.source ?? "placeAndSeason"}`)}
+      </Text>
+      {shortlist ? (
+        <View style={styles.chips}>
+          {shortlist.speciesIds.map((id) => (
+            <Chip
+              key={id}
+              label={getSpeciesName(id)}
+              icon={id === selectedId ? "check" : undefined}
+              isSelected={id === selectedId}
+              onPress={() => onSelect(id)}
+            />
+          ))}
+        </View>
+      ) : (
+        <Skeleton heights={[SIZE.touchTarget]} />
+      )}
       {isPickerOpen && (
         <ModalScreen
           title={t("fields.species")}

@@ -1,0 +1,42 @@
+import { type Identification, identifySpecies } from "@/api/generated";
+import { getAccountStorage } from "@/database/accountStorage";
+import { computeSpeciesScore, type RankingContext, rankSpecies } from "@/species/ranking";
+
+export const IDENTIFICATION_TIMEOUT_MS = 3000;
+
+// This many keep the URL near 2 kB. The server gives the other species a small weight.
+const PRIOR_SPECIES_COUNT = 60;
+
+export function formatPrior(context: RankingContext): string {
+  return rankSpecies(context)
+    .slice(0, PRIOR_SPECIES_COUNT)
+    .map((species) => ({ id: species.id, score: computeSpeciesScore(species, context) }))
+    .filter(({ score }) => score > 0)
+    .map(({ id, score }) => `${id}:${score.toFixed(2)}`)
+    .join(",");
+}
+
+async function requestIdentification(photoId: string, prior: string, signal: AbortSignal) {
+  const content = await (await getAccountStorage()).photos.readPhoto(photoId);
+  if (!content) return null;
+  // The generated type is Blob, which React Native cannot create from bytes.
+  const body = new Uint8Array(content).buffer as unknown as Blob;
+  return (await identifySpecies({ query: { prior }, body, signal })).data;
+}
+
+/** Resolves to null on failure or timeout. The timeout also covers a token refresh. */
+export function identifyPhoto(
+  photoId: string,
+  context: RankingContext,
+): Promise<Identification | null> {
+  const controller = new AbortController();
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => {
+      controller.abort();
+      resolve(null);
+    }, IDENTIFICATION_TIMEOUT_MS);
+    void requestIdentification(photoId, formatPrior(context), controller.signal)
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,24 @@
+import { selectAnalysedTrips } from "@/analysis/queries";
+import { readDatabase, writeDatabase } from "@/database/accountStorage";
+import { createRecord } from "@/sync/records";
+import { signIn } from "@/test/renderApp";
+import { createCatch, SESSION_VALUES } from "@/test/sync/factories";
+
+beforeEach(() => signIn());
+
+test.each([{ isImplicit: true }, { status: "cancelled" }, { status: "recording" }] as const)(
+  "a session with %j is omitted",
+  async (values) => {
+    await writeDatabase((transaction) =>
+      createRecord(transaction, "sessions", { ...SESSION_VALUES, ...values }),
+    );
+
+    expect(await readDatabase(selectAnalysedTrips)).toEqual([]);
+  },
+);
+
+test("a trip with only a draft is a blank trip", async () => {
+  await writeDatabase((transaction) => createCatch(transaction, { isDraft: true }));
+
+  expect(await readDatabase(selectAnalysedTrips)).toMatchObject([{ catches: [] }]);
+});

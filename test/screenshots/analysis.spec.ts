@@ -1,0 +1,31 @@
+import { test } from "../e2e/fixtures";
+import { captureScreen } from "./captureScreen";
+
+declare const leemark: any;
+
+test("analysis", async ({ app }) => {
+  await app.signIn({ tier: "pro" });
+  await app.page.evaluate(() => leemark.addDemoLogbook(2));
+  await app.openRoute("/analysis");
+  await app.getText(app.translate("analysis:tooFewTrips.message")).waitFor();
+  await captureScreen(app, "analysis-too-few-trips");
+
+  await app.setAirplaneMode(true);
+  await app.page.evaluate(() => leemark.addDemoLogbook(22));
+  await captureScreen(app, "analysis-unsynced");
+
+  await app.setAirplaneMode(false);
+  const tideNote = app.getText(app.translate("analysis:missing.tide"));
+  await tideNote.waitFor({ state: "hidden", timeout: 60_000 });
+  await captureScreen(app, "analysis-top");
+  await app.getText(app.translate("analysis:method")).scrollIntoViewIfNeeded();
+  await captureScreen(app, "analysis-bottom");
+
+  await app.getButton(app.translate("analysis:filter.title")).click();
+  await app.getButton("The Pier").click();
+  await captureScreen(app, "analysis-filter");
+  await app.getButton(app.translate("common:actions.done")).click();
+  await app.getText(app.translate("analysis:pattern.label")).scrollIntoViewIfNeeded();
+  await app.page.getByText("The Pier").first().scrollIntoViewIfNeeded();
+  await captureScreen(app, "analysis-filtered");
+});
