@@ -104,3 +104,15 @@ export async function syncNow(): Promise<void> {
   const runNow = await activeSync?.runNow;
   await runNow?.();
 }
+
+/** As `syncNow`, also in a background task, where no layout has started the sync. */
+export async function syncAccountOnce(accountId: string): Promise<void> {
+  const isTemporary = !activeSync;
+  if (isTemporary) startAccountSync(accountId);
+  const startedSync = activeSync;
+  try {
+    await syncNow();
+  } finally {
+    if (isTemporary && activeSync === startedSync) stopAccountSync();
+  }
+}
