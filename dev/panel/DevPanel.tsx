@@ -1,5 +1,4 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
-import { computeDestinationPoint } from "geolib";
 import { useState } from "react";
 import { Modal, ScrollView } from "react-native";
 
@@ -7,6 +6,7 @@ import { addDemoLogbook } from "@/dev/demoLogbook";
 import { advanceClock, setAirplaneMode, setClockOffset, signInAsTestLogin } from "@/dev/devActions";
 import { devServices, fakeBilling } from "@/dev/devServices";
 import { devState } from "@/dev/devState";
+import { GpsSection } from "@/dev/panel/GpsSection";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { FakeLocation } from "@/test/fakes/FakeLocation";
 import { SPACING } from "@/theme/metrics";
@@ -16,14 +16,6 @@ import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";
 import { SwitchRow } from "@/ui/SwitchRow";
-
-const BEARINGS = { north: 0, east: 90, south: 180, west: 270 };
-const STEP_M = 40;
-
-function movePosition(location: FakeLocation, bearingDeg: number): void {
-  const { latitude, longitude } = computeDestinationPoint(location.position, STEP_M, bearingDeg);
-  location.moveTo(latitude, longitude);
-}
 
 export function DevPanel() {
   const styles = useStyles();
@@ -64,15 +56,7 @@ export function DevPanel() {
             {createRow("Advance 15 days", () => advanceClock(15 * millisecondsInDay))}
             {createRow("Reset", () => setClockOffset(0))}
           </ListSection>
-          {location instanceof FakeLocation && (
-            <ListSection title="GPS position">
-              {Object.entries(BEARINGS).map(([direction, bearingDeg]) =>
-                createRow(`Move ${STEP_M} m ${direction}`, () =>
-                  movePosition(location, bearingDeg),
-                ),
-              )}
-            </ListSection>
-          )}
+          {location instanceof FakeLocation && <GpsSection location={location} />}
           <ListSection title="Test logins">
             {createRow("Free angler", () => signInAsTestLogin("free"))}
             {createRow("Pro angler", () => signInAsTestLogin("pro"))}

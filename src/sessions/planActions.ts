@@ -12,7 +12,7 @@ export type PlanValues = Pick<
 export function validatePlanTimes(
   { plannedStart, plannedEnd }: Pick<PlanValues, "plannedStart" | "plannedEnd">,
   currentTime: number,
-) {
+): "endBeforeStart" | "past" | "tooLong" | null {
   const [start, end] = [Date.parse(plannedStart), Date.parse(plannedEnd)];
   if (end <= start) return "endBeforeStart";
   if (end <= currentTime) return "past";

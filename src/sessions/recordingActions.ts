@@ -5,14 +5,14 @@ import type { TravelMode } from "@/api/generated";
 import { findKnownAreaId } from "@/catches/areas";
 import { formatInstant } from "@/catches/catchTime";
 import { findSession } from "@/catches/queries";
-import { writeDatabase } from "@/database/accountStorage";
+import { readDatabase, writeDatabase } from "@/database/accountStorage";
 import type { Transaction } from "@/database/Database";
 import { getDeviceUtcOffsetMinutes } from "@/i18n/localTime";
 import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
 import { collectConditions } from "@/sessions/hourlyConditions";
 import { findRecordingSession } from "@/sessions/queries";
 import { findTackleAt, type Tackle } from "@/sessions/tackle";
-import { trackSession } from "@/sessions/trackRecorder";
+import { trackerState, trackSession } from "@/sessions/trackRecorder";
 import { createRecord, updateRecord } from "@/sync/records";
 import type { Row } from "@/sync/syncedTables";
 import { flushTrackPoints } from "@/sync/tracks";
@@ -121,6 +121,7 @@ export function changeTackle(change: Partial<Tackle>) {
 }
 
 /** Saves the hours that have passed. A session with a track does this with each point. */
-export function saveHourlyConditions() {
-  return updateRecording(() => ({}));
+export async function saveHourlyConditions(): Promise<void> {
+  const session = await readDatabase(findRecordingSession);
+  if (session?.id === trackerState.sessionId) await updateRecording(() => ({}));
 }

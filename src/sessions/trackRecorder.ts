@@ -24,10 +24,10 @@ export function trackSession(sessionId: string): void {
   Object.assign(trackerState, { sessionId, lastPoint: null });
 }
 
-/** A session that was started without a spot is located at its first point. */
+/** A session that was started without a position is located at its first point. */
 function locateSession(session: Row<"sessions">, { lat, lon }: TrackPoint) {
   if (session.lat !== null) return {};
-  const areaId = findKnownAreaId({ lat, lon });
+  const areaId = session.spotId ? session.areaId : findKnownAreaId({ lat, lon });
   return { lat, lon, areaId, ...(areaId !== session.areaId && { conditions: [] }) };
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useHomeArea } from "@/account/accountState";
 import { RecordFallback } from "@/catches/components/RecordFallback";
 import { RecordingPanel } from "@/sessions/components/RecordingPanel";
 import { RecordingReadings } from "@/sessions/components/RecordingReadings";
@@ -26,6 +27,7 @@ function RunningSession({ recording, onStop }: { recording: Recording; onStop: (
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
   const [top, setTop] = useState<number | null>(null);
   const [bottom, setBottom] = useState<number | null>(null);
+  const homeArea = useHomeArea();
   const { session } = recording;
   return (
     <View style={styles.screen}>
@@ -37,7 +39,7 @@ function RunningSession({ recording, onStop }: { recording: Recording; onStop: (
         onLayout={({ nativeEvent }) => setTop(nativeEvent.layout.height)}
       >
         <RecordingReadings {...recording} />
-        {session.areaId && <DepartureBanner areaId={session.areaId} />}
+        <DepartureBanner areaId={session.areaId ?? homeArea.id} />
         {!isPaused(session) && <TrackNotice sessionId={session.id} />}
       </ScrollView>
       <View style={styles.controls}>
