@@ -53,7 +53,10 @@ function describeGoodConditions(params: ReasonParams, t: Formatters["t"]): strin
 }
 
 /** Null for a locked day, whose reason has no numbers. */
-export function describeReason(verdict: Verdict, { t, units }: Formatters): string | null {
+export function describeReason(
+  verdict: Pick<Verdict, "reason" | "isLocked">,
+  { t, units }: Formatters,
+): string | null {
   const { code, params } = verdict.reason;
   if (verdict.isLocked) return null;
   if (code === "good_conditions") return describeGoodConditions(params, t);
