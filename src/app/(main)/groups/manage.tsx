@@ -1,0 +1,1 @@
+export { ManageGroupsScreen as default } from "@/groups/components/ManageGroupsScreen";

@@ -1,0 +1,1 @@
+export { RenameGroupScreen as default } from "@/groups/components/RenameGroupScreen";

@@ -1,0 +1,1 @@
+export { TrophiesScreen as default } from "@/trophies/components/TrophiesScreen";

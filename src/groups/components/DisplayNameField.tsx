@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { DisplayNameInput } from "@/groups/hooks/useDisplayNameInput";
+import { SPACING } from "@/theme/metrics";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+
+const MAX_NAME_LENGTH = 40;
+
+export function DisplayNameField({ input }: { input: DisplayNameInput }) {
+  const { t } = useTranslation("groups");
+  if (!input.isNeeded) return null;
+  return (
+    <>
+      <TextField
+        label={t("displayName.label")}
+        value={input.value}
+        error={input.error}
+        autoCapitalize="words"
+        autoComplete="nickname"
+        maxLength={MAX_NAME_LENGTH}
+        onChangeText={input.setText}
+      />
+      <Text variant="caption" color="textMuted" style={styles.hint}>
+        {t("displayName.hint")}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useUser } from "@/account/accountState";
+import { updateProfile } from "@/account/profile";
+
+/** Asks for a display name inside another form, when the account has none yet. */
+export function useDisplayNameInput() {
+  const { t } = useTranslation("groups");
+  const { displayName } = useUser();
+  const [isNeeded] = useState(!displayName);
+  const [value, setValue] = useState("");
+  const [error, setError] = useState<string | null>(null);
+  return {
+    isNeeded,
+    value,
+    error,
+    setText(text: string) {
+      setValue(text);
+      setError(null);
+    },
+    /** Returns false, and shows why, when the name is missing or looks like an email address. */
+    saveName(): boolean {
+      if (!isNeeded) return true;
+      const name = value.trim();
+      const isValid = name !== "" && !name.includes("@");
+      if (isValid) updateProfile({ displayName: name });
+      else setError(t(name ? "displayName.noEmail" : "displayName.required"));
+      return isValid;
+    },
+  };
+}
+
+export type DisplayNameInput = ReturnType<typeof useDisplayNameInput>;
