@@ -10,6 +10,7 @@ import {
 } from "@/api/generated";
 import { httpClient } from "@/api/httpClient";
 import { queryClient } from "@/api/queryClient";
+import { addDemoGroup } from "@/dev/demoGroup";
 import { addDemoLogbook } from "@/dev/demoLogbook";
 import { devServices } from "@/dev/devServices";
 import { devState } from "@/dev/devState";
@@ -54,6 +55,7 @@ export function advanceClock(durationMs: number): void {
 
 /** End-to-end tests call these as `leemark.<name>` in the page. */
 export const devActions = {
+  addDemoGroup,
   addDemoLogbook,
   advanceClock,
   router,
