@@ -1,24 +1,43 @@
 """Builds the bodies of `/spots` as plain dicts, which is several times faster than serializers."""
 
 from datetime import datetime
-from typing import Any
+from functools import lru_cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import F, QuerySet
+import orjson
+from django.db.models import QuerySet
+from django.utils import timezone
 
 from leemark.accounts.models import User
 from leemark.areas.selectors import find_time_zone
+from leemark.core.json_codec import encode_json
 from leemark.spots.bounding_box import BoundingBox
-from leemark.spots.catalogue_index import get_catalogue_index
-from leemark.spots.clusters import build_clusters
+from leemark.spots.catalogue_index import get_catalogue_index, get_catalogue_version
+from leemark.spots.clusters import Cluster, build_clusters
 from leemark.spots.models import Spot
 from leemark.spots.name_parts import build_name_parts
-from leemark.spots.selectors import get_visible_spot, list_visible_spots
-from leemark.spots.shelter_days import Json, add_shelter, select_shelter_day
+from leemark.spots.selectors import get_visible_spot, list_catalogue_spots
+from leemark.spots.shelter_days import (
+    Json,
+    ShelterDay,
+    add_shelter,
+    describe_day,
+    select_shelter_day,
+)
+from leemark.weather.selectors import get_weather_version
 
 MAX_SPOT_COUNT = 600
 MAX_ROW_COUNT = 1200
 COLUMNS = [field.attname for field in Spot._meta.fields]
+# A full box takes about 0.7 MB.
+CACHED_BOX_COUNT = 64
+
+
+class CataloguePart(NamedTuple):
+    spots: list[orjson.Fragment]
+    weather: list[orjson.Fragment]
+    clusters: list[Cluster]
 
 
 def describe_spot(spot: Any) -> Json:
@@ -44,28 +63,51 @@ def describe_spot(spot: Any) -> Json:
     }
 
 
-def read_spots(spots: QuerySet[Spot], box: BoundingBox) -> list[Json]:
-    """Catalogue spots sort first, so that the row limit only ever omits marks."""
-    in_box = spots.filter(box.build_filter()).order_by(F("owner_id").asc(nulls_first=True))
-    return list(map(describe_spot, in_box.values_list(*COLUMNS, named=True)[:MAX_ROW_COUNT]))
+def read_spots(spots: QuerySet[Spot], box: BoundingBox, limit: int) -> list[Json]:
+    rows = spots.filter(box.build_filter()).values_list(*COLUMNS, named=True)[:limit]
+    return list(map(describe_spot, rows))
+
+
+@lru_cache(maxsize=CACHED_BOX_COUNT)
+def build_catalogue_part(
+    box: BoundingBox, day: ShelterDay, *, is_pro: bool, versions: tuple[object, ...]
+) -> CataloguePart:
+    """The app requests fixed tiles, so accounts share this part. `versions` is a cache key."""
+    index = get_catalogue_index()
+    points = index.all_spots if is_pro else index.free_spots
+    clusters = [] if is_pro else build_clusters(index.locked_spots, box, is_locked=True)
+    if len(points.select(box).lats) > MAX_SPOT_COUNT:
+        clusters += build_clusters(points, box, is_locked=False)
+        spots = []
+    else:
+        spots = read_spots(list_catalogue_spots(is_pro=is_pro), box, MAX_SPOT_COUNT)
+    weather = add_shelter(spots, day)
+    return CataloguePart(encode_items(spots), encode_items(weather), clusters)
+
+
+def encode_items(items: list[Json]) -> list[orjson.Fragment]:
+    # A copy, because orjson's result keeps an allocation that is several times its length.
+    return [orjson.Fragment(bytes(memoryview(encode_json(item)))) for item in items]
 
 
 def build_box_response(user: User, box: BoundingBox, hour: datetime) -> Json:
     """Return the user's marks, and the catalogue as spots or, past `MAX_SPOT_COUNT`, clusters."""
-    index = get_catalogue_index()
-    points = index.all_spots if user.is_pro else index.free_spots
-    clusters = [] if user.is_pro else build_clusters(index.locked_spots, box, is_locked=True)
-    if len(points.select(box).lats) > MAX_SPOT_COUNT:
-        clusters += build_clusters(points, box, is_locked=False)
-        spots = read_spots(Spot.objects.filter(owner=user), box)
-    else:
-        spots = read_spots(list_visible_spots(user), box)
     day = select_shelter_day(user, hour, find_time_zone(*box.center))
-    return add_shelter(spots, day) | {"spots": spots, "clusters": clusters}
+    # The current hour decides which weather run counts as the newest.
+    current_hour = timezone.now().replace(minute=0, second=0, microsecond=0)
+    versions = (get_catalogue_version(), get_weather_version(), current_hour)
+    catalogue = build_catalogue_part(box, day, is_pro=user.is_pro, versions=versions)
+    marks = read_spots(Spot.objects.filter(owner=user), box, MAX_ROW_COUNT - len(catalogue.spots))
+    mark_weather = add_shelter(marks, day, first_weather_index=len(catalogue.weather))
+    return describe_day(day) | {
+        "spots": [*catalogue.spots, *marks],
+        "weather": [*catalogue.weather, *mark_weather],
+        "clusters": catalogue.clusters,
+    }
 
 
 def build_spot_response(user: User, spot_id: UUID, hour: datetime) -> Json:
     spot = get_visible_spot(user, spot_id)
     values = describe_spot(spot)
     day = select_shelter_day(user, hour, find_time_zone(spot.lat, spot.lon))
-    return add_shelter([values], day) | {"spot": values}
+    return describe_day(day) | {"weather": add_shelter([values], day), "spot": values}

@@ -30,7 +30,7 @@ COLOR_BY_LEVEL = np.array(
 
 @dataclass(frozen=True)
 class ShelterDay:
-    hours: list[datetime]
+    hours: tuple[datetime, ...]
     hour_index: int
     time_zone: str
     is_locked: bool
@@ -42,7 +42,7 @@ def select_shelter_day(user: User, hour: datetime, time_zone: str) -> ShelterDay
     end = get_day_start(local_date + timedelta(days=1), time_zone)
     day_number = (local_date - get_local_date(time_zone)).days + 1
     return ShelterDay(
-        hours=[start + index * HOUR for index in range((end - start) // HOUR)],
+        hours=tuple(start + index * HOUR for index in range((end - start) // HOUR)),
         hour_index=(hour - start) // HOUR,
         time_zone=time_zone,
         is_locked=day_number > FREE_DETAIL_DAY_COUNT and not user.is_pro,
@@ -51,7 +51,7 @@ def select_shelter_day(user: User, hour: datetime, time_zone: str) -> ShelterDay
 
 def read_weather(cells: NDArray[np.complex128], day: ShelterDay) -> tuple[SeaState, list[Json]]:
     """Return the raw values by cell and hour, as arrays and as JSON. `cells` is `lat + lon·i`."""
-    if day.is_locked or len(cells) == 0:
+    if day.is_locked:
         arrays = [np.full((len(cells), len(day.hours)), np.nan)] * len(SERIES_NAMES)
         origin: Json = {"runTime": None, "isSample": False}
     else:
@@ -65,8 +65,10 @@ def read_weather(cells: NDArray[np.complex128], day: ShelterDay) -> tuple[SeaSta
     return SeaState(*arrays), weather
 
 
-def add_shelter(spots: list[Json], day: ShelterDay) -> Json:
-    """Add the shelter fields to each of `spots`, and return the fields that they share."""
+def add_shelter(spots: list[Json], day: ShelterDay, first_weather_index: int = 0) -> list[Json]:
+    """Add the shelter fields to each of `spots`, and return the weather that they index."""
+    if not spots:
+        return []
     get_values = itemgetter("lat", "lon", "seawardBearingDeg", "exposureArcDeg")
     lats, lons, bearings, arcs = np.array(list(map(get_values, spots)), float).reshape(-1, 4).T
     spot_cells = np.round((lats + 1j * lons) / WEATHER_CELL_DEG) * WEATHER_CELL_DEG
@@ -87,11 +89,14 @@ def add_shelter(spots: list[Json], day: ShelterDay) -> Json:
         spot["shelterScoreByHour"] = shelter.score[index]
         spot["effectiveWindKnByHour"] = wind_kn[index]
         spot["effectiveSwellMByHour"] = swell_m[index]
-        spot["weatherIndex"] = int(weather_indices[index])
+        spot["weatherIndex"] = first_weather_index + int(weather_indices[index])
+    return weather
+
+
+def describe_day(day: ShelterDay) -> Json:
     return {
         "hours": day.hours,
         "hourIndex": day.hour_index,
         "utcOffsetMinutesByHour": [get_utc_offset_minutes(h, day.time_zone) for h in day.hours],
         "isShelterLocked": day.is_locked,
-        "weather": weather,
     }

@@ -39,4 +39,6 @@ def test_mark_at_a_catalogue_spot_gets_the_same_bearing_and_arc(rows):
 
     exposures = [compute_exposure(float(row["lat"]), float(row["lon"])) for row in sample]
 
-    assert exposures == [(int(r["seaward_bearing_deg"]), int(r["exposure_arc_deg"])) for r in sample]
+    assert exposures == [
+        (int(r["seaward_bearing_deg"]), int(r["exposure_arc_deg"])) for r in sample
+    ]
