@@ -8,6 +8,7 @@ from numpy.typing import NDArray
 from leemark.coastline.extent import has_coastline_data
 from leemark.coastline.rays import (
     OPEN_RAY_LENGTH_KM,
+    OPEN_WATER_EXPOSURE,
     RAY_COUNT,
     RAY_STEP_DEG,
     Exposure,
@@ -68,4 +69,6 @@ def compute_exposure(lat: float, lon: float) -> Exposure | None:
     if origin is None:
         return None
     segments = find_shore_segments(lat, lon, OPEN_RAY_LENGTH_KM + math.hypot(*origin))
+    if len(segments) == 0:
+        return OPEN_WATER_EXPOSURE
     return find_open_arc(measure_ray_lengths(move_origin(segments, origin)))

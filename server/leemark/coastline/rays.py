@@ -17,6 +17,9 @@ class Exposure(NamedTuple):
     exposure_arc_deg: int
 
 
+OPEN_WATER_EXPOSURE = Exposure(0, 360)
+
+
 def measure_ray_lengths(segments: NDArray[np.float64]) -> NDArray[np.float64]:
     """Return the distance along each ray to the first segment, or infinity."""
     x0, y0, x1, y1 = segments.T
@@ -45,7 +48,7 @@ def find_open_arc(ray_lengths: NDArray[np.float64]) -> Exposure:
     if len(open_rays) == 0:
         return Exposure(int(ray_lengths.argmax()) * RAY_STEP_DEG, 0)
     if len(open_rays) == RAY_COUNT:
-        return Exposure(0, 360)
+        return OPEN_WATER_EXPOSURE
     gaps = open_rays - np.append(open_rays[-1] - RAY_COUNT, open_rays[:-1])
     first_ray, step_count = int(open_rays[gaps.argmax()]), RAY_COUNT - int(gaps.max())
     bearing_deg = round((first_ray + step_count / 2) * RAY_STEP_DEG) % 360

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+import numpy as np
 import shapely
 from django.db import transaction
 from shapely.geometry.base import BaseGeometry
@@ -61,8 +62,8 @@ def replace_chart_features(
         *(build_feature(FeatureKind.DEPTH_AREA, *shape) for shape in depth_areas),
         *(build_feature(FeatureKind.SEABED, s.geometry, seabed=s.seabed) for s in seabed),
     ]
-    boxes = [shapely.box(item.west, item.south, item.east, item.north) for item in features]
-    footprint = shapely.GeometryCollection(boxes).envelope.area
+    bounds = np.array([(item.west, item.south, item.east, item.north) for item in features])
+    footprint = float(np.ptp(bounds.reshape(-1, 2), axis=0).prod()) if features else 0
     source = replace_source(name=source_name, footprint=footprint)
     for feature in features:
         feature.source = source

@@ -2,6 +2,7 @@
 
 import hashlib
 from collections import Counter
+from operator import attrgetter
 from typing import NamedTuple
 
 from django.db import connection, transaction
@@ -20,7 +21,6 @@ from leemark.spots.models import Spot, SpotType
 # A grid gives the depth of a wreck or reef only if it is this fine, and the water this deep.
 MAX_GRID_CELL_KM = 0.5
 MIN_GRID_DEPTH_M = 20
-BATCH_SIZE = 2000
 
 
 class CatalogueResult(NamedTuple):
@@ -48,11 +48,20 @@ def fill_depth_and_seabed(spots: list[Spot]) -> None:
 
 
 def save_spots(spots: list[Spot]) -> None:
-    field_names = [field.name for field in Spot._meta.fields if not field.primary_key]
-    Spot.objects.bulk_create(
-        spots, BATCH_SIZE, update_conflicts=True, unique_fields=["id"], update_fields=field_names
-    )
+    """Insert or update with COPY, which is several times faster than `bulk_create`."""
+    columns = [field.attname for field in Spot._meta.fields]
+    column_list = ", ".join(columns)
+    new_values = ", ".join(f"excluded.{column}" for column in columns)
     with connection.cursor() as cursor:
+        cursor.execute("CREATE TEMP TABLE imported_spot (LIKE spots_spot)")
+        with cursor.copy(f"COPY imported_spot ({column_list}) FROM STDIN") as copy:
+            for values in map(attrgetter(*columns), spots):
+                copy.write_row(values)
+        cursor.execute(
+            f"""INSERT INTO spots_spot SELECT * FROM imported_spot
+            ON CONFLICT (id) DO UPDATE SET ({column_list}) = ({new_values})"""
+        )
+        cursor.execute("DROP TABLE imported_spot")
         cursor.execute("ANALYZE spots_spot, maps_chartfeature, maps_depthgridchunk")
 
 

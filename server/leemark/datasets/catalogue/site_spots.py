@@ -1,6 +1,5 @@
 """Turns wrecks and reefs into spots, and withdraws those that no file supports any more."""
 
-import math
 import uuid
 from itertools import compress
 
@@ -30,7 +29,7 @@ def build_site_spots(sites: list[Site], *, show_progress: bool) -> list[Spot]:
     """Return unsaved spots for the sites that are at sea."""
     spots = []
     # In the order of the coastline's tiles, of which only a few stay decoded.
-    sites = sorted(sites, key=lambda site: (math.floor(site.lat), site.lon))
+    sites = sorted(sites, key=lambda site: (site.lat // 2, site.lon))
     for site in tqdm(sites, desc="Casting rays", unit="spot", disable=not show_progress):
         exposure = None if is_on_land(site.lat, site.lon) else compute_exposure(site.lat, site.lon)
         if exposure is not None:

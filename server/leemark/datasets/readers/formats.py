@@ -11,11 +11,12 @@ from rasterio.errors import RasterioError
 from shapely.errors import ShapelyError
 
 from leemark.datasets.errors import DatasetError, InvalidRowError
+from leemark.datasets.readers.geojson import read_geojson
 from leemark.datasets.readers.geonames import FIRST_LINE_PATTERN, read_geonames
 from leemark.datasets.readers.grids import read_grid
 from leemark.datasets.readers.s57 import read_cell
 from leemark.datasets.readers.text_tables import read_text_table
-from leemark.datasets.readers.vector_layers import read_geojson, read_vector_file
+from leemark.datasets.readers.vector_layers import read_vector_file
 from leemark.datasets.records import Dataset
 
 Reader = Callable[[Path], Dataset]

@@ -88,10 +88,12 @@ def read_cell(path: Path) -> Dataset:
     layer_names = {name for name, _ in pyogrio.list_layers(path)}
 
     def read_layer(name: str) -> list[Feature]:
-        features = read_features(str(path), name, **OPEN_OPTIONS) if name in layer_names else []
+        features = read_features(path, name, **OPEN_OPTIONS) if name in layer_names else []
         return [feature for feature in features if not feature.geometry.is_empty]
 
-    header = read_features(str(path), "DSID")[0].fields
+    if "M_COVR" not in layer_names:
+        raise DatasetError("the cell is incomplete: it lacks the mandatory M_COVR object")
+    header = read_features(path, "DSID")[0].fields
     if header["DSPM_DUNI"] != METRES_DUNI:
         raise DatasetError(f"the depth unit is DUNI={header['DSPM_DUNI']}, not metres")
     depth_areas = build_depth_shapes(read_layer("DEPARE") + read_layer("DRGARE"), "DRVAL1")
@@ -102,7 +104,7 @@ def read_cell(path: Path) -> Dataset:
         depth_areas=[shape for shape in depth_areas if shape.geometry.area > 0],
     )
     source = Source.NOAA if header["DSID_AGEN"] == NOAA_AGEN else Source.ENC
-    nodes = read_features(str(path), "IsolatedNode", **OPEN_OPTIONS)
+    nodes = read_features(path, "IsolatedNode", **OPEN_OPTIONS)
     poor_node_ids = {fields["RCID"] for _, fields in nodes if fields["QUAPOS"] in POOR_QUAPOS}
     for feature in read_layer("WRECKS"):
         dataset.add_record(parse_site(feature, WRECK, source, poor_node_ids))

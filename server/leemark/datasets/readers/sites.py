@@ -129,6 +129,10 @@ def parse_plain_depth_m(row: Row) -> float | None:
         "depth_ft": "ft",
         "depth_fathoms": "fm",
     }
+    has_decimal_comma = "," in row.get_text("latitude")
+    for text in map(row.get_text, unit_by_column):
+        if has_decimal_comma and "." in text:
+            raise InvalidRowError(f"depth={text!r} is ambiguous in a row with decimal commas")
     depths_m = (parse_depth_m(row.get_text(name), unit) for name, unit in unit_by_column.items())
     return next(filter(None, depths_m), None)
 

@@ -23,6 +23,7 @@ AMBIGUOUS_COMMA_PATTERN = re.compile(r"[1-9]\d{0,2},\d{3}(?!\d)")
 SEXAGESIMAL_PATTERN = re.compile(
     rf"([-+NSEW]?) ?({NUMBER})(?: ({NUMBER}))?(?: ({NUMBER}))? ?([NSEW]?)"
 )
+CONTROL_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 PLACEHOLDER_NAME_PATTERN = re.compile(
     r"(unknown|unnamed|unidentified)\b.*|wrecks?|obstruction|inconnue?|[ée]pave|\W*", re.IGNORECASE
 )
@@ -33,7 +34,7 @@ ABBREVIATION_PATTERN = re.compile(
 
 
 def normalize_number(text: str) -> str:
-    return text.replace(",", ".").replace("−", "-")
+    return unicodedata.normalize("NFKC", text).replace(",", ".").replace("−", "-")
 
 
 def parse_number(text: str, column: str) -> float:
@@ -45,7 +46,8 @@ def parse_number(text: str, column: str) -> float:
 
 def parse_sexagesimal(text: str, hemispheres: str) -> float | None:
     """Parse `50 48.6 N` or `N50°48'36"`. `hemispheres` is the positive and the negative letter."""
-    match = SEXAGESIMAL_PATTERN.fullmatch(re.sub(r"[°º'’′\"”″:\s]+", " ", text.upper()).strip())
+    # `normalize_number` turns `º`, which people type for the degree sign, into `o`.
+    match = SEXAGESIMAL_PATTERN.fullmatch(re.sub(r"[°O'’′\"”″:\s]+", " ", text.upper()).strip())
     if not match:
         return None
     prefix, *parts, suffix = match.groups(default="0")
@@ -96,9 +98,9 @@ def capitalize_word(match: re.Match[str]) -> str:
 
 def parse_name(text: str) -> str:
     """Return an empty string for a placeholder, and title case for a name in capitals."""
-    if "\N{REPLACEMENT CHARACTER}" in text or "\0" in text:
+    if "\N{REPLACEMENT CHARACTER}" in text:
         raise InvalidRowError(f"name={text!r} is not UTF-8 text: save the file as UTF-8")
-    name = " ".join(unicodedata.normalize("NFC", text).split())
+    name = " ".join(CONTROL_PATTERN.sub(" ", unicodedata.normalize("NFC", text)).split())
     if PLACEHOLDER_NAME_PATTERN.fullmatch(name):
         return ""
     if name.isupper():

@@ -1,6 +1,6 @@
-"""GeoJSON, shapefiles, GeoPackages and Excel workbooks, through GDAL."""
+"""Layers of features. GDAL reads them from shapefiles, GeoPackages and Excel workbooks."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from pathlib import Path
 from typing import Any, NamedTuple
 
@@ -14,6 +14,7 @@ from leemark.datasets.errors import UnknownLayoutError
 from leemark.datasets.readers.layouts import add_rows, find_layout, infer_cells
 from leemark.datasets.readers.rows import Row, normalize_column
 from leemark.datasets.records import Dataset
+from leemark.maps.tile_geometry import Geometries
 
 WGS84 = "EPSG:4326"
 
@@ -23,17 +24,23 @@ class Feature(NamedTuple):
     fields: dict[str, Any]
 
 
-def read_features(source: str, layer: str, **open_options: str) -> list[Feature]:
+def convert_to_degrees(geometries: Geometries, crs: str | None) -> Geometries:
+    if crs in (None, WGS84):
+        return geometries
+    transformer = Transformer.from_crs(crs, WGS84, always_xy=True)
+    return shapely.transform(
+        geometries, lambda points: np.column_stack(transformer.transform(*points.T))
+    )
+
+
+def read_features(path: Path, layer: str, **open_options: str) -> list[Feature]:
     """Return the features of `layer` in degrees. A missing geometry becomes an empty one."""
     metadata, _, wkb, columns = pyogrio.raw.read(
-        source, layer=layer, force_2d=True, datetime_as_string=True, **open_options
+        path, layer=layer, force_2d=True, datetime_as_string=True, **open_options
     )
     if wkb is None:
         wkb = np.full(len(columns[0]) if len(columns) else 0, None)
-    geometries = shapely.from_wkb(wkb, on_invalid="fix")
-    if metadata["crs"] not in (None, WGS84):
-        transformer = Transformer.from_crs(metadata["crs"], WGS84, always_xy=True)
-        geometries = shapely.transform(geometries, transformer.transform, interleaved=False)
+    geometries = convert_to_degrees(shapely.from_wkb(wkb, on_invalid="fix"), metadata["crs"])
     geometries[shapely.is_missing(geometries)] = shapely.Point()
     names = metadata["fields"].tolist()
     return [
@@ -42,32 +49,32 @@ def read_features(source: str, layer: str, **open_options: str) -> list[Feature]
     ]
 
 
-def convert_to_rows(features: list[Feature], inferred_cells: dict[str, str]) -> Iterator[Row]:
-    columns = [normalize_column(name) for name in features[0].fields]
+def convert_to_rows(
+    features: list[Feature], column_by_field: dict[str, str], inferred_cells: dict[str, str]
+) -> Iterator[Row]:
+    empty_cells = dict.fromkeys(column_by_field.values(), "") | inferred_cells
     for number, (geometry, fields) in enumerate(features, start=1):
-        cells = inferred_cells.copy()
-        # Several fields can share a column, such as `Depth` and `depth` in one GeoJSON file.
-        for column, value in zip(columns, fields.values(), strict=True):
-            text = "" if value is None or str(value) == "nan" else str(value)
-            cells[column] = cells.get(column) or text
+        cells = empty_cells | {
+            column_by_field[name]: str(value) for name, value in fields.items() if value is not None
+        }
         yield Row(f"feature {number}", cells, None if geometry.is_empty else geometry)
 
 
-def read_vector_file(path: Path, *, driver_prefix: str = "") -> Dataset:
-    source, dataset = f"{driver_prefix}{path}", None
-    for layer, _ in pyogrio.list_layers(source):
-        features = read_features(source, layer)
-        if not features:
-            continue
-        columns = set(map(normalize_column, features[0].fields))
-        inferred_cells = infer_cells(columns, path.name)
-        if layout := find_layout({*columns, *inferred_cells}):
+def build_dataset(layers: Iterable[list[Feature]], file_name: str) -> Dataset:
+    dataset = None
+    for features in layers:
+        field_names = {name for feature in features for name in feature.fields}
+        column_by_field = {name: normalize_column(name) for name in field_names}
+        inferred_cells = infer_cells(set(column_by_field.values()), file_name)
+        layout = find_layout({*column_by_field.values(), *inferred_cells})
+        if layout and features:
             dataset = dataset or Dataset(layout.label)
-            add_rows(dataset, layout, convert_to_rows(features, inferred_cells))
+            add_rows(dataset, layout, convert_to_rows(features, column_by_field, inferred_cells))
     if dataset is None:
         raise UnknownLayoutError("no feature with a type or seabed property")
     return dataset
 
 
-def read_geojson(path: Path) -> Dataset:
-    return read_vector_file(path, driver_prefix="GeoJSON:")
+def read_vector_file(path: Path) -> Dataset:
+    layers = (read_features(path, name) for name, _ in pyogrio.list_layers(path))
+    return build_dataset(layers, path.name)
