@@ -31,12 +31,12 @@ const xmlParser = new XMLParser({
 });
 
 function parseRoot(text: string): XmlElement {
-  // The replacement character and NUL result from decoding Latin-1 or UTF-16 as UTF-8.
-  const isMisdecoded = /[\uFFFD\0]/.test(text);
+  if (text.trim() === "") throw new GpxError("empty");
   if (!/<(\w+:)?gpx\b/.test(text.slice(0, 10_000).replaceAll("\0", ""))) {
     throw new GpxError("notGpx");
   }
-  if (isMisdecoded) throw new GpxError("encoding");
+  // The replacement character and NUL result from decoding Latin-1 or UTF-16 as UTF-8.
+  if (/[\uFFFD\0]/.test(text)) throw new GpxError("encoding");
   // GPX has no document type, and its entities could expand without limit.
   if (text.includes("<!ENTITY")) throw new GpxError("damaged");
   try {

@@ -17,6 +17,7 @@ async function findSpotFacing(app: AppDriver, bearingDeg: number) {
   const getDeviation = (spot: { seawardBearingDeg: number }) =>
     Math.abs(spot.seawardBearingDeg - bearingDeg);
   const [spot] = spots
+    .filter((candidate: { type: string }) => candidate.type === "shore")
     .filter((candidate: { exposureArcDeg: number }) => candidate.exposureArcDeg > 0)
     .sort((first: never, second: never) => getDeviation(first) - getDeviation(second));
   expect(getDeviation(spot)).toBeLessThanOrEqual(10);

@@ -19,3 +19,19 @@ export async function openMapAt(
 export function getPins(app: AppDriver, name: string | RegExp) {
   return app.page.getByTestId("chart").getByRole("button", { name });
 }
+
+export async function createMark(app: AppDriver, name: string, coordinates: string) {
+  await app.openRoute("/spots/edit");
+  await app.page.getByLabel(app.translate("spots:fields.name"), { exact: true }).fill(name);
+  await app.page
+    .getByLabel(app.translate("spots:fields.position"), { exact: true })
+    .fill(coordinates);
+  await app.getButton(app.translate("common:actions.save")).click();
+}
+
+export async function importGpxText(app: AppDriver, text: string) {
+  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.getButton(app.translate("spots:import.action")).click();
+  const file = { name: "marks.gpx", mimeType: "application/gpx+xml", buffer: Buffer.from(text) };
+  await (await fileChooser).setFiles(file);
+}

@@ -29,6 +29,7 @@ test.beforeEach(({ page }) => {
 
 test("coasts at three zoom levels", async ({ app }) => {
   test.skip(test.info().project.name !== "large-light-en", "The geometry is the same in all.");
+  test.slow();
   await app.signIn({ tier: "pro" });
   for (const [coast, center] of Object.entries(COASTS)) {
     for (const [scale, zoom] of Object.entries(ZOOMS)) {
@@ -37,6 +38,26 @@ test("coasts at three zoom levels", async ({ app }) => {
       await captureScreen(app, `chart-${coast}-${scale}`);
     }
   }
+});
+
+test("depth and seabed from imported charts", async ({ app }) => {
+  await app.signIn({ tier: "pro", ...COASTS.miami });
+  const { spots } = await app.callApi("GET", "/spots?bbox=-80.13,25.73,-80.07,25.8");
+  const reef = spots.find(
+    (spot: { type: string; depthM: number }) => spot.type === "reef" && spot.depthM,
+  );
+  test.skip(!reef, "The server has no imported datasets.");
+  await openMapAt(app, { lat: 25.765, lon: -80.115 }, 11.5);
+  await app.getButton(app.translate("map:layers.title")).click();
+  await app.page.getByRole("switch", { name: app.translate("map:layers.seabed") }).click();
+  await waitForSpots(app);
+  await captureScreen(app, "map-imported-legend");
+  await app.getButton(app.translate("common:actions.close")).click();
+  await captureScreen(app, "map-imported");
+
+  await app.openRoute(`/map?lat=${reef.lat}&lon=${reef.lon}&spotId=${reef.id}`);
+  await waitForSpots(app);
+  await captureScreen(app, "map-imported-reef");
 });
 
 test("map states", async ({ app }) => {

@@ -33,7 +33,7 @@ test("reads a file with the maximum number of waypoints", () => {
 });
 
 test.each([
-  ["notGpx", ""],
+  ["empty", ""],
   ["notGpx", "<kml><Placemark/></kml>"],
   ["empty", "<gpx/>"],
   ["onlyRoutes", `<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>`],

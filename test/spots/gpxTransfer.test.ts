@@ -48,7 +48,7 @@ test("an export has the names and positions that were imported", async () => {
   expect(parseGpx(exportedText)).toEqual(parseGpx(buildGpxText(2)));
 });
 
-const { DATASET_DIR } = process.env;
+const DATASET_DIR = process.env.DATASET_DIR;
 
 (DATASET_DIR ? describe : describe.skip)("files from plotters and apps", () => {
   const readSample = (name: string) =>

@@ -18,6 +18,14 @@ interface Props {
   isVisible?: boolean;
 }
 
+const PUBLISHERS: Record<string, string | undefined> = {
+  osm: "OpenStreetMap",
+  ukho: "UK Hydrographic Office",
+  noaa: "NOAA",
+  shom: "Shom",
+  fwc: "Florida FWC",
+};
+
 /** What follows a spot's summary: its forecast, its height markers and its remaining fields. */
 export function SpotDetails({ spot, time, isVisible = true }: Props) {
   const { t } = useTranslation(["spots", "map", "common"]);
@@ -25,12 +33,16 @@ export function SpotDetails({ spot, time, isVisible = true }: Props) {
   const [isAerialViewOpen, setIsAerialViewOpen] = useState(false);
   const { Imagery } = getServices().aerialView;
   const { areaId, seabed, exposureArcDeg } = spot;
+  const publisher = PUBLISHERS[spot.source];
+  const notes = [t("sheet.shelterNote")];
+  if (spot.depthM !== null && spot.type !== "mark")
+    notes.unshift(t(`sheet.depthNotes.${spot.type === "shore" ? "shore" : "offshore"}`));
 
   if (!isVisible) return <Skeleton heights={[280, 96]} />;
   return (
     <>
       {areaId && <SpotForecast areaId={areaId} spotId={spot.id} spotName={name} time={time} />}
-      <ListSection footer={t("sheet.shelterNote")}>
+      <ListSection footer={notes.join(" ")}>
         {Imagery && (
           <ListRow
             icon="satellite-variant"
@@ -53,6 +65,9 @@ export function SpotDetails({ spot, time, isVisible = true }: Props) {
           title={t("fields.seabed")}
           value={seabed ? t(`map:seabedTypes.${seabed}`) : t("common:unknown")}
         />
+        {!!publisher && (
+          <ListRow icon="database-outline" title={t("fields.source")} value={publisher} />
+        )}
         {spot.type === "mark" && (
           <ListRow
             icon={spot.isPrivate ? "lock-outline" : "lock-open-variant-outline"}
