@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from leemark.assistant import views
+
+urlpatterns = [
+    path("assistant", views.AssistantView.as_view()),
+    path("assistant/usage", views.AssistantUsageView.as_view()),
+    path("coach", views.CoachView.as_view()),
+]

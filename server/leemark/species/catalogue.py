@@ -53,10 +53,15 @@ def get_species_catalogue() -> dict[str, Species]:
     return {species.id: species for species in species_file.species}
 
 
+def find_occurrence(species: Species, region_code: str) -> Occurrence | None:
+    """Return None outside the species' range."""
+    region = get_regions().get(region_code)
+    return species.ranges.get(region.range) if region else None
+
+
 def compute_species_prior(species: Species, region_code: str, month: int) -> float:
     """Return a weight from 0 (outside the range) to 1 (common and in season)."""
-    region = get_regions().get(region_code)
-    occurrence = species.ranges.get(region.range) if region else None
+    occurrence = find_occurrence(species, region_code)
     if occurrence is None:
         return 0
     season_factor = 1 if occurrence.is_in_season(month) else OFF_SEASON_FACTOR

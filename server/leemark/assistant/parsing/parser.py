@@ -1,0 +1,131 @@
+"""Turns a question into an `Intent`, by vocabulary and rules."""
+
+from dataclasses import dataclass, field, replace
+from datetime import date, timedelta
+
+from leemark.areas.models import Area
+from leemark.assistant.intent import Intent, Place, RefusalCode
+from leemark.assistant.parsing import slots
+from leemark.assistant.parsing.dates import read_dates, read_time_of_day
+from leemark.assistant.parsing.places import find_exact_place, find_misspelled_place
+from leemark.assistant.parsing.terms import (
+    Term,
+    correct_spelling,
+    detect_lexicon,
+    get_term,
+    match_terms,
+    split_tokens,
+)
+from leemark.forecasts.tier_limits import PRO_DAY_COUNT
+
+TOPIC_TAGS = ("topic", "species", "bait", "bait_kind", "technique", "style", "sheltered")
+
+
+@dataclass(frozen=True)
+class Context:
+    language: str
+    area: Area
+    today: date
+    marks: list[Place] = field(default_factory=list)
+    previous_intent: Intent | None = None
+    previous_distance_km: float | None = None
+    """The distance to the spot of the previous answer, for "somewhere closer"."""
+
+
+@dataclass(frozen=True)
+class ParsedQuestion:
+    intent: Intent
+    unknown_words: list[str]
+    refusal: RefusalCode | None
+
+
+def extract_terms(question: str, context: Context) -> tuple[list[Term], Place | None]:
+    """Return the terms without the name of the place. An exact name is never corrected."""
+    tokens = split_tokens(question)
+    lexicon = detect_lexicon(tokens, context.language)
+    terms = match_terms(tokens, lexicon)
+    if match := find_exact_place(terms, context.marks, context.area):
+        return correct_spelling(terms[: match.start] + terms[match.stop :], lexicon), match.place
+    terms = correct_spelling(terms, lexicon)
+    if match := find_misspelled_place(terms, context.marks, context.area):
+        return terms[: match.start] + terms[match.stop :], match.place
+    return terms, None
+
+
+def is_follow_up(terms: list[Term]) -> bool:
+    """A follow-up has a marker such as "and" or "instead", or is a fragment such as "Sunday?"."""
+    first_term = get_term(terms, 0)
+    # Without their accents, "è" and "où" would be conjunctions.
+    if first_term.has_tag("and") and first_term.text.isascii():
+        return True
+    if any(term.has_tag("follow_up") for term in terms):
+        return True
+    return not any(term.has_tag("question", "species") for term in terms)
+
+
+def read_date_slot(
+    affirmed: list[Term], negated: list[Term], today: date, base: Intent
+) -> tuple[date, ...]:
+    dates = read_dates(affirmed, today, base.dates)
+    if dates is None:
+        dates = tuple(day for day in base.dates if day >= today)
+    if excluded_dates := read_dates(negated, today, base.dates):
+        all_dates = [today + timedelta(days=offset) for offset in range(PRO_DAY_COUNT)]
+        included_dates = set(dates) - set(excluded_dates) or set(all_dates) - set(excluded_dates)
+        return tuple(sorted(included_dates))
+    return dates
+
+
+def build_intent(terms: list[Term], place: Place | None, base: Intent, context: Context) -> Intent:
+    """Return `base` with the slots that `terms` mention replaced."""
+    affirmed, negated = slots.split_negated_terms(slots.resolve_bait_species(terms))
+    excluded_species = slots.read_species(negated, context.area.region_code)
+    species = slots.read_species(affirmed, context.area.region_code) or tuple(
+        species_id for species_id in base.species if species_id not in excluded_species
+    )
+    optional_slots: slots.Slots = {
+        "excluded_species": excluded_species,
+        "time_of_day": read_time_of_day(affirmed),
+        "tide_stage": slots.find_tag(affirmed, "tide"),
+        "place": place,
+        "is_sheltered": any(term.has_tag("sheltered") for term in terms),
+        "is_own_spot": any(term.has_tag("own_spots") for term in terms),
+    }
+    distance_km = slots.read_distance_km(affirmed, context.previous_distance_km)
+    return replace(
+        base,
+        species=species,
+        dates=read_date_slot(affirmed, negated, context.today, base),
+        max_distance_km=base.max_distance_km if distance_km is None else distance_km,
+        **{name: value for name, value in optional_slots.items() if value},
+        **slots.read_tackle(affirmed, negated),
+        **slots.read_style(affirmed, negated),
+    )
+
+
+def has_unknown_place(terms: list[Term]) -> bool:
+    return any(
+        not term.tags and term.text.istitle() and get_term(terms, index - 1).has_tag("at")
+        for index, term in enumerate(terms)
+    )
+
+
+def find_refusal(terms: list[Term], place: Place | None, has_slot: bool) -> RefusalCode | None:
+    """Without a fishing word, a question must fill a slot and contain nothing else."""
+    if any(term.has_tag("off_topic") for term in terms):
+        return RefusalCode.NOT_UNDERSTOOD
+    if any(term.has_tag(*TOPIC_TAGS) for term in terms):
+        return RefusalCode.UNKNOWN_PLACE if place is None and has_unknown_place(terms) else None
+    has_other_subject = any(not term.tags or term.has_tag("aside") for term in terms)
+    return RefusalCode.NOT_UNDERSTOOD if has_other_subject or not has_slot else None
+
+
+def parse_question(question: str, context: Context) -> ParsedQuestion:
+    terms, place = extract_terms(question, context)
+    intent = build_intent(terms, place, Intent(), context)
+    has_slot = intent != Intent() or any(term.has_tag("day") for term in terms)
+    refusal = find_refusal(terms, place, has_slot)
+    if context.previous_intent and not refusal and is_follow_up(terms):
+        intent = build_intent(terms, place, context.previous_intent, context)
+    unknown_words = list(dict.fromkeys(term.text for term in terms if not term.tags))
+    return ParsedQuestion(intent, unknown_words, refusal)

@@ -1,0 +1,138 @@
+"""Finds the name of a town or of one of the user's marks among a question's terms."""
+
+from collections import defaultdict
+from collections.abc import Iterator
+from functools import cache
+from typing import Any, NamedTuple
+
+from django.db.models.signals import post_delete, post_save
+from django.dispatch import receiver
+
+from leemark.areas.models import Area
+from leemark.assistant.intent import Place
+from leemark.assistant.parsing.lexicon import split_phrase
+from leemark.assistant.parsing.terms import Term, find_nearest_spelling, get_term
+from leemark.core.geometry import compute_distance_km
+
+MAX_NAME_TERM_COUNT = 6
+MIN_NAME_LENGTH = 3
+MIN_MISSPELLED_NAME_LENGTH = 6
+REGIONAL_DISTANCE_KM = 400
+MIN_CITY_POPULATION = 100_000
+ARTICLES = {"the", "le", "la", "les", "l", "el", "los", "las", "il", "lo", "o", "a", "my"}
+
+
+class Town(NamedTuple):
+    place: Place
+    lat: float
+    lon: float
+    population: int
+
+
+class PlaceMatch(NamedTuple):
+    place: Place
+    start: int
+    stop: int
+
+
+class Span(NamedTuple):
+    start: int
+    stop: int
+    key: str
+    """The words without separators, so that hyphens and apostrophes make no difference."""
+    has_unknown_word: bool
+    is_capitalized: bool
+    follows_preposition: bool
+
+
+@cache
+def get_town_index() -> dict[str, list[Town]]:
+    """Return the towns by each spelling of their names."""
+    index = defaultdict(list)
+    rows = Area.objects.values_list("id", "name", "search_text", "lat", "lon", "population")
+    for area_id, name, search_text, lat, lon, population in rows:
+        town = Town(Place(area_id, name), lat, lon, population)
+        for key in set(search_text.replace(" ", "").split("|")):
+            if len(key) >= MIN_NAME_LENGTH:
+                index[key].append(town)
+    return dict(index)
+
+
+@receiver([post_save, post_delete], sender=Area)
+def clear_town_index(**kwargs: Any) -> None:
+    get_town_index.cache_clear()
+
+
+def list_spans(terms: list[Term]) -> Iterator[Span]:
+    """Yield each run of terms, longest first."""
+    for length in range(MAX_NAME_TERM_COUNT, 0, -1):
+        for start in range(len(terms) - length + 1):
+            run = terms[start : start + length]
+            tokens = [token for term in run for token in term.tokens]
+            yield Span(
+                start=start,
+                stop=start + length,
+                key="".join(token.word for token in tokens),
+                has_unknown_word=any(not term.tags for term in run),
+                is_capitalized=start > 0 and tokens[-1].text.istitle(),
+                follows_preposition=get_term(terms, start - 1).has_tag("at"),
+            )
+
+
+def build_mark_index(marks: list[Place]) -> dict[str, Place]:
+    """Index each mark by its name, and by its name without a leading article."""
+    index = {}
+    for mark in marks:
+        words = split_phrase(mark.name)
+        if len(words) > 1 and words[0] in ARTICLES:
+            index["".join(words[1:])] = mark
+        index["".join(words)] = mark
+    return index
+
+
+def select_town(towns: list[Town], home: Area, *, allows_distant_town: bool) -> Place | None:
+    """Among namesakes take the nearest in the region, or else the most populous."""
+
+    def measure_distance_km(town: Town) -> float:
+        return float(compute_distance_km(home.lat, home.lon, town.lat, town.lon))
+
+    nearest = min(towns, key=measure_distance_km)
+    if measure_distance_km(nearest) <= REGIONAL_DISTANCE_KM:
+        return nearest.place
+    largest = max(towns, key=lambda town: town.population)
+    is_city = largest.population >= MIN_CITY_POPULATION
+    return largest.place if allows_distant_town or is_city else None
+
+
+def find_exact_place(terms: list[Term], marks: list[Place], home: Area) -> PlaceMatch | None:
+    """A name made of ordinary words, such as Deal or Nice, needs more evidence than another."""
+    mark_index, town_index = build_mark_index(marks), get_town_index()
+    for span in list_spans(terms):
+        is_marked_as_name = span.follows_preposition and span.is_capitalized
+        is_compound = span.stop - span.start > 1
+        place = None
+        if span.key in mark_index and (span.has_unknown_word or is_marked_as_name or is_compound):
+            place = mark_index[span.key]
+        elif span.key in town_index and (span.has_unknown_word or is_marked_as_name):
+            allows_distant_town = span.follows_preposition or span.is_capitalized
+            place = select_town(town_index[span.key], home, allows_distant_town=allows_distant_town)
+        if place:
+            return PlaceMatch(place, span.start, span.stop)
+    return None
+
+
+def find_misspelled_place(terms: list[Term], marks: list[Place], home: Area) -> PlaceMatch | None:
+    mark_index, town_index = build_mark_index(marks), get_town_index()
+    for span in list_spans(terms):
+        ends_with_unknown_word = not terms[span.stop - 1].tags
+        if not span.has_unknown_word or len(span.key) < MIN_MISSPELLED_NAME_LENGTH:
+            continue
+        place = None
+        if key := find_nearest_spelling(span.key, list(mark_index)):
+            place = mark_index[key]
+        elif ends_with_unknown_word and span.follows_preposition:
+            key = find_nearest_spelling(span.key, list(town_index))
+            place = select_town(town_index[key], home, allows_distant_town=False) if key else None
+        if place:
+            return PlaceMatch(place, span.start, span.stop)
+    return None

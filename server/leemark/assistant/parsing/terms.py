@@ -1,0 +1,104 @@
+"""Splits a question into terms: known phrases, numbers and unknown words."""
+
+import unicodedata
+from dataclasses import dataclass, replace
+
+from django.conf import settings
+from rapidfuzz import fuzz, process
+from rapidfuzz.distance import OSA
+
+from leemark.areas.search_text import normalize_name
+from leemark.assistant.parsing.lexicon import TOKEN_PATTERN, Lexicon, Tags, get_lexicon
+
+MAX_PHRASE_WORD_COUNT = 6
+MIN_CORRECTED_LENGTH = 4
+MIN_TWO_EDIT_LENGTH = 8
+MIN_INITIAL_EDIT_LENGTH = 6
+
+
+@dataclass(frozen=True)
+class Token:
+    text: str
+    """As typed."""
+    word: str
+    """Without case and accents."""
+
+
+@dataclass(frozen=True)
+class Term:
+    tokens: tuple[Token, ...]
+    tags: Tags
+    """Empty for an unknown word."""
+
+    @property
+    def text(self) -> str:
+        return " ".join(token.text for token in self.tokens)
+
+    def has_tag(self, *names: str) -> bool:
+        return any(name in self.tags for name in names)
+
+
+EMPTY_TERM = Term((), {})
+
+
+def get_term(terms: list[Term], index: int) -> Term:
+    """Return `EMPTY_TERM` for an index outside `terms`."""
+    return terms[index] if 0 <= index < len(terms) else EMPTY_TERM
+
+
+def split_tokens(question: str) -> list[Token]:
+    texts = TOKEN_PATTERN.findall(unicodedata.normalize("NFC", question))
+    return [Token(text, text if text[0].isdecimal() else normalize_name(text)) for text in texts]
+
+
+def match_terms(tokens: list[Token], lexicon: Lexicon) -> list[Term]:
+    """Take the longest known phrase at each position."""
+    words = tuple(token.word for token in tokens)
+    terms: list[Term] = []
+    start = 0
+    while start < len(tokens):
+        ends = range(min(start + MAX_PHRASE_WORD_COUNT, len(tokens)), start, -1)
+        end = next((end for end in ends if words[start:end] in lexicon.tags), start + 1)
+        default_tags = {"number": words[start]} if words[start][:1].isdecimal() else {}
+        terms.append(
+            Term(tuple(tokens[start:end]), lexicon.tags.get(words[start:end], default_tags))
+        )
+        start = end
+    return terms
+
+
+def detect_lexicon(tokens: list[Token], preferred_language: str) -> Lexicon:
+    """Return the lexicon that knows the most tokens. `preferred_language` wins a tie."""
+
+    def count_known_tokens(lexicon: Lexicon) -> int:
+        return sum(len(term.tokens) for term in match_terms(tokens, lexicon) if term.tags)
+
+    languages = [preferred_language, *(code for code, _ in settings.LANGUAGES)]
+    return max(map(get_lexicon, languages), key=count_known_tokens)
+
+
+def find_nearest_spelling(word: str, spellings: list[str]) -> str | None:
+    """Allow one edit, or two in a long word. A short word must keep its first letter."""
+    if len(word) < MIN_CORRECTED_LENGTH:
+        return None
+    max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
+    matches = [
+        (edit_count, sorted(spelling) != sorted(word), -fuzz.ratio(word, spelling), spelling)
+        for spelling, edit_count, _ in process.extract(
+            word, spellings, scorer=OSA.distance, score_cutoff=max_edit_count, limit=None
+        )
+        if len(spelling) >= MIN_CORRECTED_LENGTH
+        and (spelling[0] == word[0] or (len(word) >= MIN_INITIAL_EDIT_LENGTH and edit_count == 1))
+    ]
+    return min(matches)[-1] if matches else None
+
+
+def correct_spelling(terms: list[Term], lexicon: Lexicon) -> list[Term]:
+    tokens = [
+        token
+        if term.tags
+        else replace(token, word=find_nearest_spelling(token.word, lexicon.spellings) or token.word)
+        for term in terms
+        for token in term.tokens
+    ]
+    return match_terms(tokens, lexicon)

@@ -1,0 +1,54 @@
+"""The spots that a trip may use, within the user's tier."""
+
+from leemark.accounts.models import User
+from leemark.areas.models import Area
+from leemark.assistant.intent import Intent, RefusalCode, UnanswerableError
+from leemark.core.geometry import compute_distance_km
+from leemark.forecasts.forecast import Preferences, get_spot_position
+from leemark.spots.models import Spot, SpotType
+from leemark.spots.selectors import NearbySpot, list_nearby_spots
+
+DEFAULT_RADIUS_KM = 25
+OWN_SPOT_RADIUS_KM = 100
+MAX_SPOT_COUNT = 60
+BOAT_SEARCH_SPOT_COUNT = 250
+
+
+def is_offshore(spot: Spot) -> bool:
+    return get_spot_position(spot, Preferences()).is_boat
+
+
+def list_marks(user: User, area: Area) -> list[NearbySpot]:
+    marks = [
+        NearbySpot(mark, float(compute_distance_km(area.lat, area.lon, mark.lat, mark.lon)))
+        for mark in Spot.objects.filter(owner=user)
+    ]
+    return sorted(marks, key=lambda mark: mark.distance_km)
+
+
+def list_candidate_spots(
+    *, user: User, area: Area, intent: Intent, is_boat: bool
+) -> list[NearbySpot]:
+    """Return the user's marks in range and the nearest spots. A boat gets offshore spots first."""
+    marks = list_marks(user, area)
+    if intent.place and intent.place.is_mark:
+        candidates = [mark for mark in marks if mark.spot.id == intent.place.id]
+    else:
+        radius_km = intent.max_distance_km
+        if radius_km is None:
+            radius_km = OWN_SPOT_RADIUS_KM if intent.is_own_spot else DEFAULT_RADIUS_KM
+        candidates = [mark for mark in marks if mark.distance_km <= radius_km]
+        if not intent.is_own_spot:
+            limit = BOAT_SEARCH_SPOT_COUNT if is_boat else MAX_SPOT_COUNT
+            nearest = list_nearby_spots(user, area.lat, area.lon, radius_km=radius_km, limit=limit)
+            nearest.sort(key=lambda nearby: not is_offshore(nearby.spot))
+            candidates += [nearby for nearby in nearest if nearby.spot.owner_id is None]
+    candidates = [
+        candidate
+        for candidate in candidates
+        if (is_boat or not is_offshore(candidate.spot))
+        and (not intent.is_wreck or candidate.spot.type in (SpotType.WRECK, SpotType.MARK))
+    ]
+    if not candidates:
+        raise UnanswerableError(RefusalCode.NO_SPOT)
+    return candidates[:MAX_SPOT_COUNT]

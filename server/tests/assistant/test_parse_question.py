@@ -1,0 +1,76 @@
+from datetime import date
+from io import StringIO
+from pathlib import Path
+
+import pytest
+from django.core.management import CommandError, call_command
+from hypothesis import HealthCheck, given, settings
+from hypothesis import strategies as st
+
+from leemark.assistant.parsing.evaluation import count_correct, evaluate_file
+from leemark.assistant.parsing.parser import Context, parse_question
+from leemark.assistant.serializers import IntentSerializer
+
+QUESTIONS_PATH = Path(__file__).with_name("questions.csv")
+SATURDAY = date(2026, 5, 23)
+
+
+def test_each_language_has_every_slot_right_in_90_percent_of_questions(db):
+    call_command("load_areas", stdout=StringIO())
+
+    counts = count_correct(evaluate_file(QUESTIONS_PATH))
+
+    assert counts.keys() == {"en", "fr", "es", "it", "pt"}
+    assert all(correct >= 0.9 * total and total >= 30 for correct, total in counts.values())
+
+
+def test_evaluation_names_the_missing_columns(tmp_path):
+    path = tmp_path / "questions.csv"
+    path.write_text("language,question\n")
+
+    with pytest.raises(CommandError, match="lacks the columns answerable, area"):
+        call_command("evaluate_parser", path)
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_days"),
+    [
+        ("Saturday", [23]),
+        ("next Saturday", [30]),
+        ("this weekend", [23, 24]),
+        ("next weekend", [30, 31]),
+        ("Monday to Wednesday", [25, 26, 27]),
+        ("Tuesday next week", [26]),
+        ("Saturday 30th", [30]),
+        ("26/5", [26]),
+        ("5/26", [26]),
+        ("this weekend but not today", [24]),
+    ],
+)
+def test_dates_are_relative_to_today(area, question, expected_days):
+    intent = parse_question(question, Context("en", area, SATURDAY)).intent
+
+    assert [day.day for day in intent.dates] == expected_days
+
+
+def test_language_of_the_question_overrides_the_accounts(area):
+    intent = parse_question("du bar demain matin", Context("en", area, SATURDAY)).intent
+
+    assert (intent.species, intent.time_of_day) == (("dicentrarchus-labrax",), "morning")
+
+
+def test_negated_species_is_excluded(area):
+    intent = parse_question("anything but mackerel", Context("en", area, SATURDAY)).intent
+
+    assert (intent.species, intent.excluded_species) == ((), ("scomber-scombrus",))
+
+
+WORDS = st.sampled_from(["not", "in", "days", "km", "may", "0", "99", "31/2", "9:99", "٣", "pm"])
+
+
+@settings(suppress_health_check=[HealthCheck.function_scoped_fixture], deadline=None)
+@given(st.lists(WORDS | st.text(max_size=8), max_size=8).map(" ".join))
+def test_any_text_gives_an_intent_that_a_follow_up_can_send(area, question):
+    intent = parse_question(question, Context("en", area, SATURDAY)).intent
+
+    assert IntentSerializer(data=IntentSerializer(intent).data).is_valid()
