@@ -23,14 +23,17 @@ async function answerQuestions(app: AppDriver) {
 }
 
 test(
-  "a fresh install reaches a verdict through onboarding",
+  "a fresh install reaches a verdict and an empty logbook through onboarding",
   { tag: "@check-01" },
   async ({ app }) => {
     await answerQuestions(app);
     await app.getButton("Start without an email").click();
+    await app.getButton("Skip tour").click();
 
     await expect(app.getText("Brest").first()).toBeVisible();
     await expect(app.getText(/^(Go|Marginal|No)$/).first()).toBeVisible();
+    await app.openRoute("/logbook");
+    await expect(app.getText("No trips yet")).toBeVisible();
   },
 );
 
@@ -42,6 +45,7 @@ test("an email account survives an incorrect code and a sign-out", async ({ app 
   await getCodeField(app).fill(getIncorrectCode(code));
   await expect(app.getText("That code isn’t right")).toBeVisible();
   await getCodeField(app).fill(code);
+  await app.getButton("Skip tour").click();
 
   await app.getButton("Settings").click();
   await app.getButton("Sign out").click();

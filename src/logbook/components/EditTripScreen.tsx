@@ -10,11 +10,11 @@ import { TackleRow } from "@/catches/components/TackleRow";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { useTripForm } from "@/logbook/hooks/useTripForm";
 import { findTrip } from "@/logbook/queries";
+import { TravelModeControl } from "@/sessions/components/TravelModeControl";
 import { Button } from "@/ui/Button";
 import { DateTimeRow } from "@/ui/DateTimeRow";
 import { ListSection } from "@/ui/ListSection";
 import { Screen } from "@/ui/Screen";
-import { SegmentedControl } from "@/ui/SegmentedControl";
 import { TextField } from "@/ui/TextField";
 
 const MAX_SPOT_NAME_LENGTH = 200;
@@ -47,15 +47,7 @@ function TripForm({ trip }: { trip?: Parameters<typeof useTripForm>[0] }) {
         value={values.spotName}
         onChangeText={(spotName) => applyEdits({ spotName })}
       />
-      <SegmentedControl
-        label={t("catches:fields.mode")}
-        options={[
-          { value: "foot", label: t("modes.foot"), icon: "walk" },
-          { value: "boat", label: t("modes.boat"), icon: "sail-boat" },
-        ]}
-        value={values.mode}
-        onChange={(mode) => applyEdits({ mode })}
-      />
+      <TravelModeControl value={values.mode} onChange={(mode) => applyEdits({ mode })} />
       <ListSection footer={!trip && values.lat === null ? t("form.homeAreaHint") : undefined}>
         <DateTimeRow
           label={t("catches:fields.start")}

@@ -14,6 +14,7 @@ import { TotalsCard } from "@/logbook/components/TotalsCard";
 import type { LogbookFilter } from "@/logbook/filters";
 import { type LogbookView, selectListItems } from "@/logbook/listItems";
 import { StartSessionButton } from "@/sessions/components/StartSessionButton";
+import { useRecording } from "@/sessions/hooks/useRecording";
 import { syncNow } from "@/sync/accountSync";
 import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
@@ -31,6 +32,7 @@ export function LogbookScreen() {
   const [filter, setFilter] = useState<LogbookFilter>({});
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data, error, isLoading } = useLiveQuery(selectListItems, view, filter, limit);
+  const isRecording = !!useRecording();
   const refresh = useLocalAction(syncNow);
   const header = {
     kind: "tab",
@@ -64,7 +66,7 @@ export function LogbookScreen() {
           <View style={styles.header}>
             <ReviewNotice />
             <TotalsCard filter={filter} />
-            <StartSessionButton />
+            {!isRecording && <StartSessionButton />}
             <FilterBar
               view={view}
               filter={filter}

@@ -60,7 +60,9 @@ function TripDetails({ trip }: { trip: Trip }) {
       ])}
       actions={
         <DetailActions
-          sharePath={{ pathname: "/share", params: { sessionId: id } }}
+          sharePath={
+            trip.status === "completed" ? { pathname: "/share", params: { sessionId: id } } : null
+          }
           editPath={{ pathname: "/sessions/edit", params: { id } }}
         />
       }

@@ -1,0 +1,29 @@
+import type { AppDriver } from "./AppDriver";
+
+declare const leemark: any;
+
+export async function addDemoLogbook(app: AppDriver, tripCount: number) {
+  await app.page.evaluate((count) => leemark.addDemoLogbook(count), tripCount);
+}
+
+export async function takePhoto(app: AppDriver) {
+  await app.getButton(app.translate("catches:camera.shutter")).click();
+}
+
+/** `query` is any name of the species, such as its scientific name. */
+export async function chooseSpecies(app: AppDriver, query: string) {
+  await app.getButton(app.translate("catches:species.search")).click();
+  const picker = app.page.getByRole("dialog");
+  await picker.getByLabel(app.translate("species:search.species")).fill(query);
+  await picker.getByRole("radio").first().click();
+}
+
+export function getCatchField(app: AppDriver, name: "lengthCm" | "weightKg" | "notes") {
+  return app.page.getByRole("textbox", { name: app.translate(`catches:fields.${name}`) });
+}
+
+/** Sends `changes` as another phone of the account, and returns the account's records. */
+export async function syncAsOtherPhone(app: AppDriver, changes: object[] = []) {
+  const body = { deviceId: crypto.randomUUID(), cursor: 0, changes };
+  return (await app.callApi("POST", "/sync", body)).records;
+}

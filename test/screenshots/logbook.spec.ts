@@ -1,0 +1,98 @@
+import type { AppDriver } from "../e2e/AppDriver";
+import { expect, test } from "../e2e/fixtures";
+import {
+  addDemoLogbook,
+  chooseSpecies,
+  getCatchField,
+  syncAsOtherPhone,
+  takePhoto,
+} from "../e2e/logbookActions";
+import { captureScreen } from "./captureScreen";
+
+declare const leemark: any;
+
+const pressButton = (app: AppDriver, key: string) => app.getButton(app.translate(key)).click();
+
+async function captureBothEnds(app: AppDriver, name: string) {
+  await captureScreen(app, name);
+  await app.page.mouse.move(8, 300);
+  await app.page.mouse.wheel(0, 2000);
+  await captureScreen(app, `${name}-end`);
+}
+
+test("Log Catch", async ({ app }) => {
+  await app.signIn();
+  await app.openRoute("/logbook");
+  await app.getText(app.translate("logbook:empty.title")).waitFor();
+  await captureScreen(app, "logbook-empty");
+  await pressButton(app, "logbook:add.title");
+  await captureScreen(app, "logbook-menu");
+  await pressButton(app, "logbook:add.catch");
+  await captureScreen(app, "catch-camera");
+  await takePhoto(app);
+  await chooseSpecies(app, "Dicentrarchus labrax");
+  await getCatchField(app, "lengthCm").fill("12");
+  await captureBothEnds(app, "catch-warning");
+  await getCatchField(app, "weightKg").fill("900");
+  await pressButton(app, "catches:saveReleased");
+  await captureScreen(app, "catch-invalid");
+  await getCatchField(app, "weightKg").fill("");
+  await pressButton(app, "catches:saveReleased");
+  await app.getText(app.translate("catches:saved")).waitFor();
+
+  await app.page.evaluate(() => (leemark.services.camera.permission.state = "denied"));
+  await app.openRoute("/catches/new");
+  await app.getText(app.translate("catches:saved")).waitFor({ state: "hidden" });
+  await captureScreen(app, "catch-camera-denied");
+});
+
+test("Logbook", async ({ app }) => {
+  await app.signIn();
+  await addDemoLogbook(app, 9);
+  await app.openRoute("/logbook");
+  await app.getText("The Pier").first().waitFor();
+  await expect(app.getText(app.translate("catches:syncStates.local"))).toHaveCount(0, {
+    timeout: 30_000,
+  });
+  await captureScreen(app, "logbook-trips");
+
+  await app.getText("The Pier").first().click();
+  await captureBothEnds(app, "logbook-trip");
+  await pressButton(app, "common:actions.edit");
+  await captureScreen(app, "logbook-trip-form");
+  await pressButton(app, "common:actions.close");
+  await pressButton(app, "common:actions.back");
+  await pressButton(app, "logbook:views.catches");
+  await captureScreen(app, "logbook-catches");
+
+  await pressButton(app, "logbook:bests.title");
+  await captureScreen(app, "logbook-bests");
+  await app.getButton(/\d/).first().click();
+  await captureBothEnds(app, "logbook-catch");
+});
+
+test("a conflict", async ({ app }) => {
+  await app.signIn();
+  await addDemoLogbook(app, 1);
+  await expect.poll(async () => (await syncAsOtherPhone(app)).catches.length).toBe(3);
+  const [{ record, version }] = (await syncAsOtherPhone(app)).catches;
+  await app.openRoute("/logbook");
+  await app.setAirplaneMode(true);
+  const change = { table: "catches", recordId: record.id, operation: "update" };
+  const values = { lengthCm: 51 };
+  await syncAsOtherPhone(app, [
+    { ...change, id: crypto.randomUUID(), values, baseVersion: version, clock: 1 },
+  ]);
+
+  await app.openRoute(`/catches/edit?id=${record.id}`);
+  await getCatchField(app, "lengthCm").fill("49");
+  await pressButton(app, record.released ? "catches:saveReleased" : "catches:save");
+  await app.getText(app.translate("catches:saved")).waitFor();
+  await app.setAirplaneMode(false);
+  await app.getText(app.translate("catches:saved")).waitFor({ state: "hidden" });
+
+  await app.getText(app.translate("logbook:review.open")).waitFor();
+  await captureScreen(app, "logbook-conflict");
+  await pressButton(app, "logbook:review.open");
+  await captureScreen(app, "logbook-review");
+});
