@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { CatchValues } from "@/catches/catchActions";
+import type { Measurements } from "@/catches/measurements";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
@@ -12,18 +13,18 @@ export function useCatchText() {
   const { t } = useTranslation("catches");
   const { getSpeciesName } = useCatalogueNames();
   const { formatQuantity } = useUnitFormatter();
-  const listSizes = ({ lengthCm, weightKg }: CatchValues) => [
+  const listSizes = ({ lengthCm, weightKg }: Measurements) => [
     ...(lengthCm === null ? [] : [formatQuantity("length", lengthCm).text]),
     ...(weightKg === null ? [] : [formatQuantity("weight", weightKg).text]),
   ];
   return {
     listSizes,
     /** "6 × Mackerel". */
-    describeSpecies({ species, quantity }: CatchValues): string {
+    describeSpecies({ species, quantity }: Pick<CatchValues, "species" | "quantity">): string {
       const name = species ? getSpeciesName(species) : t("draft.title");
       return quantity > 1 ? `${quantity} × ${name}` : name;
     },
     /** "46 cm · 1.2 kg", or an empty string. */
-    describeSize: (record: CatchValues) => joinTexts(listSizes(record)),
+    describeSize: (record: Measurements) => joinTexts(listSizes(record)),
   };
 }
