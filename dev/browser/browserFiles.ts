@@ -24,6 +24,7 @@ export const browserFiles: FileService = {
   removeFile: del,
   removeDirectory: async (path) =>
     delMany((await keys<string>()).filter((key) => key.startsWith(`${path}/`))),
+  clearCache: async () => {},
   async openBundledAsset(moduleId) {
     const buffer = await (await fetch(Asset.fromModule(moduleId).uri)).arrayBuffer();
     return (offset, length) => new Uint8Array(buffer.slice(offset, offset + length));

@@ -1,5 +1,6 @@
 import { Asset } from "expo-asset";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Image } from "expo-image";
 
 export type ByteRangeReader = (offset: number, length: number) => Uint8Array;
 
@@ -14,8 +15,12 @@ export interface FileService {
   getUri(path: string): Promise<string | null>;
   removeFile(path: string): Promise<void>;
   removeDirectory(path: string): Promise<void>;
+  /** Deletes exported files, the originals of photos and downloaded images. */
+  clearCache(): Promise<void>;
   openBundledAsset(moduleId: number): Promise<ByteRangeReader>;
 }
+
+const PHOTO_CACHE_DIRECTORIES = ["Camera", "ImageManipulator", "ImagePicker"];
 
 const getFile = (path: string) => new File(Paths.document, path);
 
@@ -37,6 +42,14 @@ export const deviceFiles: FileService = {
   async removeDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();
+  },
+  async clearCache() {
+    await Image.clearDiskCache();
+    for (const entry of Paths.cache.list()) {
+      // expo-asset unpacks fonts and the base map here.
+      const isExport = entry instanceof File && !entry.name.startsWith("ExponentAsset-");
+      if (isExport || PHOTO_CACHE_DIRECTORIES.includes(entry.name)) entry.delete();
+    }
   },
   async openBundledAsset(moduleId) {
     const asset = await Asset.fromModule(moduleId).downloadAsync();

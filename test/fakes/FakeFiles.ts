@@ -4,6 +4,7 @@ import type { FileService } from "@/services/files";
 
 export class FakeFiles implements FileService {
   contents = new Map<string, Uint8Array>();
+  isCacheCleared = false;
 
   async readBytes(path: string) {
     return this.contents.get(path) ?? null;
@@ -34,6 +35,10 @@ export class FakeFiles implements FileService {
     for (const filePath of this.contents.keys()) {
       if (filePath.startsWith(`${path}/`)) this.contents.delete(filePath);
     }
+  }
+
+  async clearCache() {
+    this.isCacheCleared = true;
   }
 
   /** The base map is the only asset that the app reads as bytes. */
