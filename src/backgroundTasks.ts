@@ -10,14 +10,14 @@ import type { Services } from "@/services/services";
 import { saveHourlyConditions } from "@/sessions/recordingActions";
 import { handleSessionAction } from "@/sessions/sessionNotification";
 import { startApp } from "@/startApp";
-import { syncNow } from "@/sync/accountSync";
+import { syncAccountOnce } from "@/sync/accountSync";
 
 /** They run in this order, so that a step can use what an earlier one fetched. */
 const PERIODIC_STEPS: ((accountId: string) => Promise<unknown>)[] = [
   refreshHomeForecast,
   saveHourlyConditions,
   showLocalAlerts,
-  syncNow,
+  syncAccountOnce,
 ];
 
 async function runPeriodicSteps(): Promise<void> {

@@ -19,7 +19,7 @@ const MPS_PER_KNOT = 1852 / 3600;
 const MIN_MOVING_SPEED_MPS = 0.5;
 const WEAK_GPS_ERROR_M = 30;
 const MODES = {
-  foot: { speedKn: 2.2, arrivalRadiusM: 15 },
+  foot: { speedKn: 2, arrivalRadiusM: 15 },
   boat: { speedKn: 10, arrivalRadiusM: 30 },
 };
 

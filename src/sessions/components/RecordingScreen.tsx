@@ -80,8 +80,9 @@ export function RecordingScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  header: { flexGrow: 0 },
-  cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // The negative margin leaves room for the shadow without moving the controls.
+  header: { flexGrow: 0, marginBottom: -SPACING.md },
+  cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   controls: {
     flexGrow: 1,
     flexDirection: "row",

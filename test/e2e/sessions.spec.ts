@@ -1,0 +1,52 @@
+import { getPositionEast } from "../location/factories";
+import { expect, test } from "./fixtures";
+
+const MINUTE_MS = 60_000;
+
+test("a session is planned on the curve, recorded across a restart, and synced", async ({
+  app,
+}) => {
+  await app.signIn();
+  await app.setTime("2027-05-17T04:30:00Z");
+  await app.openRoute("/sessions/plan?spotName=Gully");
+  const curve = app.page.getByTestId("tide-curve").filter({ visible: true }).last();
+  await expect(app.getText("Drag along the curve")).toBeVisible();
+  const { x, y, width } = (await curve.boundingBox())!;
+  await app.page.mouse.move(x + width / 2, y + 90);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + (3 * width) / 4, y + 90, { steps: 30 });
+  await app.page.mouse.up();
+  await expect(app.getText(/^12:\d0–18:00$/)).toBeVisible();
+  await app.getButton("Save plan").click();
+
+  await app.getButton(/Gully/).click();
+  await app.getButton("Start now").click();
+  await app.getButton("Allow location all the time").click();
+  await expect(app.getText("Your track pauses")).toBeHidden();
+  await app.getButton("Stop").click();
+  await expect(app.getText("Under 5 minutes")).toBeVisible();
+  await app.getButton("Keep fishing").click();
+
+  await app.advanceClock(90 * MINUTE_MS);
+  await app.restart();
+  await app.getButton(/Fishing · 1:30 h/).click();
+  await app.getButton("Allow location").click();
+  const { lat, lon } = getPositionEast(60);
+  await app.moveTo(lat, lon);
+  await expect
+    .poll(() => app.page.evaluate("localStorage['state:account:tracker']"))
+    .toContain(String(lon));
+  await app.getButton("Stop").click();
+  await app.getButton("Finish and save").click();
+
+  const pullRecords = async () => {
+    const body = { deviceId: crypto.randomUUID(), cursor: 0, changes: [] };
+    return (await app.callApi("POST", "/sync", body)).records;
+  };
+  await expect.poll(pullRecords).toMatchObject({
+    sessions: [{ status: "completed", spotName: "Gully" }],
+  });
+  const { sessions, trackChunks } = await pullRecords();
+  expect(sessions[0].conditions.length).toBeGreaterThanOrEqual(3);
+  expect(trackChunks.flatMap((chunk) => chunk.points).at(-1)).toMatchObject({ lat, lon });
+});
