@@ -1,24 +1,23 @@
 import { expect, test } from "./fixtures";
-
-declare const leemark: any;
+import { addDemoLogbook } from "./logbookActions";
 
 test("two trips ask for one more, and the third leads to the Paywall @check-08", async ({
   app,
 }) => {
   await app.signIn();
-  await app.page.evaluate(() => leemark.addDemoLogbook(2));
+  await addDemoLogbook(app, 2);
   await app.openRoute("/logbook");
   await app.getButton("Analysis").click();
   await expect(app.getText("Log 1 more trip")).toBeVisible();
 
-  await app.page.evaluate(() => leemark.addDemoLogbook(1));
+  await addDemoLogbook(app, 1);
 
   await expect(app.getText("Restore purchases")).toBeVisible();
 });
 
 test("a Pro angler sees rates by tide and filters them by spot, offline", async ({ app }) => {
   await app.signIn({ tier: "pro" });
-  await app.page.evaluate(() => leemark.addDemoLogbook(3));
+  await addDemoLogbook(app, 3);
   await app.openRoute("/analysis");
   await expect(app.page.getByRole("listitem", { name: /^Flood: / })).toBeVisible();
   await expect(app.getText("No clear pattern yet")).toBeVisible();

@@ -1,17 +1,16 @@
 import { test } from "../e2e/fixtures";
+import { addDemoLogbook } from "../e2e/logbookActions";
 import { captureScreen } from "./captureScreen";
-
-declare const leemark: any;
 
 test("analysis", async ({ app }) => {
   await app.signIn({ tier: "pro" });
-  await app.page.evaluate(() => leemark.addDemoLogbook(2));
+  await addDemoLogbook(app, 2);
   await app.openRoute("/analysis");
   await app.getText(app.translate("analysis:tooFewTrips.message")).waitFor();
   await captureScreen(app, "analysis-too-few-trips");
 
   await app.setAirplaneMode(true);
-  await app.page.evaluate(() => leemark.addDemoLogbook(22));
+  await addDemoLogbook(app, 22);
   await captureScreen(app, "analysis-unsynced");
 
   await app.setAirplaneMode(false);

@@ -7,7 +7,8 @@ from numpy.typing import NDArray
 
 Vectors = NDArray[np.float32]
 
-SOFTMAX_TEMPERATURE = 0.1
+# With one photo per species, a lower value made the result worse than the prior alone.
+SOFTMAX_TEMPERATURE = 0.15
 MIN_SPECIES_COUNT = 2
 
 

@@ -11,7 +11,7 @@ from leemark.identification.classifier import Classifier, Vectors
 
 HELD_OUT_MODULUS = 5
 MIN_PRECISION = 0.8
-PROBABILITY_THRESHOLDS = (0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9)
+PROBABILITY_THRESHOLDS = (0.1, 0.2, 0.3, 0.4, 0.5, 0.7, 0.9)
 # One-sided 95%, with a Bonferroni correction for the seven thresholds.
 Z_SCORE = 2.45
 
