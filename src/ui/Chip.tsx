@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
-import { useColors } from "@/theme/theme";
+import { useColors, useThemeName } from "@/theme/theme";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { Touchable, type TouchableProps } from "@/ui/Touchable";
@@ -27,14 +27,27 @@ export function Chip({
   style,
   ...props
 }: Props) {
-  const backgroundColor = useColors()[isSelected ? "primary" : fill];
-  const unselectedColor = fill === "primaryContainer" ? "primary" : "text";
-  const color = isSelected ? "onAccent" : unselectedColor;
+  const colors = useColors();
+  // A solid fill would cost night vision.
+  const isOutlined = useThemeName() === "night" && isSelected;
+  const isFilled = isSelected && !isOutlined;
+  const unfilledColor = isOutlined || fill === "primaryContainer" ? "primary" : "text";
+  const color = isFilled ? "onAccent" : unfilledColor;
   return (
     <Touchable
       aria-label={label}
       aria-selected={isSelected}
-      style={[styles.chip, { backgroundColor }, isFloating && styles.floating, style]}
+      style={[
+        styles.chip,
+        { backgroundColor: colors[isFilled ? "primary" : fill] },
+        isOutlined && {
+          borderWidth: 2,
+          borderColor: colors.primary,
+          paddingHorizontal: SPACING.lg - 2,
+        },
+        isFloating && styles.floating,
+        style,
+      ]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
