@@ -1,0 +1,1 @@
+export { SpeciesScreen as default } from "@/coach/components/SpeciesScreen";

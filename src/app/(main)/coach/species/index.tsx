@@ -1,0 +1,1 @@
+export { SpeciesGuideScreen as default } from "@/coach/components/SpeciesGuideScreen";

@@ -1,0 +1,61 @@
+import { askQuestion, LYME_REGIS, signInWithWeather } from "../e2e/assistantActions";
+import { test } from "../e2e/fixtures";
+import { captureScreen } from "./captureScreen";
+
+const WICK = { lat: 58.44, lon: -3.09 };
+
+test("assistant", async ({ app }) => {
+  async function captureAnswer(name: string, question: string) {
+    const response = app.page.waitForResponse(
+      (item) => item.request().method() === "POST" && item.url().endsWith("/assistant"),
+    );
+    await askQuestion(app, question);
+    await response;
+    await captureScreen(app, `assistant-${name}`);
+  }
+
+  await signInWithWeather(app, "pro", LYME_REGIS);
+  await app.openRoute("/assistant");
+  await app.getText(app.translate("assistant:empty.title")).waitFor();
+  await captureScreen(app, "assistant-empty");
+  await captureAnswer("answer", "Bass on lures later this week?");
+  await app.getButton(app.translate("assistant:card.why")).click();
+  await app.getText(app.translate("assistant:why.hours")).scrollIntoViewIfNeeded();
+  await captureScreen(app, "assistant-why");
+  await captureAnswer("refusal", "How do I cook a bass?");
+  await app.setAirplaneMode(true);
+  await askQuestion(app, "And tomorrow?");
+  await captureScreen(app, "assistant-offline");
+  await app.setAirplaneMode(false);
+
+  await signInWithWeather(app, "free", WICK, { windKn: 38 });
+  await app.openRoute("/assistant");
+  await captureAnswer("no", "Cod this week by moonlight");
+  await captureAnswer("limit", "And tomorrow?");
+});
+
+test("coach", async ({ app }) => {
+  async function captureSection(name: string, textKey: string) {
+    await app
+      .getText(app.translate(textKey))
+      .first()
+      .evaluate((element) => element.scrollIntoView());
+    await captureScreen(app, `coach-${name}`);
+  }
+
+  await signInWithWeather(app, "pro", LYME_REGIS);
+  await app.openRoute("/coach/species");
+  await app
+    .getButton(new RegExp(app.translate("coach:guide.add", { name: ".*" })))
+    .first()
+    .click();
+  await captureScreen(app, "coach-guide");
+  await app.openRoute("/coach");
+  await app.page.getByTestId("next-trip").waitFor();
+  await captureScreen(app, "coach-next");
+  await captureSection("rig", "coach:next.rigAndBait");
+  await captureSection("tips", "coach:yourSpecies");
+  await app.openRoute("/coach/species/dicentrarchus-labrax");
+  await captureSection("species", "coach:facts.ground");
+  await captureSection("methods", "coach:guide.methods");
+});
