@@ -11,6 +11,15 @@ import { renderApp, signIn } from "@/test/renderApp";
 
 beforeEach(() => signIn());
 
+test("a logbook with trips offers to start a session", async () => {
+  await storeTrip({ spotName: "The Pier" });
+
+  await renderApp("/logbook");
+
+  expect(await screen.findByTestId("logbook-totals")).toBeOnTheScreen();
+  expect(screen.getByText("Start a session")).toBeOnTheScreen();
+});
+
 test("with the camera denied, the last catch can be repeated in the form", async () => {
   services.clock.setTime("2026-05-16T07:20:00Z");
   services.camera.permission.answer = "denied";

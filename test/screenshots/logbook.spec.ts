@@ -57,8 +57,10 @@ test("Logbook", async ({ app }) => {
   await captureScreen(app, "logbook-trips");
 
   await app.getText("The Pier").first().click();
+  await app.getText(app.translate("logbook:trip.addCatch")).waitFor();
   await captureBothEnds(app, "logbook-trip");
   await pressButton(app, "common:actions.edit");
+  await app.getText(app.translate("logbook:form.editTitle")).waitFor();
   await captureScreen(app, "logbook-trip-form");
   await pressButton(app, "common:actions.close");
   await pressButton(app, "common:actions.back");
@@ -68,6 +70,7 @@ test("Logbook", async ({ app }) => {
   await pressButton(app, "logbook:bests.title");
   await captureScreen(app, "logbook-bests");
   await app.getButton(/\d/).first().click();
+  await app.getText(app.translate("catches:delete.action")).waitFor();
   await captureBothEnds(app, "logbook-catch");
 });
 

@@ -2,7 +2,7 @@ import { AppState } from "react-native";
 
 import type { SyncRequestRequest } from "@/api/generated";
 import { getAccountStorage, writeDatabase } from "@/database/accountStorage";
-import { startAccountSync, stopAccountSync, syncStatus } from "@/sync/accountSync";
+import { startAccountSync, stopAccountSync, syncAccountOnce, syncStatus } from "@/sync/accountSync";
 import { api, services } from "@/test/environment";
 import { FakeWebSocket } from "@/test/fakes/FakeWebSocket";
 import { signIn } from "@/test/renderApp";
@@ -100,6 +100,19 @@ test("a stopped sync sends nothing", async () => {
   await advanceTime(60_000);
 
   expect([countRequests(), FakeWebSocket.instances.length]).toEqual([0, 1]);
+});
+
+test("a single sync without a layout uploads, and then stops", async () => {
+  stopAccountSync();
+  await writeDatabase(createCatch);
+
+  await syncAccountOnce("account");
+  expect(countRequests()).toBeGreaterThan(0);
+
+  api.requests = [];
+  await writeDatabase(createCatch);
+  await advanceTime(60_000);
+  expect(countRequests()).toBe(0);
 });
 
 test("the socket sends its token in a message", async () => {

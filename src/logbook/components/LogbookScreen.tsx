@@ -32,7 +32,7 @@ export function LogbookScreen() {
   const [filter, setFilter] = useState<LogbookFilter>({});
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { data, error, isLoading } = useLiveQuery(selectListItems, view, filter, limit);
-  const isRecording = !!useRecording();
+  const isRecording = !!useRecording().data;
   const refresh = useLocalAction(syncNow);
   const header = {
     kind: "tab",
