@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 import { useState } from "react";
 import { Modal, ScrollView } from "react-native";
 
+import { addDemoGroup } from "@/dev/demoGroup";
 import { addDemoLogbook } from "@/dev/demoLogbook";
 import { advanceClock, setAirplaneMode, setClockOffset, signInAsTestLogin } from "@/dev/devActions";
 import { devServices, fakeBilling } from "@/dev/devServices";
@@ -61,6 +62,7 @@ export function DevPanel() {
             {createRow("Free angler", () => signInAsTestLogin("free"))}
             {createRow("Pro angler", () => signInAsTestLogin("pro"))}
             {createRow("Add a demo logbook to this account", () => addDemoLogbook())}
+            {createRow("Add a demo group to this account", addDemoGroup)}
           </ListSection>
           <ListSection title="Next purchase">
             {createRow("Is cancelled", () =>

@@ -30,6 +30,7 @@ test("planning and recording", async ({ app }) => {
 
   await pressButton(app, "sessions:plan.startNow");
   await waitForText(app, "sessions:track.foregroundOnly");
+  await app.page.getByLabel(app.translate("map:ownPosition")).waitFor({ state: "attached" });
   await captureScreen(app, "session-foreground-only");
   await pressButton(app, "sessions:track.allowAlways");
   for (const step of [1, 2, 3, 4, 5, 6]) {
@@ -69,6 +70,7 @@ test("navigation and position lock", async ({ app }) => {
   await app.getText(app.translate("guidance:gps.advice")).waitFor({ state: "hidden" });
   await captureScreen(app, "navigate-compass");
   await pressButton(app, "guidance:showMap");
+  await app.page.getByLabel("Horse Sand wreck").waitFor({ state: "attached" });
   await captureScreen(app, "navigate-map");
   await pressButton(app, "guidance:showCompass");
 

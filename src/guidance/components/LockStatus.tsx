@@ -17,7 +17,11 @@ export function LockStatus() {
     <>
       <Notice
         {...summary}
-        message={isSilenced ? `${summary.message}\n${t("lock.silenced")}` : summary.message}
+        message={
+          isSilenced && summary.tone === "warning"
+            ? `${summary.message}\n${t("lock.silenced")}`
+            : summary.message
+        }
       />
       {permission && permission !== "granted" && (
         <Notice

@@ -14,6 +14,7 @@ import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import type { TimeRange } from "@/tides/curveGeometry";
 import { Chip } from "@/ui/Chip";
+import { Text } from "@/ui/Text";
 
 interface Props {
   areaId: string;
@@ -25,7 +26,7 @@ interface Props {
 
 /** Offers the forecast's best window on `date`. A No or a stale verdict offers nothing. */
 export function BestWindowChip({ areaId, date, mode, utcOffsetMinutes, onSelect }: Props) {
-  const { t } = useTranslation("sessions");
+  const { t } = useTranslation(["sessions", "forecast"]);
   const { formatTimeRange } = useTimeFormatter();
   const isPro = useIsPro();
   const currentTime = useCurrentTime();
@@ -41,11 +42,18 @@ export function BestWindowChip({ areaId, date, mode, utcOffsetMinutes, onSelect 
   if (!range || verdict.result === "no" || isDayOver(verdict, currentTime)) return null;
   const times = formatTimeRange(range.start, range.end, utcOffsetMinutes);
   return (
-    <Chip
-      icon="star-four-points"
-      fill="primaryContainer"
-      label={t("plan.bestWindow", { times })}
-      onPress={() => onSelect(range)}
-    />
+    <>
+      <Chip
+        icon="star-four-points"
+        fill="primaryContainer"
+        label={t("plan.bestWindow", { times })}
+        onPress={() => onSelect(range)}
+      />
+      {data.isSample && (
+        <Text variant="label" color="textMuted">
+          {t("forecast:status.sample")}
+        </Text>
+      )}
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View, type ViewProps } from "react-native";
+import { ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CatchRow } from "@/catches/components/CatchRow";
@@ -20,6 +20,9 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { useLocalAction } from "@/ui/useLocalAction";
 
+/** A narrower screen has room for the tackle chips only. */
+const TACKLE_LABEL_MIN_WIDTH = 400;
+
 interface Props extends Recording, Pick<ViewProps, "onLayout"> {
   onStop: () => void;
 }
@@ -28,6 +31,7 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
   const { t } = useTranslation("sessions");
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  const hasTackleLabel = useWindowDimensions().width >= TACKLE_LABEL_MIN_WIDTH;
   const [isExpanded, setIsExpanded] = useState(false);
   const isSessionPaused = isPaused(session);
   const pauseToggle = useLocalAction(isSessionPaused ? resumeRecording : pauseRecording);
@@ -59,9 +63,11 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
         </>
       )}
       <View style={styles.row}>
-        <Text variant="secondary" color="textMuted" style={styles.tackleLabel}>
-          {t("fishingWith")}
-        </Text>
+        {hasTackleLabel && (
+          <Text variant="secondary" color="textMuted" style={styles.tackleLabel}>
+            {t("fishingWith")}
+          </Text>
+        )}
         <TackleChip field="technique" value={tackle.technique} />
         <TackleChip field="bait" value={tackle.bait} />
       </View>
@@ -116,6 +122,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   catches: { flexGrow: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  tackleLabel: { flexGrow: 1, flexShrink: 0 },
+  tackleLabel: { flexShrink: 0 },
   logButton: { flex: 1, paddingHorizontal: SPACING.md },
 }));

@@ -6,6 +6,7 @@ import { changeTackle } from "@/sessions/recordingActions";
 import type { Tackle } from "@/sessions/tackle";
 import { TacklePicker } from "@/species/components/TacklePicker";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
+import { SPACING } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
 import { ModalScreen } from "@/ui/ModalScreen";
 import { useLocalAction } from "@/ui/useLocalAction";
@@ -46,4 +47,6 @@ export function TackleChip({ field, value }: { field: keyof Tackle; value: strin
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+});

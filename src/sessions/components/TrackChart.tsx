@@ -42,6 +42,9 @@ export function TrackChart({ session, catches, insets }: Props) {
     chartRef.current.moveTo(position);
   }, [position]);
 
+  // A card that grows must not cover the position.
+  useEffect(() => chartRef.current?.moveTo(centerRef.current), [insets.top, insets.bottom]);
+
   return (
     <View style={StyleSheet.absoluteFill}>
       <Chart
