@@ -1,4 +1,5 @@
 /** Keeps tile responses as files, because they are too large for the persisted query cache. */
+import { queryClient } from "@/api/queryClient";
 import { getServices } from "@/services/services";
 import { createPersistedState } from "@/state/persistedState";
 
@@ -34,6 +35,11 @@ const indexState = createPersistedState<{ entriesByPath: Record<string, Entry | 
 
 function getPath({ key, variant }: { key: string; variant: string }): string {
   return `${MAP_DIRECTORY}/${key.replaceAll("/", "-")}-${variant}.json`;
+}
+
+/** The query key under which a screen holds the decoded response. */
+export function getReadKey({ key, variant }: { key: string; variant: string }): string[] {
+  return ["mapRead", key, variant];
 }
 
 function listPathsNewestFirst(isIncluded: (entry: Entry) => boolean): string[] {
@@ -80,6 +86,9 @@ export async function refreshResponse<Body, Value>(
   }
 
   const body = await request.fetchBody();
+  // A request for a later version can finish first.
+  if ((indexState.entriesByPath[path]?.version ?? 0) > Math.max(version, storedEntry?.version ?? 0))
+    return null;
   await files.write(path, JSON.stringify(body));
   const entry = {
     key: request.key,
@@ -91,5 +100,7 @@ export async function refreshResponse<Body, Value>(
   indexState.entriesByPath[path] = entry;
   const paths = listPathsNewestFirst((other) => other.isPinned === entry.isPinned);
   await Promise.all(paths.slice(ENTRY_LIMIT).map(removeResponse));
+  // Updates the map if it shows this response, also after a prefetch.
+  queryClient.setQueriesData({ queryKey: getReadKey(request) }, () => request.decodeBody(body));
   return body;
 }

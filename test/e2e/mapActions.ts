@@ -35,3 +35,8 @@ export async function importGpxText(app: AppDriver, text: string) {
   const file = { name: "marks.gpx", mimeType: "application/gpx+xml", buffer: Buffer.from(text) };
   await (await fileChooser).setFiles(file);
 }
+
+/** A click while the sheet rises would make the browser scroll the map's container. */
+export async function waitForSheet(app: AppDriver) {
+  await expect(app.getButton(app.translate("spots:sheet.plan"))).toBeInViewport({ ratio: 1 });
+}

@@ -3,7 +3,7 @@ import { SESSION_VALUES } from "@/test/sync/factories";
 
 import type { AppDriver } from "./AppDriver";
 import { expect, test } from "./fixtures";
-import { createMark, getPins, importGpxText, openMapAt, tapPin } from "./mapActions";
+import { createMark, getPins, importGpxText, openMapAt, tapPin, waitForSheet } from "./mapActions";
 import { SyncDevice } from "./SyncDevice";
 
 // Each test has its own coast, because fixed weather is shared by all clients of the server.
@@ -34,6 +34,7 @@ test(
     await device.sync();
 
     await tapPin(getPins(app, "The Gully"));
+    await waitForSheet(app);
     await app.getButton("Edit").click();
     await app.getButton("Delete mark").click();
     await app.getButton("Delete").click();
@@ -97,4 +98,17 @@ test("a GPX import reports its counts, and a second import adds nothing", async 
 
   await expect(app.getText("0 added, 2 skipped")).toBeVisible();
   await expect(app.page.getByTestId("my-spot")).toHaveCount(1);
+});
+
+test("deleting a mark from its own screen returns to My Spots", async ({ app }) => {
+  await app.signIn();
+  await app.openRoute("/spots");
+  await createMark(app, "Pier", "50.778, -1.088");
+  await app.page.getByTestId("my-spot").click();
+
+  await app.getButton("Edit").click();
+  await app.getButton("Delete mark").click();
+  await app.getButton("Delete").click();
+
+  await expect(app.getText("Long-press the map to add a mark")).toBeVisible();
 });

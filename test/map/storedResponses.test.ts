@@ -35,6 +35,18 @@ test("a fresh response of a lower version is fetched again", async () => {
   expect(await refreshResponse({ ...buildRequest(), minVersion: 1 })).toBe("spots/1 on monday");
 });
 
+test("a slow response does not replace one of a later version", async () => {
+  const slowRequest = buildRequest();
+  slowRequest.fetchBody.mockImplementation(async () => {
+    await refreshResponse({ ...buildRequest(), minVersion: 1 });
+    return "outdated";
+  });
+
+  await refreshResponse(slowRequest);
+
+  expect(await readResponse(buildRequest())).toBe("spots/1 on monday");
+});
+
 test("a failed refresh keeps the stored response", async () => {
   const request = buildRequest();
   await refreshResponse(request);

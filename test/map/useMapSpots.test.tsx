@@ -1,5 +1,5 @@
 import { QueryClientProvider } from "@tanstack/react-query";
-import { renderHook, waitFor } from "@testing-library/react-native";
+import { act, renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 
 import { queryClient } from "@/api/queryClient";
@@ -67,6 +67,17 @@ test("prefetched spots have tomorrow's shelter when the server is unreachable", 
   const { result } = await renderSpots(NOON + 24 * HOUR_MS);
 
   expect(result.current.readings[0].shelter).toBe("green");
+});
+
+test("a prefetch updates the spots that are on screen", async () => {
+  const { result } = await renderSpots();
+  const redSpot = { ...spot, shelterByHour: fillDay("red" as const) };
+  api.setResponder("GET /spots", () => ({ data: buildSpotTile({ spots: [redSpot] }) }));
+  services.clock.offsetMs += 7 * HOUR_MS;
+
+  await act(() => prefetchOfflineMap(SOLENT, []));
+
+  await waitFor(() => expect(result.current.readings[0].shelter).toBe("red"));
 });
 
 test("a tile with too many spots is requested again in smaller tiles", async () => {

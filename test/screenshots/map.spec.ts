@@ -1,6 +1,6 @@
 import type { AppDriver } from "../e2e/AppDriver";
 import { expect, test } from "../e2e/fixtures";
-import { getPins, openMapAt } from "../e2e/mapActions";
+import { getPins, openMapAt, waitForSheet } from "../e2e/mapActions";
 import { captureScreen } from "./captureScreen";
 
 const COASTS = {
@@ -13,11 +13,17 @@ const COASTS = {
 };
 const ZOOMS = { region: 7, bay: 10.5, harbour: 13 };
 
+const NETWORK_IDLE_MS = 700;
+
 const pendingRequests = new Set<unknown>();
 
 async function waitForSpots(app: AppDriver) {
   await expect(getPins(app, /./).first()).toBeAttached();
-  await expect.poll(() => pendingRequests.size).toBe(0);
+  // Requests start in stages, as stored tiles are read.
+  do {
+    await expect.poll(() => pendingRequests.size).toBe(0);
+    await app.page.waitForTimeout(NETWORK_IDLE_MS);
+  } while (pendingRequests.size > 0);
 }
 
 test.beforeEach(({ page }) => {
@@ -71,6 +77,7 @@ test("map states", async ({ app }) => {
   const { spots } = await app.callApi("GET", "/spots?bbox=-1.17,50.72,-1.13,50.745");
   await app.openRoute(`/map?lat=${spots[0].lat}&lon=${spots[0].lon}&zoom=11&spotId=${spots[0].id}`);
   await waitForSpots(app);
+  await waitForSheet(app);
   await captureScreen(app, "map-selected");
 
   await app.getButton(app.translate("map:layers.title")).click();

@@ -1,6 +1,6 @@
 import { SOUTHSEA } from "../e2e/AppDriver";
 import { expect, test } from "../e2e/fixtures";
-import { importGpxText } from "../e2e/mapActions";
+import { importGpxText, waitForSheet } from "../e2e/mapActions";
 import { captureScreen } from "./captureScreen";
 
 const GPX_TEXT = `<gpx>
@@ -32,6 +32,7 @@ test("spot sheet and My Spots", async ({ app }) => {
   const { spots } = await app.callApi("GET", "/spots?bbox=-1.15,50.72,-1.13,50.745");
   await clickButton("common:actions.back");
   await app.openRoute(`/map?lat=${spots[0].lat}&lon=${spots[0].lon}&zoom=11&spotId=${spots[0].id}`);
+  await waitForSheet(app);
   await clickButton("spots:sheet.save");
   await captureScreen(app, "spots-sheet");
   await clickButton("spots:sheet.more");
@@ -49,7 +50,13 @@ test("spot sheet and My Spots", async ({ app }) => {
   ).toBeVisible();
   await captureScreen(app, "spots-list");
   await app.page.getByTestId("my-spot").getByText("South Parade Pier").click();
+  await expect(app.getText(app.translate("map:shelter.unknown"))).toHaveCount(0);
   await captureScreen(app, "spots-mark");
   await clickButton("common:actions.edit");
   await captureScreen(app, "spots-form");
+
+  await clickButton("common:actions.close");
+  await clickButton("spots:sheet.showOnMap");
+  await waitForSheet(app);
+  await captureScreen(app, "spots-mark-sheet");
 });

@@ -1,7 +1,11 @@
 import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 
-import { queryClient } from "@/api/queryClient";
-import { readResponse, refreshResponse, type StoredRequest } from "@/map/storedResponses";
+import {
+  getReadKey,
+  readResponse,
+  refreshResponse,
+  type StoredRequest,
+} from "@/map/storedResponses";
 
 function combineReads<Value>(results: UseQueryResult<Value | null>[]) {
   return {
@@ -23,8 +27,6 @@ function combineRefreshes(results: UseQueryResult[]) {
  * A response stays in memory only while it is in view.
  */
 export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Value>[]) {
-  const getReadKey = ({ key, variant }: StoredRequest<Body, Value>) => ["mapRead", key, variant];
-
   const { values, readFlags, isComplete } = useQueries({
     combine: combineReads<Value>,
     queries: requests.map((request) => ({
@@ -40,11 +42,7 @@ export function useStoredResponses<Body, Value>(requests: StoredRequest<Body, Va
     combine: combineRefreshes,
     queries: requests.map((request, index) => ({
       queryKey: ["mapRefresh", request.key, request.variant, request.minVersion],
-      queryFn: async () => {
-        const body = await refreshResponse(request);
-        if (body) queryClient.setQueryData(getReadKey(request), request.decodeBody(body));
-        return null;
-      },
+      queryFn: () => refreshResponse(request).then(() => null),
       enabled: readFlags[index],
       gcTime: 0,
       refetchInterval: request.maxAgeMs,
