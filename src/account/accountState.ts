@@ -30,7 +30,9 @@ export async function leaveAccount(): Promise<void> {
   await clearQueryCache();
   const { files, notifications } = getServices();
   await files.removeDirectory(MAP_DIRECTORY);
+  await files.clearCache();
   await Promise.all((await notifications.listScheduledIds()).map((id) => notifications.cancel(id)));
+  await notifications.dismissAll();
 }
 
 export async function enterAccount(credentials: Credentials, homeArea: Area): Promise<void> {

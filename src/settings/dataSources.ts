@@ -45,6 +45,12 @@ export const DATA_SOURCE_GROUPS = [
       { name: "Historic England", licence: "OGL v3" },
       { name: "Shom", licence: "CC BY-SA 4.0" },
       { name: "Florida FWC", licence: null },
+      { name: "EMODnet Geology", licence: "CC BY 4.0" },
     ],
+  },
+  {
+    topic: "identification",
+    isImported: true,
+    sources: [{ name: "MobileNet V1, Google", licence: "Apache 2.0" }],
   },
 ] as const satisfies { topic: string; isImported: boolean; sources: DataSource[] }[];

@@ -3,6 +3,7 @@ import type { User } from "@/api/generated";
 import { signInWithCode, updateOnboarding } from "@/onboarding/onboardingState";
 import { buildAccessToken, buildArea, buildUser } from "@/test/account/factories";
 import { api } from "@/test/environment";
+import { tourState } from "@/tour/tourState";
 import { getDefaultUnits, unitChoicesState } from "@/units/unitChoices";
 
 const EMAIL = "angler@example.com";
@@ -22,6 +23,19 @@ test("the answers become the profile of a new account", async () => {
   await signInWithCode(EMAIL, "123456");
 
   expect(accountState.user).toMatchObject({ level: "expert", style: "boat", homeAreaId: "brest" });
+});
+
+test.each([
+  ["starts after the questions", buildArea(), 0],
+  ["does not start for a returning user", null, null],
+])("the tour %s", async (_, area, expectedStepIndex) => {
+  acceptCode();
+  api.setResponse(AREA_ROUTE, buildArea());
+  updateOnboarding({ area });
+
+  await signInWithCode(EMAIL, "123456");
+
+  expect(tourState.stepIndex).toBe(expectedStepIndex);
 });
 
 test("an existing account restores its level, area and units", async () => {

@@ -1,5 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import { accountState } from "@/account/accountState";
+import { getAlertChannel } from "@/alerts/channel";
+import { getAccountStorage } from "@/database/accountStorage";
+import { MAP_DIRECTORY } from "@/map/storedResponses";
 import { requestAccountDeletion, requestSignOut } from "@/settings/accountDialogs";
+import { buildUser } from "@/test/account/factories";
 import { createUnsyncedMark, readUnsyncedRecordCount } from "@/test/account/localData";
 import { api, services } from "@/test/environment";
 import { signIn } from "@/test/renderApp";
@@ -51,6 +57,40 @@ describe("deletion", () => {
     await signIn();
     expect(await readUnsyncedRecordCount()).toBe(0);
     expect(themeState.choice).toBe("system");
+  });
+
+  test("leaves no data of the account on the phone", async () => {
+    const { id: userId, homeAreaId } = buildUser();
+    api.setResponse("DELETE /me", null);
+    await createUnsyncedMark();
+    await (await getAccountStorage()).photos.writePhoto("photo-id", new Uint8Array([1]));
+    await services.files.write(`${MAP_DIRECTORY}/spots.json`, "{}");
+    const notification = { id: "id", title: "Title", body: "Body", channel: getAlertChannel() };
+    await services.notifications.schedule(notification);
+    await services.notifications.schedule({ ...notification, time: 1 });
+    services.push.isRegistered = true;
+
+    await requestAccountDeletion(false);
+
+    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(storedItems)).not.toMatch(new RegExp(`${userId}|${homeAreaId}|${EMAIL}`));
+    expect({
+      databaseCount: services.sqlite.databases.size,
+      fileCount: services.files.contents.size,
+      isCacheCleared: services.files.isCacheCleared,
+      isRegisteredForPush: services.push.isRegistered,
+      scheduledCount: services.notifications.scheduled.size,
+      shownCount: services.notifications.shown.length,
+      tokens: await services.secureStorage.getItem("tokens"),
+    }).toEqual({
+      databaseCount: 0,
+      fileCount: 0,
+      isCacheCleared: true,
+      isRegisteredForPush: false,
+      scheduledCount: 0,
+      shownCount: 0,
+      tokens: null,
+    });
   });
 
   test("erases nothing while the server is unreachable", async () => {

@@ -18,7 +18,7 @@ from leemark.alerts.push.errors import (
     TokenUnregisteredError,
 )
 from leemark.alerts.selectors import select_deliveries
-from leemark.live_updates.services import send_to_user
+from leemark.live_updates.services import send_to_users
 
 logger = logging.getLogger(__name__)
 
@@ -31,8 +31,8 @@ def has_credentials(platform: str | None) -> bool:
     return bool(files.get(platform))
 
 
-def announce_local_alert(user_id: UUID) -> None:
-    send_to_user(user_id, {"type": "alertsChanged"})
+def announce_local_alerts(user_ids: set[UUID]) -> None:
+    send_to_users(user_ids, {"type": "alertsChanged"})
 
 
 def create_deliveries(*, alerts: list[Alert]) -> None:
@@ -49,8 +49,7 @@ def create_deliveries(*, alerts: list[Alert]) -> None:
         )
         for pk, user_id, platform in devices.values_list("pk", "user_id", "push_token__platform")
     )
-    for user_id in {d.alert.user_id for d in deliveries if d.status == DeliveryStatus.LOCAL}:
-        announce_local_alert(user_id)
+    announce_local_alerts({d.alert.user_id for d in deliveries if d.status == DeliveryStatus.LOCAL})
 
 
 def send_push(push_token: PushToken, message: Message) -> bool:
@@ -87,7 +86,7 @@ def push_delivery(*, delivery_id: int) -> None:
         delivery.status = DeliveryStatus.PUSHED
     else:
         delivery.status = DeliveryStatus.LOCAL
-        announce_local_alert(delivery.alert.user_id)
+        announce_local_alerts({delivery.alert.user_id})
     delivery.save(update_fields=["status"])
 
 

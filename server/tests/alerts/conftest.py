@@ -43,9 +43,9 @@ def apns_server(settings, tmp_path):
         settings.APNS_KEY_FILE = str(key_file)
         settings.APNS_KEY_ID = "KEY1234567"
         settings.APNS_TEAM_ID = "TEAM123456"
+        apns.get_client.cache_clear()
         with apns.get_client():
             yield server
-    apns.get_client.cache_clear()
 
 
 @pytest.fixture(scope="session")
@@ -67,6 +67,6 @@ def fcm_server(settings, tmp_path, service_account_key):
         account_file.write_text(json.dumps(account))
         settings.FCM_URL = server.url
         settings.FCM_SERVICE_ACCOUNT_FILE = str(account_file)
+        fcm.get_client.cache_clear()
         with fcm.get_client():
             yield server
-    fcm.get_client.cache_clear()

@@ -8,7 +8,7 @@ import { ListSection } from "@/ui/ListSection";
 import { SwitchRow } from "@/ui/SwitchRow";
 
 export function FishingSection() {
-  const { t } = useTranslation(["settings", "account"]);
+  const { t } = useTranslation(["settings", "account", "regulations"]);
   const user = useUser();
   const homeArea = useHomeArea();
   return (
@@ -18,6 +18,11 @@ export function FishingSection() {
         title={t("account:area.title")}
         value={homeArea.name}
         onPress={() => router.push("/area")}
+      />
+      <ListRow
+        icon="scale-balance"
+        title={t("regulations:title")}
+        onPress={() => router.push("/regulations")}
       />
       <ListRow
         icon="fish"

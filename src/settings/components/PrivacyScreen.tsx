@@ -6,9 +6,11 @@ import { Screen } from "@/ui/Screen";
 
 const TOPICS = [
   { key: "marks", icon: "map-marker-off-outline" },
+  { key: "groups", icon: "account-group-outline" },
   { key: "storage", icon: "database-outline" },
   { key: "location", icon: "crosshairs-gps" },
   { key: "photos", icon: "camera-outline" },
+  { key: "alerts", icon: "bell-outline" },
   { key: "tracking", icon: "eye-off-outline" },
 ] as const;
 

@@ -1,5 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { AlertsSection } from "@/alerts/components/AlertsSection";
+import { TrainingConsentSection } from "@/identification/components/TrainingConsentSection";
+import { ExportSection } from "@/logbook/components/ExportSection";
 import { AboutSection } from "@/settings/components/AboutSection";
 import { AccountRemovalSection } from "@/settings/components/AccountRemovalSection";
 import { AccountSection } from "@/settings/components/AccountSection";
@@ -14,8 +17,11 @@ export function SettingsScreen() {
     <Screen title={t("title")}>
       <SubscriptionSection />
       <FishingSection />
+      <AlertsSection />
       <DisplaySection />
       <AccountSection />
+      <ExportSection />
+      <TrainingConsentSection />
       <AboutSection />
       <AccountRemovalSection />
     </Screen>
