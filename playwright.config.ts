@@ -10,6 +10,13 @@ import {
 } from "./dev/scripts/serverCommands";
 import { API_PORT, API_URL, APP_URL, DATABASE_URL, PREVIEW_PORT } from "./test/e2e/environment";
 
+/** The headless shell starts faster than the full browser. */
+function findChromium(): string {
+  return execSync("command -v chromium-headless-shell || command -v chromium", {
+    encoding: "utf8",
+  }).trim();
+}
+
 const apiServer = {
   command: `${PREPARE_COMMAND} --recreate && ${getApiCommand("127.0.0.1", API_PORT)} --log-level warning`,
   cwd: SERVER_DIRECTORY,
@@ -42,10 +49,7 @@ export default defineConfig({
     timezoneId: "Europe/London",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execSync("command -v chromium", { encoding: "utf8" }).trim(),
-    },
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
   },
   webServer: process.env.E2E_APP_URL ? [apiServer] : [apiServer, previewServer],
 });
