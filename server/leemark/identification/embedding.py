@@ -3,6 +3,7 @@
 import threading
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 import numpy as np
 from django.conf import settings
@@ -12,7 +13,7 @@ from leemark.logbook.photos import decode_photo
 
 MODEL_FILE_NAME = "mobilenet_v1_1.0_224_quant_embedding_extractor.tflite"
 INPUT_SIZE = (224, 224)
-# At this size libjpeg decodes the app's 2048 px photos at a quarter of their resolution.
+# libjpeg can scale the app's 2048 px photos to this size while it decodes them.
 DECODED_SIZE = (256, 256)
 
 
@@ -20,7 +21,8 @@ class Embedder:
     def __init__(self, model_path: Path) -> None:
         from ai_edge_litert.interpreter import Interpreter
 
-        self.interpreter = Interpreter(str(model_path), num_threads=1)
+        # The package has no type annotations.
+        self.interpreter: Any = Interpreter(str(model_path), num_threads=1)  # type: ignore[no-untyped-call]
         self.interpreter.allocate_tensors()
         self.input_index = self.interpreter.get_input_details()[0]["index"]
         self.output_index = self.interpreter.get_output_details()[0]["index"]

@@ -59,7 +59,8 @@ export function SpeciesChoice({ prompt, selectedId, suggestions, onSelect }: Pro
           ))}
         </View>
       ) : (
-        <Skeleton heights={[SIZE.touchTarget]} />
+        // Two rows, so that no chip appears where the angler was about to tap a field.
+        <Skeleton heights={[SIZE.touchTarget, SIZE.touchTarget]} />
       )}
       {isPickerOpen && (
         <ModalScreen
