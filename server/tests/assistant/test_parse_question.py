@@ -10,6 +10,7 @@ from hypothesis import strategies as st
 from leemark.assistant.parsing.evaluation import count_correct, evaluate_file
 from leemark.assistant.parsing.parser import Context, parse_question
 from leemark.assistant.serializers import IntentSerializer
+from tests.areas.factories import AreaFactory
 
 QUESTIONS_PATH = Path(__file__).with_name("questions.csv")
 SATURDAY = date(2026, 5, 23)
@@ -63,6 +64,25 @@ def test_negated_species_is_excluded(area):
     intent = parse_question("anything but mackerel", Context("en", area, SATURDAY)).intent
 
     assert (intent.species, intent.excluded_species) == ((), ("scomber-scombrus",))
+
+
+def test_negation_ends_at_a_comma(area):
+    assert parse_question("no, by boat", Context("en", area, SATURDAY)).intent.style == "boat"
+
+
+def test_short_word_is_not_corrected_to_a_lure(area):
+    parsed = parse_question("bass by the pork", Context("en", area, SATURDAY))
+
+    assert (parsed.intent.bait, parsed.unknown_words) == (None, ["pork"])
+
+
+def test_town_is_found_by_its_short_name(area):
+    AreaFactory(name="Milford on Sea")
+
+    assert (
+        parse_question("near Milford", Context("en", area, SATURDAY)).intent.place.name
+        == "Milford on Sea"
+    )
 
 
 WORDS = st.sampled_from(["not", "in", "days", "km", "may", "0", "99", "31/2", "9:99", "٣", "pm"])

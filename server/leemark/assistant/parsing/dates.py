@@ -135,10 +135,12 @@ def read_clock_time(term: Term, following: Term) -> TimeOfDay | None:
 
 
 def read_time_of_day(terms: list[Term]) -> str | None:
-    """Dawn narrows "morning", and evening narrows "afternoon" or "tonight"."""
+    """Dawn or "early" narrows "morning", and evening narrows "afternoon" or "tonight"."""
     names = [term.tags["time"] for term in terms if term.has_tag("time")]
     for index, term in enumerate(terms):
         if not names and (name := read_clock_time(term, get_term(terms, index + 1))):
             names.append(name)
+    if set(names) <= {TimeOfDay.MORNING} and any(term.has_tag("early") for term in terms):
+        return TimeOfDay.DAWN
     narrow_names = [name for name in names if name in (TimeOfDay.DAWN, TimeOfDay.EVENING)]
     return next(iter(narrow_names + names), None)

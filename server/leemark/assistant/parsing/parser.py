@@ -17,7 +17,9 @@ from leemark.assistant.parsing.terms import (
     split_tokens,
 )
 from leemark.forecasts.tier_limits import PRO_DAY_COUNT
+from leemark.tides.choices import TideStage
 
+MAX_FRAGMENT_TERM_COUNT = 5
 TOPIC_TAGS = ("topic", "species", "bait", "bait_kind", "technique", "style", "sheltered")
 
 
@@ -52,15 +54,20 @@ def extract_terms(question: str, context: Context) -> tuple[list[Term], Place | 
     return terms, None
 
 
-def is_follow_up(terms: list[Term]) -> bool:
-    """A follow-up has a marker such as "and" or "instead", or is a fragment such as "Sunday?"."""
+def has_follow_up_marker(terms: list[Term]) -> bool:
     first_term = get_term(terms, 0)
     # Without their accents, "è" and "où" would be conjunctions.
-    if first_term.has_tag("and") and first_term.text.isascii():
+    is_conjunction = first_term.has_tag("and") and first_term.text.isascii()
+    return is_conjunction or any(term.has_tag("follow_up") for term in terms)
+
+
+def is_follow_up(terms: list[Term], intent: Intent) -> bool:
+    """Without a marker such as "and", only a fragment is one: "Sunday?" or "any pollack?"."""
+    if has_follow_up_marker(terms):
         return True
-    if any(term.has_tag("follow_up") for term in terms):
-        return True
-    return not any(term.has_tag("question", "species") for term in terms)
+    if len(terms) > MAX_FRAGMENT_TERM_COUNT or any(term.has_tag("question") for term in terms):
+        return False
+    return not intent.species or intent == Intent(species=intent.species)
 
 
 def read_date_slot(
@@ -117,7 +124,14 @@ def find_refusal(terms: list[Term], place: Place | None, has_slot: bool) -> Refu
     if any(term.has_tag(*TOPIC_TAGS) for term in terms):
         return RefusalCode.UNKNOWN_PLACE if place is None and has_unknown_place(terms) else None
     has_other_subject = any(not term.tags or term.has_tag("aside") for term in terms)
-    return RefusalCode.NOT_UNDERSTOOD if has_other_subject or not has_slot else None
+    asks_for_tide_time = slots.find_tag(terms, "tide") in (TideStage.HIGH, TideStage.LOW)
+    if (
+        has_other_subject
+        or not has_slot
+        or (asks_for_tide_time and not has_follow_up_marker(terms))
+    ):
+        return RefusalCode.NOT_UNDERSTOOD
+    return None
 
 
 def parse_question(question: str, context: Context) -> ParsedQuestion:
@@ -125,7 +139,7 @@ def parse_question(question: str, context: Context) -> ParsedQuestion:
     intent = build_intent(terms, place, Intent(), context)
     has_slot = intent != Intent() or any(term.has_tag("day") for term in terms)
     refusal = find_refusal(terms, place, has_slot)
-    if context.previous_intent and not refusal and is_follow_up(terms):
+    if context.previous_intent and not refusal and is_follow_up(terms, intent):
         intent = build_intent(terms, place, context.previous_intent, context)
     unknown_words = list(dict.fromkeys(term.text for term in terms if not term.tags))
     return ParsedQuestion(intent, unknown_words, refusal)

@@ -17,9 +17,12 @@ from leemark.core.geometry import compute_distance_km
 MAX_NAME_TERM_COUNT = 6
 MIN_NAME_LENGTH = 3
 MIN_MISSPELLED_NAME_LENGTH = 6
+MAX_TOWN_LOOKUP_COUNT = 3
 REGIONAL_DISTANCE_KM = 400
 MIN_CITY_POPULATION = 100_000
 ARTICLES = {"the", "le", "la", "les", "l", "el", "los", "las", "il", "lo", "o", "a", "my"}
+CONNECTIVES = {"on", "upon", "by", "sur", "en", "de", "del", "della", "di", "da", "do"}
+MIN_SHORT_NAME_LENGTH = 5
 
 
 class Town(NamedTuple):
@@ -45,6 +48,15 @@ class Span(NamedTuple):
     follows_preposition: bool
 
 
+def list_short_keys(name: str) -> list[str]:
+    """Drop a leading article, or the ending of a name such as Camaret-sur-Mer."""
+    words = split_phrase(name)
+    keys = ["".join(words[:index]) for index, word in enumerate(words) if word in CONNECTIVES]
+    if words and words[0] in ARTICLES:
+        keys.append("".join(words[1:]))
+    return [key for key in keys if len(key) >= MIN_SHORT_NAME_LENGTH]
+
+
 @cache
 def get_town_index() -> dict[str, list[Town]]:
     """Return the towns by each spelling of their names."""
@@ -52,7 +64,7 @@ def get_town_index() -> dict[str, list[Town]]:
     rows = Area.objects.values_list("id", "name", "search_text", "lat", "lon", "population")
     for area_id, name, search_text, lat, lon, population in rows:
         town = Town(Place(area_id, name), lat, lon, population)
-        for key in set(search_text.replace(" ", "").split("|")):
+        for key in {*search_text.replace(" ", "").split("|"), *list_short_keys(name)}:
             if len(key) >= MIN_NAME_LENGTH:
                 index[key].append(town)
     return dict(index)
@@ -80,14 +92,8 @@ def list_spans(terms: list[Term]) -> Iterator[Span]:
 
 
 def build_mark_index(marks: list[Place]) -> dict[str, Place]:
-    """Index each mark by its name, and by its name without a leading article."""
-    index = {}
-    for mark in marks:
-        words = split_phrase(mark.name)
-        if len(words) > 1 and words[0] in ARTICLES:
-            index["".join(words[1:])] = mark
-        index["".join(words)] = mark
-    return index
+    short_names = {key: mark for mark in marks for key in list_short_keys(mark.name)}
+    return short_names | {"".join(split_phrase(mark.name)): mark for mark in marks}
 
 
 def select_town(towns: list[Town], home: Area, *, allows_distant_town: bool) -> Place | None:
@@ -122,17 +128,21 @@ def find_exact_place(terms: list[Term], marks: list[Place], home: Area) -> Place
 
 
 def find_misspelled_place(terms: list[Term], marks: list[Place], home: Area) -> PlaceMatch | None:
+    """A town must follow a preposition, and only the first few such spans are looked up."""
+    spans = [
+        span
+        for span in list_spans(terms)
+        if span.has_unknown_word and len(span.key) >= MIN_MISSPELLED_NAME_LENGTH
+    ]
     mark_index, town_index = build_mark_index(marks), get_town_index()
-    for span in list_spans(terms):
-        ends_with_unknown_word = not terms[span.stop - 1].tags
-        if not span.has_unknown_word or len(span.key) < MIN_MISSPELLED_NAME_LENGTH:
-            continue
-        place = None
+    for span in spans if marks else ():
         if key := find_nearest_spelling(span.key, list(mark_index)):
-            place = mark_index[key]
-        elif ends_with_unknown_word and span.follows_preposition:
-            key = find_nearest_spelling(span.key, list(town_index))
-            place = select_town(town_index[key], home, allows_distant_town=False) if key else None
-        if place:
+            return PlaceMatch(mark_index[key], span.start, span.stop)
+    town_spans = [
+        span for span in spans if span.follows_preposition and not terms[span.stop - 1].tags
+    ]
+    for span in town_spans[:MAX_TOWN_LOOKUP_COUNT]:
+        key = find_nearest_spelling(span.key, list(town_index))
+        if key and (place := select_town(town_index[key], home, allows_distant_town=False)):
             return PlaceMatch(place, span.start, span.stop)
     return None

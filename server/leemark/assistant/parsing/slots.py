@@ -38,7 +38,9 @@ def split_negated_terms(terms: list[Term]) -> tuple[list[Term], list[Term]]:
     for term in terms:
         is_negated = remaining_gap > 0 and term.has_tag(*NEGATABLE_TAGS)
         (negated if is_negated else affirmed).append(term)
-        if term.has_tag("negation"):
+        if term.tokens[-1].ends_clause:
+            remaining_gap = 0
+        elif term.has_tag("negation"):
             remaining_gap = MAX_NEGATION_GAP
         else:
             remaining_gap = remaining_gap - 1 if term.has_tag(*FUNCTION_TAGS) else 0

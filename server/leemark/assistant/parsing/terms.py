@@ -14,6 +14,7 @@ MAX_PHRASE_WORD_COUNT = 6
 MIN_CORRECTED_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 8
 MIN_INITIAL_EDIT_LENGTH = 6
+CLAUSE_SEPARATORS = tuple(",.;!?")
 
 
 @dataclass(frozen=True)
@@ -22,6 +23,7 @@ class Token:
     """As typed."""
     word: str
     """Without case and accents."""
+    ends_clause: bool
 
 
 @dataclass(frozen=True)
@@ -35,7 +37,7 @@ class Term:
         return " ".join(token.text for token in self.tokens)
 
     def has_tag(self, *names: str) -> bool:
-        return any(name in self.tags for name in names)
+        return not self.tags.keys().isdisjoint(names)
 
 
 EMPTY_TERM = Term((), {})
@@ -47,8 +49,15 @@ def get_term(terms: list[Term], index: int) -> Term:
 
 
 def split_tokens(question: str) -> list[Token]:
-    texts = TOKEN_PATTERN.findall(unicodedata.normalize("NFC", question))
-    return [Token(text, text if text[0].isdecimal() else normalize_name(text)) for text in texts]
+    text = unicodedata.normalize("NFC", question)
+    return [
+        Token(
+            text=match[0],
+            word=match[0] if match[0][0].isdecimal() else normalize_name(match[0]),
+            ends_clause=text.startswith(CLAUSE_SEPARATORS, match.end()),
+        )
+        for match in TOKEN_PATTERN.finditer(text)
+    ]
 
 
 def match_terms(tokens: list[Token], lexicon: Lexicon) -> list[Term]:
@@ -77,8 +86,17 @@ def detect_lexicon(tokens: list[Token], preferred_language: str) -> Lexicon:
     return max(map(get_lexicon, languages), key=count_known_tokens)
 
 
+def is_plausible_correction(word: str, spelling: str, edit_count: int) -> bool:
+    """Replacing a letter of a four-letter word too often gives another real word."""
+    if len(spelling) < MIN_CORRECTED_LENGTH:
+        return False
+    if len(word) == len(spelling) == MIN_CORRECTED_LENGTH and sorted(word) != sorted(spelling):
+        return False
+    return spelling[0] == word[0] or (len(word) >= MIN_INITIAL_EDIT_LENGTH and edit_count == 1)
+
+
 def find_nearest_spelling(word: str, spellings: list[str]) -> str | None:
-    """Allow one edit, or two in a long word. A short word must keep its first letter."""
+    """Allow one edit, or two in a long word."""
     if len(word) < MIN_CORRECTED_LENGTH:
         return None
     max_edit_count = 2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1
@@ -87,8 +105,7 @@ def find_nearest_spelling(word: str, spellings: list[str]) -> str | None:
         for spelling, edit_count, _ in process.extract(
             word, spellings, scorer=OSA.distance, score_cutoff=max_edit_count, limit=None
         )
-        if len(spelling) >= MIN_CORRECTED_LENGTH
-        and (spelling[0] == word[0] or (len(word) >= MIN_INITIAL_EDIT_LENGTH and edit_count == 1))
+        if is_plausible_correction(word, spelling, edit_count)
     ]
     return min(matches)[-1] if matches else None
 
