@@ -97,5 +97,6 @@ test("a conflict", async ({ app }) => {
   await app.getText(app.translate("logbook:review.open")).waitFor();
   await captureScreen(app, "logbook-conflict");
   await pressButton(app, "logbook:review.open");
+  await app.getText(app.translate("logbook:issues.restore")).waitFor();
   await captureScreen(app, "logbook-review");
 });

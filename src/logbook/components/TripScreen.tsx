@@ -3,12 +3,14 @@ import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { TrackPoint } from "@/api/generated";
 import { getPosition } from "@/catches/areas";
 import { CatchRow } from "@/catches/components/CatchRow";
 import { RecordFallback } from "@/catches/components/RecordFallback";
 import { SyncFlag } from "@/catches/components/SyncFlag";
 import { joinTexts } from "@/catches/hooks/useCatchText";
 import { useDeletion } from "@/catches/hooks/useDeletion";
+import type { Reader } from "@/database/Database";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { ConditionsCard } from "@/logbook/components/ConditionsCard";
@@ -32,12 +34,17 @@ import { Reading } from "@/ui/Reading";
 import { Screen } from "@/ui/Screen";
 import { useLocalAction } from "@/ui/useLocalAction";
 
-function TripDetails({ trip }: { trip: Trip }) {
+/** One query, so that the map does not push the other cards down when the track arrives. */
+async function findTrackedTrip(reader: Reader, id: string) {
+  const trip = await findTrip(reader, id);
+  return trip && { ...trip, track: await selectTrack(reader, id) };
+}
+
+function TripDetails({ trip }: { trip: Trip & { track: TrackPoint[] } }) {
   const { t } = useTranslation(["logbook", "catches"]);
   const { formatDate, formatDuration, formatTimeRange } = useTimeFormatter();
-  const { id, utcOffsetMinutes } = trip;
+  const { id, track, utcOffsetMinutes } = trip;
   const { title, period, fishingMs, fishCount, catchTimes } = useTripSummary(trip);
-  const { data: track } = useLiveQuery(selectTrack, id);
   const gpxExport = useLocalAction(() => exportLogbook("gpx", id));
   const message =
     trip.catches.length > 0 ? t("trip.deleteMessage", { count: trip.catches.length }) : undefined;
@@ -49,7 +56,7 @@ function TripDetails({ trip }: { trip: Trip }) {
     Math.abs(Date.parse(time) - (period.start + period.end) / 2),
   );
   const speciesCount = new Set(trip.catches.flatMap(({ species }) => species ?? [])).size;
-  const hasPositions = !!track?.length || trip.catches.some(getPosition);
+  const hasPositions = track.length > 0 || trip.catches.some(getPosition);
 
   return (
     <Screen
@@ -68,7 +75,7 @@ function TripDetails({ trip }: { trip: Trip }) {
       }
     >
       <RecordIssues recordId={id} />
-      {track && <MapCard catches={trip.catches} track={track} center={getPosition(trip)} />}
+      <MapCard catches={trip.catches} track={track} center={getPosition(trip)} />
       <Card style={styles.totals}>
         <Reading label={t(`modes.${trip.mode}`)} value={formatDuration(fishingMs)} />
         <Reading label={t("totals.fishCount")} value={String(fishCount)} />
@@ -115,7 +122,7 @@ function TripDetails({ trip }: { trip: Trip }) {
 }
 
 export function TripScreen() {
-  const query = useLiveQuery(findTrip, String(useLocalSearchParams().id));
+  const query = useLiveQuery(findTrackedTrip, String(useLocalSearchParams().id));
   const trip = query.data;
   if (!trip) return <RecordFallback query={query} />;
   const isFinished = trip.status === "completed" || trip.status === "cancelled";
