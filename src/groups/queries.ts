@@ -13,12 +13,13 @@ import {
 } from "@/api/generated";
 import { queryClient } from "@/api/queryClient";
 import { ESSENTIAL_QUERY, PERSISTED_QUERY } from "@/api/queryPersistence";
-import { syncNow } from "@/sync/accountSync";
+import { flushOutbox } from "@/groups/flushOutbox";
 
 export type SharedRecord = Pick<Audience, "recordType" | "recordId">;
 
 /** Every query of this feature is under it. */
 const ROOT_KEY = "groups";
+const GROUPS_QUERY_KEY = [ROOT_KEY, "list"];
 
 /** The prefix of one group's queries. Null is the public feed. */
 const getGroupKey = (groupId: string | null) => [ROOT_KEY, "group", groupId] as const;
@@ -32,8 +33,6 @@ function removeFormerGroups(groups: GroupSummary[]): void {
   }
   if (formerGroups.length > 0) void Image.clearDiskCache();
 }
-
-const GROUPS_QUERY_KEY = [ROOT_KEY, "list"];
 
 export const GROUPS_QUERY = queryOptions({
   ...ESSENTIAL_QUERY,
@@ -81,8 +80,7 @@ export function createPreviewQuery(record: SharedRecord, hideLocation: boolean) 
   return queryOptions({
     queryKey: [ROOT_KEY, "preview", record, hideLocation],
     async queryFn() {
-      // The server builds the preview, so it needs the phone's edits, marks and photos.
-      await syncNow();
+      await flushOutbox();
       return (await previewShare({ query: { ...record, hideLocation } })).data;
     },
     // A preview from before an edit must never be shown or exported.

@@ -6,11 +6,10 @@ import { snapshot, subscribe } from "valtio";
 import { hasPendingProfileChanges, synchronizeProfile } from "@/account/profile";
 import { getErrorStatus } from "@/api/errors";
 import { type Audience, type AudienceChangeRequest, setAudience } from "@/api/generated";
-import { readDatabase, writeDatabase } from "@/database/accountStorage";
+import { writeDatabase } from "@/database/accountStorage";
+import { flushOutbox } from "@/groups/flushOutbox";
 import { invalidateAllGroups, type SharedRecord } from "@/groups/queries";
 import { createPersistedState } from "@/state/persistedState";
-import { syncNow } from "@/sync/accountSync";
-import { selectSyncProgress } from "@/sync/outbox";
 import { updateRecord } from "@/sync/records";
 import { RetryingTask } from "@/sync/RetryingTask";
 import { showToast } from "@/ui/Toast";
@@ -64,11 +63,7 @@ async function sendQueuedChanges(signal: AbortSignal): Promise<void> {
   const shares = changes.filter(isShared);
   if (shares.length === 0) return;
   if (hasPendingProfileChanges()) await synchronizeProfile();
-  await syncNow();
-  // An unsent private mark or track point can be the reason to hide a share's location.
-  if ((await readDatabase(selectSyncProgress)).hasPendingChanges) {
-    throw new Error("Shares wait until the outbox is empty.");
-  }
+  await flushOutbox();
   for (const { recordId } of shares) await sendChange(recordId, signal);
 }
 

@@ -89,12 +89,15 @@ def set_audience(
             Share(user=user, group_id=group_id, session=session, catch=catch)
             for group_id in feed_ids - share_ids.keys()
         )
-        notify_feeds(feed_ids | share_ids.keys())
 
         if hide_location:
             update_session(log, session, hide_location=True)
         if catch is None:
             update_session(log, session, share_level=get_share_level(feed_ids))
+        notify_feeds(share_ids.keys() - feed_ids)
+        # After a change of the session, `update_shares_of_records` notifies its feeds.
+        if not log.changed_entries:
+            notify_feeds(feed_ids)
 
 
 def list_audiences(*, user: User) -> list[JsonObject]:

@@ -44,7 +44,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.xs,
   },
   thumbnail: {

@@ -54,7 +54,7 @@ export function GroupBanner({ group }: { group: GroupSummary }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { flexDirection: "row", alignItems: "center", padding: SPACING.md },
-  avatars: { flexDirection: "row", paddingRight: SPACING.sm },
-  avatar: { marginRight: -SPACING.sm, borderWidth: 2, borderColor: colors.card },
+  avatars: { flexDirection: "row", paddingRight: SPACING.xs },
+  avatar: { marginRight: -SPACING.xs, borderWidth: 2, borderColor: colors.card },
   titles: { flex: 1 },
 }));

@@ -6,7 +6,7 @@ import type { Post } from "@/api/generated";
 import { joinTexts } from "@/catches/hooks/useCatchText";
 import { Avatar } from "@/groups/components/Avatar";
 import { CatchStrip } from "@/groups/components/CatchStrip";
-import { PostFacts } from "@/groups/components/PostFacts";
+import { CatchFacts, ConditionFacts } from "@/groups/components/PostFacts";
 import { PostHero } from "@/groups/components/PostHero";
 import { PostLocation } from "@/groups/components/PostLocation";
 import { useAnglerName } from "@/groups/hooks/useAnglerName";
@@ -61,19 +61,21 @@ export function PostCard({ post, accessory }: Props) {
       {selectedCatch && catches.length > 1 && (
         <CatchStrip catches={catches} selectedId={selectedCatch.id} onSelect={setSelectedId} />
       )}
-      <PostFacts sharedCatch={selectedCatch} conditions={whereabouts?.conditions} />
+      {selectedCatch && <CatchFacts sharedCatch={selectedCatch} />}
+      {whereabouts?.conditions && <ConditionFacts conditions={whereabouts.conditions} />}
       <PostLocation whereabouts={whereabouts} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, overflow: "hidden", padding: 0 },
+  card: { overflow: "hidden", padding: 0 },
   header: {
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
   titles: { flex: 1 },

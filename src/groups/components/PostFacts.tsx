@@ -8,53 +8,81 @@ import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
-interface Props {
-  sharedCatch?: SharedCatch;
-  conditions?: SharedConditions | null;
+interface Fact {
+  icon: IconName;
+  /** A fact without it is left out. */
+  text: string | false | null;
+  /** Names a bare number for screen readers. */
+  label?: string;
 }
 
-type Fact = [icon: IconName, text: string | false | null | undefined];
-
-/** How the fish was caught, and in which conditions. An unknown value is left out. */
-export function PostFacts({ sharedCatch, conditions }: Props) {
-  const { t } = useTranslation(["catches", "logbook", "common"]);
-  const { getTackleName } = useCatalogueNames();
-  const { formatCompassPoint, formatQuantity } = useUnitFormatter();
-  const { bait, technique, released } = sharedCatch ?? {};
-  const { tideStage, windKn, windDirDeg, swellM, waterTempC, isSample } = conditions ?? {};
-  const windDirection = windDirDeg == null ? "" : ` ${formatCompassPoint(windDirDeg)}`;
-  const facts: Fact[] = [
-    ["hook", bait && getTackleName("baits", bait)],
-    ["target", technique && getTackleName("techniques", technique)],
-    ["hand-heart-outline", released && t("released")],
-    ["waves-arrow-up", tideStage && t(`common:tideStages.${tideStage}`)],
-    ["weather-windy", windKn != null && formatQuantity("speed", windKn).text + windDirection],
-    ["waves", swellM != null && formatQuantity("height", swellM).text],
-    ["coolant-temperature", waterTempC != null && formatQuantity("temperature", waterTempC).text],
-    ["flask-outline", isSample && t("logbook:conditions.sample")],
-  ];
-  const knownFacts = facts.filter(([, text]) => text);
+function FactRow({ facts, isMuted = false }: { facts: Fact[]; isMuted?: boolean }) {
+  const knownFacts = facts.filter(({ text }) => text);
   if (knownFacts.length === 0) return null;
   return (
-    <View style={styles.facts}>
-      {knownFacts.map(([icon, text]) => (
+    <View style={styles.row}>
+      {knownFacts.map(({ icon, text, label }) => (
         <View key={icon} style={styles.fact}>
-          <Icon name={icon} size={18} color="primary" />
-          <Text variant="secondary">{text}</Text>
+          <Icon name={icon} size={isMuted ? 16 : 18} color={isMuted ? "textMuted" : "primary"} />
+          <Text
+            aria-label={label && `${label} ${text}`}
+            variant={isMuted ? "caption" : "secondaryStrong"}
+            color={isMuted ? "textMuted" : "text"}
+          >
+            {text}
+          </Text>
         </View>
       ))}
     </View>
   );
 }
 
+export function CatchFacts({ sharedCatch }: { sharedCatch: SharedCatch }) {
+  const { t } = useTranslation("catches");
+  const { getTackleName } = useCatalogueNames();
+  const { bait, technique, released } = sharedCatch;
+  const facts: Fact[] = [
+    { icon: "hook", text: bait && getTackleName("baits", bait) },
+    { icon: "target", text: technique && getTackleName("techniques", technique) },
+    { icon: "hand-heart-outline", text: released && t("released") },
+  ];
+  return <FactRow facts={facts} />;
+}
+
+export function ConditionFacts({ conditions }: { conditions: SharedConditions }) {
+  const { t } = useTranslation(["forecast", "logbook", "common"]);
+  const { formatCompassPoint, formatQuantity } = useUnitFormatter();
+  const { tideStage, windKn, windDirDeg, swellM, waterTempC, isSample } = conditions;
+  const windDirection = windDirDeg === null ? "" : ` ${formatCompassPoint(windDirDeg)}`;
+  const facts: Fact[] = [
+    { icon: "waves-arrow-up", text: tideStage && t(`common:tideStages.${tideStage}`) },
+    {
+      icon: "weather-windy",
+      label: t("fields.wind"),
+      text: windKn !== null && formatQuantity("speed", windKn).text + windDirection,
+    },
+    {
+      icon: "waves",
+      label: t("fields.swell"),
+      text: swellM !== null && formatQuantity("height", swellM).text,
+    },
+    {
+      icon: "coolant-temperature",
+      label: t("fields.water"),
+      text: waterTempC !== null && formatQuantity("temperature", waterTempC).text,
+    },
+    { icon: "flask-outline", text: isSample && t("logbook:conditions.sample") },
+  ];
+  return <FactRow facts={facts} isMuted />;
+}
+
 const styles = StyleSheet.create({
-  facts: {
+  row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: SPACING.lg,
-    rowGap: SPACING.sm,
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
   },
-  fact: { flexDirection: "row", alignItems: "center", gap: 6, maxWidth: "100%" },
+  fact: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
 });

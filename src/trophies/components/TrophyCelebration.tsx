@@ -61,7 +61,7 @@ function Banner({ kind }: { kind: TrophyKind }) {
         <Text variant="label" color="onHeroMuted">
           {t("earned")}
         </Text>
-        <Text variant="section" color="onHero">
+        <Text variant="value" color="onHero">
           {t(`kinds.${kind}.name`)}
         </Text>
       </View>
@@ -87,16 +87,13 @@ const useStyles = createThemedStyles((colors) => ({
     position: "absolute",
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: "center",
     pointerEvents: "none",
   },
   banner: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.md,
-    maxWidth: "100%",
-    padding: SPACING.md,
-    paddingRight: SPACING.xl,
+    gap: SPACING.lg,
+    padding: SPACING.lg,
     borderWidth: 1,
     borderColor: colors.sun,
     borderRadius: RADIUS.floating,
