@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from leemark.areas.models import Area
 from leemark.core.geometry import compute_distance_km
 from leemark.spots.bounding_box import BoundingBox
 from leemark.spots.errors import SpotNotFoundError
-from leemark.spots.models import Spot
+from leemark.spots.models import Spot, SpotType
 
 
 class NearbySpot(NamedTuple):
@@ -41,11 +42,18 @@ def get_visible_spot(user: User, spot_id: UUID | str) -> Spot:
 
 
 def list_nearby_spots(
-    user: User, lat: float, lon: float, *, radius_km: float, limit: int
+    user: User,
+    lat: float,
+    lon: float,
+    *,
+    radius_km: float,
+    limit: int,
+    spot_types: Iterable[str] = tuple(SpotType),
 ) -> list[NearbySpot]:
     """Return the visible spots within `radius_km`, nearest first, each with its area."""
     box = BoundingBox.from_circle(lat, lon, radius_km)
-    rows = list(list_visible_spots(user).filter(box.build_filter()).values_list("id", "lat", "lon"))
+    candidates = list_visible_spots(user).filter(box.build_filter(), type__in=spot_types)
+    rows = list(candidates.values_list("id", "lat", "lon"))
     if not rows:
         return []
     ids, lats, lons = zip(*rows, strict=True)

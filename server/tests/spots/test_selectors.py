@@ -35,3 +35,12 @@ def test_free_spots_belong_to_the_area(db):
     SpotFactory(free_tier=True)
 
     assert list(list_free_spots(free_spot.area)) == [free_spot]
+
+
+def test_nearby_spots_can_be_limited_to_types(pro_user):
+    SpotFactory()
+    wreck = SpotFactory(type="wreck")
+
+    nearby = list_nearby_spots(pro_user, 50.78, -1.09, radius_km=5, limit=5, spot_types=["wreck"])
+
+    assert [item.spot for item in nearby] == [wreck]
