@@ -20,11 +20,11 @@ class IsobathTracer:
 
     def trace_contour(self, depth_m: float) -> Geometries:
         lines = self.generator.lines(depth_m)
-        return np.array([shapely.LineString(line) for line in lines], dtype=object)  # type: ignore[arg-type]  # the default LineType yields one array per line
+        return np.array([shapely.LineString(line) for line in lines], dtype=object)
 
     def trace_band(self, depth_m: float) -> Geometries:
         """Return the polygons in which the water is deeper than `depth_m`."""
-        outlines, ring_offsets = self.generator.filled(depth_m, np.inf)
+        outlines, ring_offsets = self.generator.filled(depth_m, np.inf)[:2]
         polygons = []
         for points, offsets in zip(outlines, ring_offsets, strict=True):
             shell, *holes = np.split(np.asarray(points), np.asarray(offsets)[1:-1])

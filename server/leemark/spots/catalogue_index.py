@@ -45,7 +45,3 @@ def load_catalogue_index(tokens: tuple[uuid.UUID, ...]) -> CatalogueIndex:
 
 def get_catalogue_version() -> tuple[uuid.UUID, ...]:
     return tuple(CatalogueVersion.objects.values_list("token", flat=True))
-
-
-def get_catalogue_index() -> CatalogueIndex:
-    return load_catalogue_index(get_catalogue_version())

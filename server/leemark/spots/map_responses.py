@@ -13,7 +13,7 @@ from leemark.accounts.models import User
 from leemark.areas.selectors import find_time_zone
 from leemark.core.json_codec import encode_json
 from leemark.spots.bounding_box import BoundingBox
-from leemark.spots.catalogue_index import get_catalogue_index, get_catalogue_version
+from leemark.spots.catalogue_index import get_catalogue_version, load_catalogue_index
 from leemark.spots.clusters import Cluster, build_clusters
 from leemark.spots.models import Spot
 from leemark.spots.name_parts import build_name_parts
@@ -70,10 +70,15 @@ def read_spots(spots: QuerySet[Spot], box: BoundingBox, limit: int) -> list[Json
 
 @lru_cache(maxsize=CACHED_BOX_COUNT)
 def build_catalogue_part(
-    box: BoundingBox, day: ShelterDay, *, is_pro: bool, versions: tuple[object, ...]
+    box: BoundingBox,
+    day: ShelterDay,
+    *,
+    is_pro: bool,
+    catalogue_version: tuple[UUID, ...],
+    weather_version: str,
 ) -> CataloguePart:
-    """The app requests fixed tiles, so accounts share this part. `versions` is a cache key."""
-    index = get_catalogue_index()
+    """The app requests fixed tiles, so accounts share this part. The versions are cache keys."""
+    index = load_catalogue_index(catalogue_version)
     points = index.all_spots if is_pro else index.free_spots
     clusters = [] if is_pro else build_clusters(index.locked_spots, box, is_locked=True)
     if len(points.select(box).lats) > MAX_SPOT_COUNT:
@@ -93,10 +98,14 @@ def encode_items(items: list[Json]) -> list[orjson.Fragment]:
 def build_box_response(user: User, box: BoundingBox, hour: datetime) -> Json:
     """Return the user's marks, and the catalogue as spots or, past `MAX_SPOT_COUNT`, clusters."""
     day = select_shelter_day(user, hour, find_time_zone(*box.center))
-    # The current hour decides which weather run counts as the newest.
-    current_hour = timezone.now().replace(minute=0, second=0, microsecond=0)
-    versions = (get_catalogue_version(), get_weather_version(), current_hour)
-    catalogue = build_catalogue_part(box, day, is_pro=user.is_pro, versions=versions)
+    catalogue = build_catalogue_part(
+        box,
+        day,
+        is_pro=user.is_pro,
+        catalogue_version=get_catalogue_version(),
+        # The current hour decides which run counts as the newest.
+        weather_version=f"{get_weather_version()} {timezone.now():%F %H}",
+    )
     marks = read_spots(Spot.objects.filter(owner=user), box, MAX_ROW_COUNT - len(catalogue.spots))
     mark_weather = add_shelter(marks, day, first_weather_index=len(catalogue.weather))
     return describe_day(day) | {

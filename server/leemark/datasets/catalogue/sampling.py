@@ -36,7 +36,8 @@ class ChartSampler:
 
     def __init__(self, positions: Positions) -> None:
         self.positions = positions
-        self.points = shapely.STRtree(shapely.points(project_coordinates(positions[:, ::-1])))
+        points = shapely.points(project_coordinates(positions[:, ::-1]))
+        self.points = shapely.STRtree(np.asarray(points))
 
     def find_points(
         self, features: list[ChartFeature], point_radius_km: float = 0

@@ -49,7 +49,7 @@ def assign_areas(spots: list[Spot]) -> None:
 
 
 def reuse_stored_ids(spots: list[Spot]) -> None:
-    stored_spots = list(list_site_spots().values_list("id", "lat", "lon", named=True))
+    stored_spots = list(list_site_spots().only("lat", "lon"))
     stored_ids = {spot.id for spot in stored_spots}
     matches = match_nearest(get_positions(spots), get_positions(stored_spots), MAX_MOVE_KM)
     for index, spot in enumerate(spots):
