@@ -28,10 +28,16 @@ class Usage:
     resets_at: datetime
 
 
+def get_account_time_zone(user: User) -> str:
+    if user.home_area_id is None:
+        return "UTC"
+    time_zones = Area.objects.filter(id=user.home_area_id).values_list("time_zone", flat=True)
+    return time_zones.first() or "UTC"
+
+
 def get_usage(user: User) -> Usage:
     """The date never moves backwards, so a change of home area cannot reopen a past day."""
-    time_zones = Area.objects.filter(id=user.home_area_id).values_list("time_zone", flat=True)
-    time_zone = time_zones.first() or "UTC"
+    time_zone = get_account_time_zone(user)
     today = get_local_date(time_zone)
     rows = AiUsage.objects.filter(user=user, date__gte=today).order_by("-date")
     usage_date, count = rows.values_list("date", "count").first() or (today, 0)

@@ -96,6 +96,23 @@ def test_shore_angler_is_never_sent_to_a_wreck(ask, pro_client, area, spot):
     assert ask(pro_client, "pollack").json()["card"]["spot"]["id"] == str(spot.id)
 
 
+def test_wreck_is_found_behind_many_nearer_shore_spots(ask, pro_client, area):
+    SpotFactory.create_batch(61, area=area)
+    wreck = SpotFactory(area=area, lat=50.65, type="wreck", exposure_arc_deg=360)
+
+    assert ask(pro_client, "pollack on a wreck").json()["card"]["spot"]["id"] == str(wreck.id)
+
+
+def test_no_names_a_better_day(ask, pro_client, time_machine):
+    time_machine.move_to("2026-05-25T03:10:00Z", tick=False)
+    store_weather(**CALM_WEATHER | {"wind_kn": 17, "wind_dir_deg": 180})
+
+    card = ask(pro_client, "bass today").json()["card"]
+
+    assert card["window"]["result"] == "no"
+    assert card["reason"]["params"]["betterDate"] > "2026-05-25"
+
+
 def test_named_mark_is_used_for_its_owner_only(ask, pro_client, pro_user, api_client, area):
     mark = MarkFactory(owner=pro_user, area=area, name="The Gully")
 

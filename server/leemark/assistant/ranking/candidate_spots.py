@@ -1,5 +1,7 @@
 """The spots that a trip may use, within the user's tier."""
 
+from functools import partial
+
 from leemark.accounts.models import User
 from leemark.areas.models import Area
 from leemark.assistant.intent import Intent, RefusalCode, UnanswerableError
@@ -11,7 +13,7 @@ from leemark.spots.selectors import NearbySpot, list_nearby_spots
 DEFAULT_RADIUS_KM = 25
 OWN_SPOT_RADIUS_KM = 100
 MAX_SPOT_COUNT = 60
-BOAT_SEARCH_SPOT_COUNT = 250
+MAX_OFFSHORE_SPOT_COUNT = 40
 
 
 def is_offshore(spot: Spot) -> bool:
@@ -26,10 +28,24 @@ def list_marks(user: User, area: Area) -> list[NearbySpot]:
     return sorted(marks, key=lambda mark: mark.distance_km)
 
 
+def list_catalogue_spots(
+    user: User, area: Area, radius_km: float, intent: Intent, *, is_boat: bool
+) -> list[NearbySpot]:
+    """A boat gets wrecks and reefs first, because the far denser shore spots would hide them."""
+    list_nearest = partial(list_nearby_spots, user, area.lat, area.lon, radius_km=radius_km)
+    if intent.is_wreck:
+        return list_nearest(limit=MAX_SPOT_COUNT, spot_types=[SpotType.WRECK])
+    offshore_types = [SpotType.WRECK, SpotType.REEF]
+    spots = (
+        list_nearest(limit=MAX_OFFSHORE_SPOT_COUNT, spot_types=offshore_types) if is_boat else []
+    )
+    return spots + list_nearest(limit=MAX_SPOT_COUNT - len(spots), spot_types=[SpotType.SHORE])
+
+
 def list_candidate_spots(
     *, user: User, area: Area, intent: Intent, is_boat: bool
 ) -> list[NearbySpot]:
-    """Return the user's marks in range and the nearest spots. A boat gets offshore spots first."""
+    """Return the user's marks in range and the nearest spots."""
     marks = list_marks(user, area)
     if intent.place and intent.place.is_mark:
         candidates = [mark for mark in marks if mark.spot.id == intent.place.id]
@@ -37,17 +53,15 @@ def list_candidate_spots(
         radius_km = intent.max_distance_km
         if radius_km is None:
             radius_km = OWN_SPOT_RADIUS_KM if intent.is_own_spot else DEFAULT_RADIUS_KM
-        candidates = [mark for mark in marks if mark.distance_km <= radius_km]
+        candidates = [
+            mark
+            for mark in marks
+            if mark.distance_km <= radius_km and (not intent.is_wreck or is_offshore(mark.spot))
+        ]
         if not intent.is_own_spot:
-            limit = BOAT_SEARCH_SPOT_COUNT if is_boat else MAX_SPOT_COUNT
-            nearest = list_nearby_spots(user, area.lat, area.lon, radius_km=radius_km, limit=limit)
-            nearest.sort(key=lambda nearby: not is_offshore(nearby.spot))
-            candidates += [nearby for nearby in nearest if nearby.spot.owner_id is None]
+            candidates += list_catalogue_spots(user, area, radius_km, intent, is_boat=is_boat)
     candidates = [
-        candidate
-        for candidate in candidates
-        if (is_boat or not is_offshore(candidate.spot))
-        and (not intent.is_wreck or candidate.spot.type in (SpotType.WRECK, SpotType.MARK))
+        candidate for candidate in candidates if is_boat or not is_offshore(candidate.spot)
     ]
     if not candidates:
         raise UnanswerableError(RefusalCode.NO_SPOT)
