@@ -3,7 +3,7 @@
 import threading
 from functools import cache
 from pathlib import Path
-from typing import Any
+from typing import Any, cast
 
 import numpy as np
 from django.conf import settings
@@ -22,7 +22,7 @@ class Embedder:
         from ai_edge_litert.interpreter import Interpreter
 
         # The package has no type annotations.
-        self.interpreter: Any = Interpreter(str(model_path), num_threads=1)  # type: ignore[no-untyped-call]
+        self.interpreter = cast(Any, Interpreter)(str(model_path), num_threads=1)
         self.interpreter.allocate_tensors()
         self.input_index = self.interpreter.get_input_details()[0]["index"]
         self.output_index = self.interpreter.get_output_details()[0]["index"]
