@@ -1,5 +1,6 @@
 import { millisecondsInWeek } from "date-fns/constants";
 
+import { findSession } from "@/catches/queries";
 import { writeDatabase } from "@/database/accountStorage";
 import { createRecord, updateRecord } from "@/sync/records";
 import type { Row } from "@/sync/syncedTables";
@@ -29,8 +30,10 @@ export function updatePlan(id: string, edits: Partial<PlanValues>): Promise<void
   return writeDatabase((transaction) => updateRecord(transaction, "sessions", id, edits));
 }
 
+/** Does nothing when the plan has been started meanwhile, as another phone can do. */
 export function cancelPlan(id: string): Promise<void> {
-  return writeDatabase((transaction) =>
-    updateRecord(transaction, "sessions", id, { status: "cancelled" }),
-  );
+  return writeDatabase(async (transaction) => {
+    if ((await findSession(transaction, id))?.status !== "planned") return;
+    await updateRecord(transaction, "sessions", id, { status: "cancelled" });
+  });
 }

@@ -29,7 +29,7 @@ test("a session is planned on the curve, recorded across a restart, and synced",
 
   await app.advanceClock(90 * MINUTE_MS);
   await app.restart();
-  await app.getButton(/Fishing · 1:30 h/).click();
+  await app.getButton(/0 fish\s*1:30 h/).click();
   await app.getButton("Allow location").click();
   const { lat, lon } = getPositionEast(60);
   await app.moveTo(lat, lon);

@@ -30,7 +30,9 @@ test("planning and recording", async ({ app }) => {
 
   await pressButton(app, "sessions:plan.startNow");
   await waitForText(app, "sessions:track.foregroundOnly");
-  await app.page.getByLabel(app.translate("map:ownPosition")).waitFor({ state: "attached" });
+  await app.page
+    .getByLabel(app.translate("map:ownPosition"), { exact: true })
+    .waitFor({ state: "attached" });
   await captureScreen(app, "session-foreground-only");
   await pressButton(app, "sessions:track.allowAlways");
   for (const step of [1, 2, 3, 4, 5, 6]) {

@@ -43,6 +43,15 @@ test("a started plan keeps its id, spot and mode", async () => {
   });
 });
 
+test("a plan that has been started cannot be cancelled", async () => {
+  const { id } = await createPlan(buildPlan({}, "foot", START_TIME));
+  await startRecording({ planId: id });
+
+  await cancelPlan(id);
+
+  expect((await readDatabase((reader) => findSession(reader, id)))?.status).toBe("recording");
+});
+
 test("the next plan is the earliest that is neither over nor cancelled", async () => {
   const [, cancelled, expected] = await Promise.all(
     ["16", "18", "19", "20"].map((day) =>

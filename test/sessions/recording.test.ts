@@ -7,6 +7,7 @@ import { createCatch } from "@/catches/catchActions";
 import { findSession, selectSessionCatches } from "@/catches/queries";
 import { getAccountStorage, readDatabase, writeDatabase } from "@/database/accountStorage";
 import { createForecastQuery } from "@/forecast/queries";
+import { feedState, updateLocationFeed } from "@/location/locationFeed";
 import { computeFishingMs } from "@/sessions/fishingTime";
 import {
   changeTackle,
@@ -205,6 +206,17 @@ describe("while the app runs", () => {
     await startSession();
 
     expect(services.location.updateMode).toBe("foreground");
+  });
+
+  test("with location services off the session runs, and a retry starts the GPS", async () => {
+    services.location.areServicesEnabled = false;
+    await startSession();
+    expect(feedState.status).toBe("unavailable");
+
+    services.location.areServicesEnabled = true;
+    await updateLocationFeed();
+
+    expect(services.location.updateMode).toBe("background");
   });
 
   test("another phone's session is shown, but not tracked or notified", async () => {

@@ -17,13 +17,12 @@ export function RecordingBar() {
 
   const isSessionPaused = isPaused(recording.session);
   const { value, unit } = formatDurationReading(computeFishingMs(recording.session, currentTime));
-  const state = t(isSessionPaused ? "readings.paused" : "readings.fishing");
   return (
     <ActivityBar
       icon={isSessionPaused ? "pause-circle" : "record-circle"}
       color={isSessionPaused ? "textMuted" : "danger"}
-      label={`${state} · ${value} ${unit}`}
-      value={t("fishCount", { count: countFish(recording.catches) })}
+      label={t("fishCount", { count: countFish(recording.catches) })}
+      value={isSessionPaused ? t("readings.paused") : `${value} ${unit}`}
       onPress={() => router.push("/sessions/recording")}
       action={
         <Button
