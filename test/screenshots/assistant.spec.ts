@@ -1,37 +1,39 @@
+import type { AppDriver } from "../e2e/AppDriver";
 import { askQuestion, LYME_REGIS, signInWithWeather } from "../e2e/assistantActions";
 import { test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
 
 const WICK = { lat: 58.44, lon: -3.09 };
 
-test("assistant", async ({ app }) => {
-  async function captureAnswer(name: string, question: string) {
-    const response = app.page.waitForResponse(
-      (item) => item.request().method() === "POST" && item.url().endsWith("/assistant"),
-    );
-    await askQuestion(app, question);
-    await response;
-    await captureScreen(app, `assistant-${name}`);
-  }
+async function captureAnswer(app: AppDriver, name: string, question: string) {
+  const response = app.page.waitForResponse(
+    (item) => item.request().method() === "POST" && item.url().endsWith("/assistant"),
+  );
+  await askQuestion(app, question);
+  await response;
+  await captureScreen(app, `assistant-${name}`);
+}
 
+test("assistant on Pro", async ({ app }) => {
   await signInWithWeather(app, "pro", LYME_REGIS);
   await app.openRoute("/assistant");
   await app.getText(app.translate("assistant:empty.title")).waitFor();
   await captureScreen(app, "assistant-empty");
-  await captureAnswer("answer", "Bass on lures later this week?");
+  await captureAnswer(app, "answer", "Bass on lures later this week?");
   await app.getButton(app.translate("assistant:card.why")).click();
   await app.getText(app.translate("assistant:why.hours")).scrollIntoViewIfNeeded();
   await captureScreen(app, "assistant-why");
-  await captureAnswer("refusal", "How do I cook a bass?");
+  await captureAnswer(app, "refusal", "How do I cook a bass?");
   await app.setAirplaneMode(true);
   await askQuestion(app, "And tomorrow?");
   await captureScreen(app, "assistant-offline");
-  await app.setAirplaneMode(false);
+});
 
+test("assistant on the free tier", async ({ app }) => {
   await signInWithWeather(app, "free", WICK, { windKn: 38 });
   await app.openRoute("/assistant");
-  await captureAnswer("no", "Cod this week by moonlight");
-  await captureAnswer("limit", "And tomorrow?");
+  await captureAnswer(app, "no", "Cod this week by moonlight");
+  await captureAnswer(app, "limit", "And tomorrow?");
 });
 
 test("coach", async ({ app }) => {

@@ -1,11 +1,11 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AnswerView } from "@/assistant/components/AnswerView";
 import { AssistantIllustration } from "@/assistant/components/AssistantIllustration";
-import { ExampleQuestions, FollowUpQuestions } from "@/assistant/components/QuestionChips";
 import { QuestionBubble } from "@/assistant/components/QuestionBubble";
+import { ExampleQuestions, FollowUpQuestions } from "@/assistant/components/QuestionChips";
 import { QuestionFailure } from "@/assistant/components/QuestionFailure";
 import type { Exchange } from "@/assistant/conversation";
 import { SPACING } from "@/theme/metrics";
@@ -24,17 +24,19 @@ export function Conversation({ exchanges, openQuestion, error, onAsk }: Props) {
   const { t } = useTranslation("assistant");
   const scrollView = useRef<ScrollView>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const latestOffset = useRef(0);
+  const [latestOffset, setLatestOffset] = useState(0);
 
-  // A change of height alone, as when "Why?" opens, must not scroll.
-  function scrollToOffset(y: number) {
-    if (y !== latestOffset.current) scrollView.current?.scrollTo({ y, animated: false });
-    latestOffset.current = y;
-  }
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: latestOffset, animated: false });
+  }, [latestOffset, viewportHeight]);
 
   if (exchanges.length === 0 && !openQuestion) {
     return (
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        key="empty"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <EmptyState
           picture={<AssistantIllustration />}
           title={t("empty.title")}
@@ -64,9 +66,9 @@ export function Conversation({ exchanges, openQuestion, error, onAsk }: Props) {
         ))}
       {/* It fills the viewport, so that the latest question can scroll to the top. */}
       <View
-        key={latest?.id}
+        key={latest?.id ?? exchanges.length}
         style={[styles.exchange, { minHeight: viewportHeight }]}
-        onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y)}
+        onLayout={({ nativeEvent }) => setLatestOffset(nativeEvent.layout.y)}
       >
         <QuestionBubble text={openQuestion ?? latest?.question ?? ""} />
         {openQuestion && !error && <Skeleton heights={[280]} />}

@@ -56,12 +56,18 @@ export function RigDiagram({ method }: { method: AnglingMethod }) {
   const layout = RIG_LAYOUTS[method.rig];
   if (!layout) return null;
   const legendItems = listLegendItems(layout);
+  const baitY = layout.parts.find(({ type }) => type === "bait")?.position[1] ?? surfaceY;
+  const waterOffsetY = method.bait === "surface-lure" ? baitY - surfaceY : 0;
 
   return (
     <>
       <View accessible role="img" aria-label={rig} style={styles.picture}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
-          <Path d={WATER_PATH} fill={colors.primaryContainer} />
+          <Path
+            d={WATER_PATH}
+            transform={`translate(0 ${waterOffsetY})`}
+            fill={colors.primaryContainer}
+          />
           <Path d={SEABED_PATH} fill={colors.coastline} opacity={0.5} />
           {layout.lines.map(({ type, path }) => (
             <Path key={type} d={path} fill="none" stroke={colors.text} {...LINE_PROPS[type]} />

@@ -28,8 +28,8 @@ export function SpeciesTips({ profile }: { profile: AnglingProfile }) {
       />
       <FactRows
         facts={[
-          [t("facts.where"), `${text.ground} · ${text.depth}`],
-          [t("facts.when"), `${text.tide} · ${text.light}`],
+          [t("facts.where"), `${text.ground}\n${text.depth}`],
+          [t("facts.when"), `${text.tide}\n${text.light}`],
           [t("facts.how"), `${method.bait} · ${method.technique}. ${method.retrieve}.`],
         ]}
       />
