@@ -1,6 +1,6 @@
 import { SOUTHSEA } from "../e2e/AppDriver";
 import { expect, test } from "../e2e/fixtures";
-import { importGpxText, waitForSheet } from "../e2e/mapActions";
+import { getPins, importGpxText, waitForSheet } from "../e2e/mapActions";
 import { captureScreen } from "./captureScreen";
 
 const GPX_TEXT = `<gpx>
@@ -30,10 +30,13 @@ test("spot sheet and My Spots", async ({ app }) => {
   await captureScreen(app, "spots-imported");
 
   const { spots } = await app.callApi("GET", "/spots?bbox=-1.15,50.72,-1.13,50.745");
+  const spot = spots.find(({ freeTier }: { freeTier: boolean }) => !freeTier);
   await clickButton("common:actions.back");
-  await app.openRoute(`/map?lat=${spots[0].lat}&lon=${spots[0].lon}&zoom=11&spotId=${spots[0].id}`);
+  await app.openRoute(`/map?lat=${spot.lat}&lon=${spot.lon}&zoom=11&spotId=${spot.id}`);
   await waitForSheet(app);
   await clickButton("spots:sheet.save");
+  await expect(app.getButton(app.translate("spots:sheet.saved"))).toBeVisible();
+  await expect(getPins(app, /^The gully/)).toBeAttached();
   await captureScreen(app, "spots-sheet");
   await clickButton("spots:sheet.more");
   await expect(app.getText(app.translate("tides:markers.title"))).toBeAttached();
@@ -59,4 +62,9 @@ test("spot sheet and My Spots", async ({ app }) => {
   await clickButton("spots:sheet.showOnMap");
   await waitForSheet(app);
   await captureScreen(app, "spots-mark-sheet");
+
+  await app.callApi("POST", "/dev/pro", { days: 0 });
+  await app.openRoute(`/spots/${spot.id}`);
+  await expect(app.getText(app.translate("spots:locked.title"))).toBeVisible();
+  await captureScreen(app, "spots-locked");
 });
