@@ -31,7 +31,7 @@ def decode_photo(content: bytes, max_size: tuple[int, int] = STORED_SIZE) -> Ima
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise size_error
-        image.thumbnail(max_size)
+        image.thumbnail(max_size, reducing_gap=1)
         upright_image = ImageOps.exif_transpose(image).convert("RGB")
     except Image.DecompressionBombError as error:
         raise size_error from error
