@@ -61,8 +61,8 @@ export function ConditionsCard({ conditions, areaId, utcOffsetMinutes, isSynced 
       ...describeValue("speed", conditions.windKn, conditions.windDirDeg),
     },
     { label: t("forecast:fields.swell"), ...describeValue("height", conditions.swellM) },
-    { label: t("forecast:fields.pressure"), ...describeValue("pressure", conditions.pressureHpa) },
     { label: t("forecast:fields.water"), ...describeValue("temperature", conditions.waterTempC) },
+    { label: t("forecast:fields.pressure"), ...describeValue("pressure", conditions.pressureHpa) },
   ];
   return (
     <Card testID="recorded-conditions">
