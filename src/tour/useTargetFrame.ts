@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import type { LayoutRectangle } from "react-native";
 
 import { targetViews, type TourTargetName } from "@/tour/targets";
@@ -9,7 +9,7 @@ const MEASURE_INTERVAL_MS = 200;
 export function useTargetFrame(name: TourTargetName): LayoutRectangle | null {
   const [measurement, setMeasurement] = useState<{ name: string; frame: LayoutRectangle }>();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const measureTarget = () =>
       targetViews.get(name)?.measure((_left, _top, width, height, x, y) => {
         setMeasurement({ name, frame: { x, y, width, height } });

@@ -9,6 +9,9 @@ import { queryClient } from "@/api/queryClient";
 import { api, services } from "@/test/environment";
 import { signIn } from "@/test/renderApp";
 
+// A settled mutation keeps a garbage collection timer, which would keep Jest running.
+jest.useFakeTimers();
+
 function AlertSettings() {
   useAlerts();
   return <AlertsRow />;

@@ -28,5 +28,5 @@ def send_area_alerts(task: "Task[Any, None]", area_id: str) -> None:
 def queue_alert_jobs() -> None:
     for area_id in list_daytime_area_ids():
         # The next hourly run replaces a job that waited in the queue, and none runs at night.
-        send_area_alerts.apply_async([str(area_id)], expires=JOB_LIFETIME_SECONDS)
+        send_area_alerts.apply_async((str(area_id),), expires=JOB_LIFETIME_SECONDS)
     delete_old_alerts()
