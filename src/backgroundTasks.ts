@@ -11,10 +11,14 @@ import { saveHourlyConditions } from "@/sessions/recordingActions";
 import { handleSessionAction } from "@/sessions/sessionNotification";
 import { startApp } from "@/startApp";
 import { syncAccountOnce } from "@/sync/accountSync";
+import { followWatch } from "@/watch/watchUpdates";
+import { loadHomeTimeline } from "@/widgets/homeTimeline";
+import { followTimeline, publishTimeline } from "@/widgets/widgetUpdates";
 
 /** They run in this order, so that a step can use what an earlier one fetched. */
 const PERIODIC_STEPS: ((accountId: string) => Promise<unknown>)[] = [
   refreshHomeForecast,
+  publishTimeline,
   saveHourlyConditions,
   showLocalAlerts,
   syncAccountOnce,
@@ -38,9 +42,12 @@ export function setTaskHandlers(services: Services, startup: Promise<unknown>): 
     startup.then(() => handleNotificationAction(actionId)).catch(console.warn),
   );
   services.periodicTask.setHandler(() => startup.then(runPeriodicSteps));
+  services.widgets.setTimelineLoader(() => startup.then(loadHomeTimeline));
 }
 
 /** Call it at module scope of the entry point, where the system looks for task definitions. */
 export function defineBackgroundTasks(services: Services): void {
-  setTaskHandlers(services, startApp(services).then(followActivities));
+  const startup = startApp(services).then(followActivities);
+  setTaskHandlers(services, startup);
+  void startup.then(followTimeline).then(followWatch);
 }

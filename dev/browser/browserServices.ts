@@ -18,6 +18,8 @@ import { FakeLocation } from "@/test/fakes/FakeLocation";
 import { FakeNotifications } from "@/test/fakes/FakeNotifications";
 import { FakePeriodicTask } from "@/test/fakes/FakePeriodicTask";
 import { FakePush } from "@/test/fakes/FakePush";
+import { FakeWatch } from "@/test/fakes/FakeWatch";
+import { FakeWidgets } from "@/test/fakes/FakeWidgets";
 
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -40,5 +42,7 @@ export function createBrowserServices(apiUrl: string): Services {
     secureStorage: AsyncStorage,
     sharing: browserSharing,
     sqlite: deviceSqlite,
+    watch: new FakeWatch(),
+    widgets: new FakeWidgets(),
   };
 }

@@ -65,8 +65,10 @@ export function useHomeArea(): Area {
 }
 
 /** Pro lasts until `proUntil`, offline too. */
+export function isProAt({ proUntil }: Pick<User, "proUntil">, time: number): boolean {
+  return proUntil !== null && Date.parse(proUntil) > time;
+}
+
 export function useIsPro(): boolean {
-  const { proUntil } = useUser();
-  const currentTime = useCurrentTime();
-  return proUntil !== null && Date.parse(proUntil) > currentTime;
+  return isProAt(useUser(), useCurrentTime());
 }

@@ -1,5 +1,8 @@
+import { sum } from "d3-array";
+
 import type { Row } from "@/sync/syncedTables";
 
-export function countFish(records: Pick<Row<"catches">, "isDraft" | "quantity">[]): number {
-  return records.reduce((sum, { isDraft, quantity }) => sum + (isDraft ? 0 : quantity), 0);
+/** Includes drafts, since a catch from the watch or the notification starts as one. */
+export function countFish(records: Pick<Row<"catches">, "quantity">[]): number {
+  return sum(records, ({ quantity }) => quantity);
 }

@@ -2,7 +2,7 @@ import type { Verdict, VerdictList, VerdictResult } from "@/api/generated";
 import type { Tone } from "@/theme/tones";
 import type { TimeRange } from "@/tides/curveGeometry";
 
-const MAX_WEATHER_AGE_MS = 48 * 3_600_000;
+export const MAX_WEATHER_AGE_MS = 48 * 3_600_000;
 const FREE_DAY_COUNT = 2;
 const FREE_CHIP_COUNT = 7;
 const RESULT_TONES = { go: "success", marginal: "warning", no: "danger" } as const;

@@ -24,7 +24,7 @@ export const fixHistory = createPersistedState<FixHistory>("fixHistory", "accoun
   candidateFix: null,
 });
 
-const MAX_FIX_AGE_MS = 20_000;
+export const MAX_FIX_AGE_MS = 20_000;
 
 const consumers = new Map<string, LocationConsumer>();
 const subscriptionMutex = new Mutex();

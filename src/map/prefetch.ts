@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-import { accountState } from "@/account/accountState";
+import { accountState, isProAt } from "@/account/accountState";
 import type { Position } from "@/map/camera";
 import { createDetailTileRequest, DETAIL_TILE_ZOOMS } from "@/map/detailTiles";
 import { createSpotTileRequest, MAX_SPOT_TILE_ZOOM, type SpotScope } from "@/map/spotTiles";
@@ -68,7 +68,7 @@ export async function prefetchOfflineMap(home: Position, spots: MySpot[], signal
   const time = getServices().clock.getTime();
   const scope = {
     time,
-    isPro: Date.parse(accountState.user?.proUntil ?? "") > time,
+    isPro: !!accountState.user && isProAt(accountState.user, time),
     markVersion: getLatestVersion(spots.filter(({ type }) => type === "mark")),
   };
   const circles = [

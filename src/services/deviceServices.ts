@@ -5,6 +5,8 @@ import { deviceCamera } from "@/services/camera";
 import { systemClock } from "@/services/clock";
 import { deviceConnectivity } from "@/services/connectivity";
 import { deviceDateTimeInput } from "@/services/dateTimeInput";
+import { deviceWatch } from "@/services/deviceWatch";
+import { deviceWidgets } from "@/services/deviceWidgets";
 import { deviceDialogs } from "@/services/dialogs";
 import { deviceFiles } from "@/services/files";
 import { deviceHaptics } from "@/services/haptics";
@@ -39,5 +41,7 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     sqlite: deviceSqlite,
+    watch: deviceWatch,
+    widgets: deviceWidgets,
   };
 }

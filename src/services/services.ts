@@ -16,6 +16,8 @@ import type { PushService } from "@/services/push";
 import type { SecureStorageService } from "@/services/secureStorage";
 import type { SharingService } from "@/services/sharing";
 import type { SqliteService } from "@/services/sqlite";
+import type { WatchService } from "@/services/watch";
+import type { WidgetService } from "@/services/widgets";
 
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface Services {
@@ -38,6 +40,8 @@ export interface Services {
   secureStorage: SecureStorageService;
   sharing: SharingService;
   sqlite: SqliteService;
+  watch: WatchService;
+  widgets: WidgetService;
 }
 
 let installedServices: Services | undefined;

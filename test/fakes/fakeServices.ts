@@ -17,6 +17,8 @@ import { FakePush } from "@/test/fakes/FakePush";
 import { FakeSecureStorage } from "@/test/fakes/FakeSecureStorage";
 import { FakeSharing } from "@/test/fakes/FakeSharing";
 import { FakeSqlite } from "@/test/fakes/FakeSqlite";
+import { FakeWatch } from "@/test/fakes/FakeWatch";
+import { FakeWidgets } from "@/test/fakes/FakeWidgets";
 
 export function createFakeServices() {
   const clock = new FakeClock();
@@ -40,5 +42,7 @@ export function createFakeServices() {
     secureStorage: new FakeSecureStorage(),
     sharing: new FakeSharing(),
     sqlite: new FakeSqlite(),
+    watch: new FakeWatch(),
+    widgets: new FakeWidgets(),
   } satisfies Services;
 }
