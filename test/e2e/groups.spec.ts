@@ -77,3 +77,35 @@ test("an invite link that opens a fresh installation is kept until sign-in", asy
 
   await expect(app.page.getByLabel("Invite code")).toHaveValue("ABC234");
 });
+
+test("an owner blocks, unblocks, removes a member and leaves", async ({ app }) => {
+  const confirmDialog = (name: string) =>
+    app.page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
+  const post = app.page.getByTestId("post").filter({ hasText: "Bass Demo" });
+  await app.signIn();
+  const group = await app.page.evaluate<{ inviteCode: string }>("leemark.addDemoGroup()");
+  await app.openRoute("/groups");
+
+  await post.getByRole("button", { name: "Report or block" }).click();
+  await app.getButton("Block Bass Demo").click();
+  await confirmDialog("Block");
+  await expect(app.getText("Night Demo leads")).toBeVisible();
+  await expect(post).toBeHidden();
+
+  await app.getButton("Add or manage groups").click();
+  await app.getButton("Unblock").click();
+  await app.getText("4 members").click();
+  await expect(app.page.getByTestId("standing").first()).toContainText("Bass Demo");
+
+  await app.getButton("Remove Bass Demo").click();
+  await confirmDialog("Remove");
+  await expect(app.page.getByTestId("standing").first()).toContainText("Night Demo");
+  await expect(app.page.getByTestId("invite-code")).not.toHaveText(group.inviteCode);
+
+  await app.getButton("Leave group").click();
+  await expect(app.getText("Demo Wrasse Fan becomes the owner")).toBeVisible();
+  await confirmDialog("Leave");
+  await expect(app.getText("Join with a code")).toBeVisible();
+  await app.getButton("Back").click();
+  await expect(app.getText("Share the fish, not the mark")).toBeVisible();
+});

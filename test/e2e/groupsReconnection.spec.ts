@@ -1,6 +1,8 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
+import type { WebSocket } from "@playwright/test";
+
 import { getApiCommand, SERVER_DIRECTORY, SERVER_ENVIRONMENT } from "@/dev/scripts/serverCommands";
 
 import { API_PORT, DATABASE_URL } from "./environment";
@@ -20,31 +22,32 @@ function startApi() {
 
 test("an idle socket stays open for a minute, and reconnects after a restart", async ({ app }) => {
   test.setTimeout(300_000);
-  const waitForReadySocket = async () => {
-    for (;;) {
-      const socket = await app.page.waitForEvent("websocket", { timeout: 120_000 });
-      const frame = await socket.waitForEvent("framereceived").catch(() => null);
-      if (frame?.payload === '{"type":"ready"}') return socket;
-    }
-  };
+  const readySockets: WebSocket[] = [];
+  app.page.on("websocket", (socket) =>
+    socket.on("framereceived", ({ payload }) => {
+      if (payload === '{"type":"ready"}') readySockets.push(socket);
+    }),
+  );
+  const waitForReadyCount = (expectedCount: number) =>
+    expect.poll(() => readySockets.length, { timeout: 120_000 }).toBe(expectedCount);
   let apiProcess = startApi();
   try {
     await expect(() => fetch(`${OWN_API_URL}/health`)).toPass({ timeout: 60_000 });
     await app.page.addInitScript((url) => localStorage.setItem("apiUrl", url), OWN_API_URL);
     await app.restart();
-    const [firstSocket] = await Promise.all([waitForReadySocket(), app.signIn()]);
+    await app.signIn();
+    await waitForReadyCount(1);
     const group = await app.callApi("POST", "/groups", { name: "Pier crew" });
     await app.openRoute("/groups");
     await expect(app.getButton("Pier crew")).toBeVisible();
 
     await app.page.waitForTimeout(IDLE_DURATION_MS);
-    expect(firstSocket.isClosed()).toBe(false);
+    expect(readySockets.map((socket) => socket.isClosed())).toEqual([false]);
 
-    const secondSocket = waitForReadySocket();
     apiProcess.kill("SIGKILL");
     await once(apiProcess, "exit");
     apiProcess = startApi();
-    await secondSocket;
+    await waitForReadyCount(2);
     const { catchId } = await addTripAtMark(app, { isPrivate: true });
     const audience = { groupIds: [group.id], isPublic: false, hideLocation: false };
     await app.callApi("PUT", "/shares", { recordType: "catch", recordId: catchId, ...audience });

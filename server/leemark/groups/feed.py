@@ -51,7 +51,7 @@ def get_feed_page(*, viewer: User, group_id: UUID | None, cursor: int | None) ->
     """Return the shares with ids below `cursor`. A `group_id` of None is the public feed."""
     if group_id is not None:
         get_object_or_404(Membership, group_id=group_id, user=viewer)
-    shares = select_unblocked_shares(viewer).filter(group_id=group_id).order_by("-id")
+    shares = select_unblocked_shares(viewer).filter(Q(group_id=group_id)).order_by("-id")
     if cursor is not None:
         shares = shares.filter(id__lt=cursor)
     share_ids = list(shares.values_list("id", flat=True)[: PAGE_SIZE + 1])

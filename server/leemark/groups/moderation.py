@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from leemark.accounts.models import User
@@ -23,7 +23,7 @@ def report_share(*, user: User, share_id: int, reason: str) -> None:
 def remove_reported_shares(*, reports: QuerySet[Report]) -> None:
     """Remove each reported record from all of its feeds, and resolve its reports."""
     for share in Share.objects.filter(id__in=reports.values("share")):
-        shares = Share.objects.filter(session_id=share.session_id, catch_id=share.catch_id)
+        shares = Share.objects.filter(Q(session_id=share.session_id, catch_id=share.catch_id))
         Report.objects.filter(share__in=shares).update(is_resolved=True)
         notify_feeds_of_shares(shares)
         shares.delete()

@@ -41,12 +41,7 @@ export function CatchStrip({ catches, selectedId, onSelect }: Props) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.xs,
-  },
+  row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   thumbnail: {
     alignItems: "center",
     justifyContent: "center",
