@@ -1,3 +1,5 @@
+const path = require("node:path");
+
 const permissionTexts = require("./src/i18n/permissions/en.json").ios;
 
 const BRAND_COLOR = "#0B3C5D";
@@ -22,6 +24,7 @@ module.exports = {
   ),
   ios: {
     bundleIdentifier: "app.leemark",
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
@@ -34,6 +37,7 @@ module.exports = {
       backgroundColor: BRAND_COLOR,
     },
     permissions: ["SCHEDULE_EXACT_ALARM"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { hasGoogleMapsKey: !!googleMapsKey },
@@ -46,6 +50,8 @@ module.exports = {
     "expo-sharing",
     "expo-sqlite",
     "@react-native-community/datetimepicker",
+    require.resolve("./plugins/withWidgets"),
+    ["@bacons/apple-targets", { root: path.join(__dirname, "targets") }],
     ["react-native-maps", { androidGoogleMapsApiKey: googleMapsKey }],
     ["expo-localization", { supportedLocales: LANGUAGES }],
     ["expo-secure-store", { faceIDPermission: false }],

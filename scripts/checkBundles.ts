@@ -1,10 +1,22 @@
-/** Exports the iOS and Android bundles, and fails if either contains development code. */
+/** Exports the iOS and Android bundles, and fails on development code or the other platform's. */
 import { execFileSync } from "node:child_process";
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const PLATFORMS = ["ios", "android"];
+/** Each platform's bundle must contain these modules, and the other's must not. */
+const PLATFORM_MODULES = {
+  ios: [
+    "/node_modules/expo-widgets/",
+    "/node_modules/react-native-watch-connectivity/",
+    "/node_modules/@expo/ui/src/swift-ui/",
+    "/src/widgets/components/IosWidget.tsx",
+  ],
+  android: [
+    "/node_modules/react-native-android-widget/",
+    "/src/widgets/components/AndroidWidget.tsx",
+  ],
+};
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|test)\//;
 
 function listBundledSources(outputDirectory: string, platform: string): string[] {
@@ -22,7 +34,19 @@ function checkSources(platform: string, sources: string[]): void {
   if (developmentSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${developmentSources.join(", ")}.`);
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+}
+
+function checkPlatformModules(platform: string, sources: string[]): void {
+  for (const [modulePlatform, modulePaths] of Object.entries(PLATFORM_MODULES)) {
+    for (const modulePath of modulePaths) {
+      const isBundled = sources.some((source) => source.includes(modulePath));
+      if (isBundled !== (modulePlatform === platform)) {
+        throw new Error(
+          `The ${platform} bundle ${isBundled ? "contains" : "lacks"} ${modulePath}.`,
+        );
+      }
+    }
+  }
 }
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "leemark-bundles-"));
@@ -36,8 +60,13 @@ try {
       env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
     },
   );
-  for (const platform of PLATFORMS) {
-    checkSources(platform, listBundledSources(outputDirectory, platform));
+  for (const platform of Object.keys(PLATFORM_MODULES)) {
+    const sources = listBundledSources(outputDirectory, platform);
+    checkSources(platform, sources);
+    checkPlatformModules(platform, sources);
+    console.log(
+      `${platform}: ${sources.length} modules, none from dev/, test/ or another platform`,
+    );
   }
 } finally {
   rmSync(outputDirectory, { recursive: true, force: true });
