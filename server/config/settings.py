@@ -1,5 +1,6 @@
 """Production settings. Every environment variable is listed in `.env.example`."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -8,7 +9,10 @@ import django_stubs_ext
 import environ
 from celery.schedules import crontab
 
+from config.environment import validate_environment
+
 django_stubs_ext.monkeypatch()
+validate_environment(os.environ)
 
 env = environ.Env()
 
@@ -16,8 +20,9 @@ SERVER_DIR = Path(__file__).resolve().parent.parent
 SERVER_DATA_DIR = SERVER_DIR / "data"
 SHARED_DATA_DIR = SERVER_DIR.parent / "data"
 
-SECRET_KEY = env.str("SECRET_KEY")
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+# `env.str` would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
+ALLOWED_HOSTS = [host.strip() for host in env.list("ALLOWED_HOSTS")]
 DEBUG = False
 
 INSTALLED_APPS = [
@@ -56,6 +61,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "leemark.core.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -64,6 +70,9 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # Last, because it is sync-only: Django then runs the middleware above it in one thread under
+    # ASGI, instead of switching threads for each hook.
+    "whitenoise.middleware.WhiteNoiseMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -92,6 +101,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 10,
+    # Bounds the exponential backoff, so that a long outage does not delay the reconnection.
+    "reconnect_timeout": 10,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -142,8 +153,8 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
 # Push notifications. Without the credentials of a platform, its phones fetch their alerts.
 
 APNS_KEY_FILE = env.str("APNS_KEY_FILE", default="")
-APNS_KEY_ID = env.str("APNS_KEY_ID") if APNS_KEY_FILE else ""
-APNS_TEAM_ID = env.str("APNS_TEAM_ID") if APNS_KEY_FILE else ""
+APNS_KEY_ID = env.str("APNS_KEY_ID", default="")
+APNS_TEAM_ID = env.str("APNS_TEAM_ID", default="")
 APNS_TOPIC = env.str("APNS_TOPIC", default="app.leemark")
 APNS_URL = env.str("APNS_URL", default="https://api.push.apple.com")
 FCM_SERVICE_ACCOUNT_FILE = env.str("FCM_SERVICE_ACCOUNT_FILE", default="")
@@ -163,6 +174,14 @@ EMAIL_TIMEOUT = 10
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
+# Only staff have passwords.
+AUTH_PASSWORD_VALIDATORS = [
+    {
+        "NAME": "django.contrib.auth.password_validation.MinimumLengthValidator",
+        "OPTIONS": {"min_length": 12},
+    },
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=15)}
 
 # Languages
@@ -179,6 +198,8 @@ TIME_ZONE = "UTC"
 
 # API
 
+PROXY_COUNT = env.int("PROXY_COUNT", default=0)
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rest_framework_simplejwt.authentication.JWTAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
@@ -193,7 +214,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "group_join": "100/hour",
     },
     "EXCEPTION_HANDLER": "leemark.core.error_responses.handle_exception",
-    "NUM_PROXIES": env.int("PROXY_COUNT", default=0),
+    "NUM_PROXIES": PROXY_COUNT,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
 }
 
@@ -248,6 +269,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 
 # Transport security
 
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if PROXY_COUNT else None
 SECURE_SSL_REDIRECT = True
 # A load balancer probes over plain HTTP.
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
@@ -256,3 +278,22 @@ SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 SESSION_COOKIE_SECURE = True
 CSRF_COOKIE_SECURE = True
+
+# Logging
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"json": {"()": "leemark.core.log_format.JsonFormatter"}},
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    # Naming a logger removes the handlers that Django and uvicorn gave it.
+    "loggers": {
+        "django": {"level": "WARNING"},
+        "django.request": {"level": "ERROR"},
+        "leemark": {"level": "INFO"},
+        "uvicorn": {"propagate": True},
+        "uvicorn.access": {"propagate": False},
+        "uvicorn.error": {"level": "WARNING"},
+    },
+}

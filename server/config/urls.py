@@ -21,5 +21,6 @@ urlpatterns = [
     path("", include("leemark.tide_tables.urls")),
 ]
 
+handler400 = "leemark.core.error_responses.render_bad_request"
 handler404 = "leemark.core.error_responses.render_not_found"
 handler500 = "leemark.core.error_responses.render_server_error"

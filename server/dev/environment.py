@@ -1,6 +1,7 @@
 """Default environment for development and tests. Import it before `config.settings`."""
 
 import os
+import secrets
 from pathlib import Path
 
 import environ
@@ -13,7 +14,7 @@ DEFAULT_VARIABLES = {
     "EMAIL_URL": "consolemail://",
     "MEDIA_DIR": str(SERVER_DIR / "var" / "media"),
     "REDIS_URL": "redis://localhost:6379/0",
-    "SECRET_KEY": "development-secret-key-that-must-not-be-deployed",
+    "SECRET_KEY": secrets.token_hex(32),
     "WEATHER_IMPORT_DIR": str(SERVER_DIR / "var" / "weather_import"),
 }
 

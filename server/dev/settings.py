@@ -7,6 +7,10 @@ from config.settings import *  # noqa: F403
 from config.settings import INSTALLED_APPS, MIDDLEWARE, REST_FRAMEWORK
 
 DEBUG = True
+# Constant, so that access tokens survive a restart. Production refuses a key this short.
+SECRET_KEY = "development-secret-key-that-must-not-be-deployed"
+# The plain-text defaults of Django and uvicorn, which include URLs and exception messages.
+LOGGING = {}
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "dev"]
 MIDDLEWARE = [

@@ -8,7 +8,9 @@ import dev.environment  # noqa: F401
 from config.settings import *  # noqa: F403
 from config.settings import CHANNEL_LAYERS
 
+LOGGING = {}
 SECURE_SSL_REDIRECT = False
+WHITENOISE_AUTOREFRESH = True
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 APNS_KEY_FILE = FCM_SERVICE_ACCOUNT_FILE = IDENTIFICATION_MODEL_DIR = ""

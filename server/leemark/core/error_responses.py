@@ -1,15 +1,19 @@
 """Renders every error as `{code, detail, fields?}`."""
 
+import logging
 from collections.abc import Iterator
 from typing import Any
 
 from django.core.exceptions import RequestDataTooBig
+from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework import exceptions, serializers
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from leemark.core.errors import PayloadTooLargeError
+from leemark.core.errors import DatabaseUnavailableError, PayloadTooLargeError
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorSerializer(serializers.Serializer[Any]):
@@ -50,10 +54,18 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response | No
         error = exceptions.NotFound(*error.args)
     elif isinstance(error, RequestDataTooBig):
         error = PayloadTooLargeError()
+    elif isinstance(error, OperationalError):
+        logger.error("A database operation failed", exc_info=error)
+        error = DatabaseUnavailableError()
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
         response.data = describe_error(error)
     return response
+
+
+def render_bad_request(request: HttpRequest, exception: Exception) -> JsonResponse:
+    detail = f"The request was refused with {type(exception).__name__}."
+    return JsonResponse({"code": "bad_request", "detail": detail}, status=400)
 
 
 def render_not_found(request: HttpRequest, exception: Exception) -> JsonResponse:

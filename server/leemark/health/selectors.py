@@ -22,7 +22,8 @@ class Health:
 
     @property
     def is_available(self) -> bool:
-        return self.database == self.redis == ServiceStatus.OK
+        """Redis does not count: a load balancer must keep routing forecasts while it is down."""
+        return self.database == ServiceStatus.OK
 
     @property
     def weather_age_hours(self) -> float | None:
