@@ -12,6 +12,7 @@ export function createBrowserCamera(): FakeCamera {
   const { Viewfinder } = camera;
   camera.photoToPick = photo;
   camera.takePhoto = async () => photo;
+  camera.readScaledPhoto = async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer());
   camera.Viewfinder = function BrowserViewfinder(props: ViewfinderProps) {
     return (
       <>

@@ -1,9 +1,12 @@
 import { type Identification, identifySpecies } from "@/api/generated";
 import { getAccountStorage } from "@/database/accountStorage";
+import { getServices } from "@/services/services";
 import { computeSpeciesScore, type RankingContext, rankSpecies } from "@/species/ranking";
 
 export const IDENTIFICATION_TIMEOUT_MS = 3000;
 
+// The model reads 224 px. The stored photo is too large to upload in time on a weak signal.
+const UPLOAD_EDGE_PX = 512;
 // This many keep the URL near 2 kB. The server gives the other species a small weight.
 const PRIOR_SPECIES_COUNT = 60;
 
@@ -17,8 +20,9 @@ export function formatPrior(context: RankingContext): string {
 }
 
 async function requestIdentification(photoId: string, prior: string, signal: AbortSignal) {
-  const content = await (await getAccountStorage()).photos.readPhoto(photoId);
-  if (!content) return null;
+  const uri = await (await getAccountStorage()).photos.getLocalUri(photoId);
+  if (!uri) return null;
+  const content = await getServices().camera.readScaledPhoto(uri, UPLOAD_EDGE_PX);
   // The generated type is Blob, which React Native cannot create from bytes.
   const body = new Uint8Array(content).buffer as unknown as Blob;
   return (await identifySpecies({ query: { prior }, body, signal })).data;

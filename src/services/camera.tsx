@@ -1,5 +1,6 @@
 import { isValid, parse } from "date-fns";
 import { Camera, CameraView } from "expo-camera";
+import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { type ComponentType, type Ref, useImperativeHandle, useRef } from "react";
@@ -32,17 +33,19 @@ export interface CameraService {
   Viewfinder: ComponentType<ViewfinderProps>;
   /** Opens the gallery, which needs no permission. Resolves to null when the user cancels. */
   pickPhoto(): Promise<Photo | null>;
+  /** Resolves to the JPEG bytes of the photo at `uri`, scaled down to `maxEdgePx`. */
+  readScaledPhoto(uri: string, maxEdgePx: number): Promise<Uint8Array>;
 }
 
 const MAX_EDGE_PX = 2048;
 const JPEG_QUALITY = 0.8;
 
 /** Writes only the pixels to a new file, which removes the position and all other metadata. */
-async function encodePhoto(uri: string): Promise<string> {
+async function encodePhoto(uri: string, maxEdgePx = MAX_EDGE_PX): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync();
-  if (Math.max(width, height) > MAX_EDGE_PX) {
-    context.resize(width > height ? { width: MAX_EDGE_PX } : { height: MAX_EDGE_PX });
+  if (Math.max(width, height) > maxEdgePx) {
+    context.resize(width > height ? { width: maxEdgePx } : { height: maxEdgePx });
   }
   const image = await context.renderAsync();
   return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
@@ -78,5 +81,11 @@ export const deviceCamera: CameraService = {
     // EXIF has the wall-clock time, which is read in the phone's time zone.
     const date = parse(String(exif?.DateTimeOriginal), "yyyy:MM:dd HH:mm:ss", 0);
     return { uri: await encodePhoto(uri), time: isValid(date) ? date.getTime() : null };
+  },
+  async readScaledPhoto(uri, maxEdgePx) {
+    const file = new File(await encodePhoto(uri, maxEdgePx));
+    const content = await file.bytes();
+    file.delete();
+    return content;
   },
 };

@@ -18,6 +18,25 @@ test("a photo is sent for identification, and one tap saves the first suggestion
     .toMatchObject([{ record: { isDraft: false, species: expect.any(String) } }]);
 });
 
+test("an edit discards the pending identification", async ({ app }) => {
+  await app.signIn();
+  await app.openRoute("/catches/new");
+  await app.page.route(/\/identify\?/, async (route) => {
+    await app.page.getByRole("switch", { name: "Released" }).click();
+    const suggestions = [{ species: "hippoglossus-hippoglossus", confidence: 0.8 }];
+    await route.fulfill({ json: { basis: "photo", suggestions } });
+  });
+  const response = app.page.waitForResponse(/\/identify\?/);
+  await takePhoto(app);
+  await response;
+
+  await app.getButton(/^Save/).click();
+
+  await expect
+    .poll(async () => (await syncAsOtherPhone(app)).catches)
+    .toMatchObject([{ record: { isDraft: false, released: true, confidence: null } }]);
+});
+
 test("consent to training is off until the angler switches it on", async ({ app }) => {
   await app.signIn();
   await app.openRoute("/settings");

@@ -26,4 +26,9 @@ export class FakeCamera implements CameraService {
   async pickPhoto() {
     return this.photoToPick;
   }
+
+  /** The content has `maxEdgePx` bytes. */
+  async readScaledPhoto(_uri: string, maxEdgePx: number): Promise<Uint8Array> {
+    return new Uint8Array(maxEdgePx);
+  }
 }

@@ -13,7 +13,7 @@ from leemark.logbook.photos import decode_photo
 
 MODEL_FILE_NAME = "mobilenet_v1_1.0_224_quant_embedding_extractor.tflite"
 INPUT_SIZE = (224, 224)
-# libjpeg can scale the app's 2048 px photos to this size while it decodes them.
+# libjpeg can scale the app's 512 px uploads to this size while it decodes them.
 DECODED_SIZE = (256, 256)
 
 

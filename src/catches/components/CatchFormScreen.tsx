@@ -57,7 +57,7 @@ export function CatchFormScreen({ record, isStored = false, children }: Props) {
         <Button
           size="large"
           label={t(values.released ? "saveReleased" : "save")}
-          disabled={!values.species}
+          disabled={!values.species || form.suggestions.isJustReplaced}
           isLoading={saving.isPending}
           onPress={() => saving.mutate()}
         />

@@ -61,11 +61,18 @@ export function useCatchForm(record: CatchValues) {
   }
 
   function applyEdits(newEdits: CatchEdits): void {
+    suggestions.freezeShortlist();
     if (newEdits.time) setTimeError(validateTime(newEdits.time));
     setEdits((previous) => ({ ...previous, ...newEdits }));
   }
 
+  function setText(name: keyof MeasurementTexts, text: string): void {
+    suggestions.freezeShortlist();
+    setTextEdits((previous) => ({ ...previous, [name]: text }));
+  }
+
   const saving = useLocalAction(async () => {
+    suggestions.freezeShortlist();
     setIsSubmitted(true);
     const isValid = !measurements.length.error && !measurements.weight.error && !timeError;
     if (isValid) await saveCatch(record, { ...edits, ...answers, released, isDraft: false });
@@ -87,7 +94,6 @@ export function useCatchForm(record: CatchValues) {
     saving,
     closeForm,
     applyEdits,
-    setText: (name: keyof MeasurementTexts, text: string) =>
-      setTextEdits((previous) => ({ ...previous, [name]: text })),
+    setText,
   };
 }

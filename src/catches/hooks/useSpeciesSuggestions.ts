@@ -10,6 +10,10 @@ export interface SpeciesSuggestions {
   /** Null while loading. */
   shortlist: Shortlist | null;
   isIdentifying: boolean;
+  /** `preselectedId` changed too recently for a tap on Save to have been meant for it. */
+  isJustReplaced: boolean;
+  /** Discards a pending identification. */
+  freezeShortlist: () => void;
   /** The species that Save confirms unless the angler chooses another. */
   preselectedId: string | null;
   /** Of `preselectedId`. Null when the photo was not classified. */
@@ -23,10 +27,13 @@ export function useSpeciesSuggestions(record: CatchValues, regionCode: string): 
   const month = shiftToLocalTime(record.time, record.utcOffsetMinutes).getMonth() + 1;
   const rankingContext = { regionCode, month, catchCounts };
   const photoId = record.isDraft ? record.photoId : null;
-  const shortlist = useShortlist(photoId, catchCounts ? rankingContext : null);
+  const { shortlist, ...identification } = useShortlist(
+    photoId,
+    catchCounts ? rankingContext : null,
+  );
   return {
+    ...identification,
     shortlist,
-    isIdentifying: !shortlist && !!photoId,
     preselectedId: shortlist?.speciesIds.at(0) ?? null,
     confidence: shortlist?.confidence ?? null,
     rankingContext,

@@ -1,33 +1,57 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { useIsOnline } from "@/api/queryClient";
 import { identifyPhoto } from "@/identification/identifyPhoto";
 import { buildShortlist, type Shortlist } from "@/identification/shortlist";
 import type { RankingContext } from "@/species/ranking";
 
-/**
- * Returns null while `context` is null or the photo is being identified. The first shortlist of a
- * `photoId` is final, so no later response, position or sync changes what a tap selects.
- */
-export function useShortlist(
-  photoId: string | null,
-  context: RankingContext | null,
-): Shortlist | null {
-  const isOnline = useIsOnline();
-  const [shown, setShown] = useState<{ photoId: string | null; shortlist: Shortlist } | null>(null);
-  const isShown = shown?.photoId === photoId;
-  const shouldIdentify = !isShown && isOnline && !!photoId && !!context;
-  const { data: identification, isPending } = useQuery({
-    queryKey: ["identification", photoId],
-    queryFn: shouldIdentify ? () => identifyPhoto(photoId, context) : skipToken,
-    networkMode: "always",
-    gcTime: 0,
-  });
+/** Longer than the time between the decision to tap and the tap. */
+export const REPLACEMENT_GUARD_MS = 700;
 
-  if (isShown) return shown.shortlist;
-  if (context && !(shouldIdentify && isPending)) {
-    setShown({ photoId, shortlist: buildShortlist(identification ?? null, context) });
+interface ShortlistState {
+  photoId: string | null;
+  context: RankingContext;
+  shortlist: Shortlist;
+  /** `replaced` lasts `REPLACEMENT_GUARD_MS` after a response changes the first species. */
+  phase: "identifying" | "replaced" | "final";
+}
+
+/**
+ * Returns the phone's ranking as soon as `context` is known. The server's identification replaces
+ * it once, unless `freezeShortlist` was called first. A later change of `context` is ignored.
+ */
+export function useShortlist(photoId: string | null, context: RankingContext | null) {
+  const isOnline = useIsOnline();
+  const [storedState, setState] = useState<ShortlistState | null>(null);
+  const state = storedState?.photoId === photoId ? storedState : null;
+  if (!state && context) {
+    const phase = isOnline && photoId ? "identifying" : "final";
+    setState({ photoId, context, shortlist: buildShortlist(null, context), phase });
   }
-  return null;
+
+  useEffect(() => {
+    if (state?.phase !== "identifying" || !state.photoId) return;
+    void identifyPhoto(state.photoId, state.context).then((identification) => {
+      const shortlist = buildShortlist(identification, state.context);
+      const phase =
+        shortlist.speciesIds[0] === state.shortlist.speciesIds[0] ? "final" : "replaced";
+      setState((latest) => (latest === state ? { ...state, shortlist, phase } : latest));
+    });
+  }, [state]);
+
+  useEffect(() => {
+    if (state?.phase !== "replaced") return;
+    const timer = setTimeout(() => setState({ ...state, phase: "final" }), REPLACEMENT_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, [state]);
+
+  return {
+    shortlist: state?.shortlist ?? null,
+    isIdentifying: state?.phase === "identifying",
+    isJustReplaced: state?.phase === "replaced",
+    freezeShortlist: () =>
+      setState((latest) =>
+        latest?.phase === "identifying" ? { ...latest, phase: "final" } : latest,
+      ),
+  };
 }
