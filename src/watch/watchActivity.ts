@@ -1,6 +1,7 @@
 /** What the watch displays of the running activities. targets/watch/Models.swift decodes it. */
 import i18next from "i18next";
 
+import { countFish } from "@/catches/fishCount";
 import { computeCourse, formatBearing } from "@/guidance/course";
 import { GPS_LOST_MS, type PositionLock } from "@/guidance/drift";
 import type { Destination } from "@/guidance/navigationState";
@@ -47,8 +48,7 @@ function describeSession({ session, catches }: Recording, currentTime: number) {
     // The watch counts up from `timerStart` by itself, so neither value changes with time.
     timerStart: paused ? null : currentTime - fishingMs,
     pausedElapsedMs: paused ? fishingMs : null,
-    // Drafts count here, since a catch from the watch is one.
-    fishCount: catches.reduce((sum, { quantity }) => sum + quantity, 0),
+    fishCount: countFish(catches),
   };
 }
 

@@ -79,6 +79,7 @@ async function receivePayload(payload: unknown): Promise<void> {
 
 /** Returns the function that stops following. */
 export function followWatch(): () => void {
+  sentContextKey = undefined;
   const unsubscribers = [
     getServices().watch.subscribe({ onPayload: receivePayload, onConnect: handleConnection }),
     subscribe(recordingState, publishActivity),
