@@ -40,3 +40,9 @@ def test_brest_coefficient_applies_to_european_ocean_coasts(lat, lon, expected):
     [(station, _)] = find_nearest_stations(lat, lon, count=1)
 
     assert station.uses_brest_coefficient == expected
+
+
+def test_coastal_observatory_gauge_is_named_after_its_own_town():
+    [(station, _)] = find_nearest_stations(50.81, -0.1, count=1)
+
+    assert station.name == "Brighton"

@@ -87,6 +87,9 @@ def clean_name(source: Record) -> str:
     # The German records lost their umlauts and spaces: "Travemnde" has the locality "Travemuende".
     if source["id"].endswith("-wsv") and source.get("locality", "").startswith(name[:3]):
         name = source["locality"]
+    # Seven Channel Coastal Observatory records have another gauge's name. Their ids are correct.
+    if source["id"].endswith("-cco"):
+        name = source["id"].split("/")[1].split("-")[0].replace("_", " ").title()
     return AGENCY_SUFFIX_PATTERN.sub("", name).replace("I Jmuiden", "IJmuiden")
 
 
