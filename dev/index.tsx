@@ -1,10 +1,12 @@
 import "@expo/metro-runtime";
 
 import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
 
 import { AppRoot } from "@/AppRoot";
 import { defineBackgroundTasks } from "@/backgroundTasks";
 import { BrowserDialog } from "@/dev/browser/BrowserDialog";
+import { BrowserStyles } from "@/dev/browser/BrowserStyles";
 import { devActions } from "@/dev/devActions";
 import { devServices } from "@/dev/devServices";
 import { DevPanel } from "@/dev/panel/DevPanel";
@@ -18,6 +20,7 @@ function DevRoot() {
     <>
       <AppRoot services={devServices} />
       <BrowserDialog />
+      {Platform.OS === "web" && <BrowserStyles />}
       {!navigator.webdriver && <DevPanel />}
     </>
   );
