@@ -4,10 +4,12 @@ import i18next from "i18next";
 
 import type { TideTable } from "@/api/generated";
 import { queryClient } from "@/api/queryClient";
+import { readDatabase } from "@/database/accountStorage";
 import { getTimeFormatter } from "@/i18n/timeFormatter";
 import type { LocalNotification } from "@/services/notifications";
 import { getServices } from "@/services/services";
 import { listDepartures } from "@/tides/crossings";
+import { selectAlarmMarkers } from "@/tides/markerQueries";
 import { createTideTableQuery } from "@/tides/queries";
 import { getUtcOffsetAt } from "@/tides/tableLookup";
 import type { HeightMarker } from "@/tides/tables";
@@ -69,4 +71,9 @@ async function replaceNotifications(markers: HeightMarker[]): Promise<void> {
 /** Schedules the next departures of `markers`, and cancels those of every other marker. */
 export function scheduleDepartureNotifications(markers: HeightMarker[]): Promise<void> {
   return mutex.runExclusive(() => replaceNotifications(markers));
+}
+
+/** Moves the scheduled period forward while the app stays closed. It works without React. */
+export async function renewDepartureNotifications(): Promise<void> {
+  await scheduleDepartureNotifications(await readDatabase(selectAlarmMarkers));
 }

@@ -33,7 +33,12 @@ export function AreaMapPicker({ initialPosition, onSelect }: Props) {
       isScrollable={false}
       footer={
         <Button
-          label={area ? t("area.choose", { name: area.name }) : t("area.confirmPosition")}
+          label={
+            area
+              ? t("area.choose", { name: area.name })
+              : t(position ? "area.confirmPosition" : "area.moveMap")
+          }
+          disabled={!position}
           isLoading={lookup.isFetching}
           onPress={() => (area ? onSelect(area) : lookup.refetch())}
         />

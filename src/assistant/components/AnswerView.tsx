@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { Answer } from "@/api/generated";
@@ -6,6 +5,7 @@ import { Interpretation } from "@/assistant/components/Interpretation";
 import { TripActions } from "@/assistant/components/TripActions";
 import { TripDetails } from "@/assistant/components/TripDetails";
 import { TripWindow } from "@/assistant/components/TripWindow";
+import { openPaywall } from "@/subscription/openPaywall";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
@@ -28,7 +28,7 @@ export function AnswerView({ answer }: { answer: Answer }) {
         </Text>
       )}
       {refusal === "date_needs_pro" && (
-        <Button label={t("limit.upgrade")} onPress={() => router.push("/paywall")} />
+        <Button label={t("limit.upgrade")} onPress={() => openPaywall("forecast")} />
       )}
     </Card>
   );

@@ -7,9 +7,10 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { Composer } from "@/assistant/components/Composer";
 import { Conversation } from "@/assistant/components/Conversation";
 import { clearConversation, conversationState, type Exchange } from "@/assistant/conversation";
-import { useQuestionMutation } from "@/assistant/hooks/useAssistant";
+import { useQuestionMutation } from "@/assistant/hooks/useQuestionMutation";
 import { getServices } from "@/services/services";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
+import { Chip } from "@/ui/Chip";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 
@@ -45,13 +46,9 @@ export function AssistantScreen() {
   const actions = (
     <>
       {exchanges.length > 0 && (
-        <IconButton icon="broom" label={t("clear.action")} onPress={confirmClearing} />
+        <IconButton icon="trash-can-outline" label={t("clear.action")} onPress={confirmClearing} />
       )}
-      <IconButton
-        icon="school-outline"
-        label={t("coach:title")}
-        onPress={() => router.push("/coach")}
-      />
+      <Chip icon="school-outline" label={t("coach:title")} onPress={() => router.push("/coach")} />
     </>
   );
 

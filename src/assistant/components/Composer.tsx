@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/queryClient";
-import { useFreeUsage } from "@/assistant/hooks/useAssistant";
+import { useFreeUsage } from "@/assistant/hooks/useFreeUsage";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { useThemeName } from "@/theme/theme";
 import { IconButton } from "@/ui/IconButton";

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useHomeArea, useIsPro } from "@/account/accountState";
 import type { Answer } from "@/api/generated";
 import { listFollowUps } from "@/assistant/followUps";
+import { useFreeUsage } from "@/assistant/hooks/useFreeUsage";
 import { isLure, rankTargetSpecies } from "@/coach/profiles";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { useCurrentTime } from "@/state/useCurrentTime";
@@ -39,6 +40,9 @@ export function ExampleQuestions({ onAsk }: Props) {
 
 export function FollowUpQuestions({ answer, onAsk }: Props & { answer: Answer }) {
   const { t } = useTranslation("assistant");
+  const usage = useFreeUsage();
+  // Each follow-up would only be refused.
+  if (usage?.isExhausted) return null;
   const followUps = listFollowUps(answer, isLure(answer.card?.technique.bait ?? ""));
   return (
     <QuestionChips questions={followUps.map((name) => t(`followUps.${name}`))} onAsk={onAsk} />

@@ -1,8 +1,9 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { describeError } from "@/api/errors";
-import { isLimitError, useFreeUsage } from "@/assistant/hooks/useAssistant";
+import { useFreeUsage } from "@/assistant/hooks/useFreeUsage";
+import { isLimitError } from "@/assistant/hooks/useQuestionMutation";
+import { openPaywall } from "@/subscription/openPaywall";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
@@ -24,7 +25,7 @@ export function QuestionFailure({ error, onRetry }: Props) {
     );
   }
   // An upgrade or midnight has lifted the limit since the question was refused.
-  if (!usage || usage.count < usage.limit) {
+  if (!usage?.isExhausted) {
     return <Button variant="secondary" label={t("limit.askAgain")} onPress={onRetry} />;
   }
   return (
@@ -33,7 +34,7 @@ export function QuestionFailure({ error, onRetry }: Props) {
         {t("limit.title")}
       </Text>
       <Text color="textMuted">{t("limit.message")}</Text>
-      <Button label={t("limit.upgrade")} onPress={() => router.push("/paywall")} />
+      <Button label={t("limit.upgrade")} onPress={() => openPaywall("assistant")} />
     </Card>
   );
 }

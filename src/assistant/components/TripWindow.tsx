@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -19,12 +20,10 @@ interface Props {
   label: string;
 }
 
-const HOUR_MS = 3_600_000;
-
 function WindowCurve({ card: { tideCurve, window } }: Pick<Props, "card">) {
   if (!tideCurve) return null;
   const points = tideCurve.hourlyHeightsM.map((heightM, index) => ({
-    time: Date.parse(tideCurve.start) + index * HOUR_MS,
+    time: Date.parse(tideCurve.start) + index * millisecondsInHour,
     heightM,
   }));
   const highlight = { start: Date.parse(window.start), end: Date.parse(window.end) };

@@ -23,7 +23,7 @@ export function CoachScreen() {
   const profiles = speciesIds.flatMap((id) => findProfile(id) ?? []);
 
   return (
-    <ProGate>
+    <ProGate feature="coach">
       <Screen title={t("title")} subtitle={areaName}>
         <ListSection>
           <ListRow

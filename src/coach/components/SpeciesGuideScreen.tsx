@@ -49,7 +49,7 @@ export function SpeciesGuideScreen() {
   }
 
   return (
-    <ProGate>
+    <ProGate feature="coach">
       <Screen title={t("guide.title")} subtitle={areaName} isScrollable={false}>
         <SearchableList
           searchLabel={t("species:search.species")}

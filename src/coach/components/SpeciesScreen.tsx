@@ -85,7 +85,7 @@ export function SpeciesScreen() {
   const profile = findProfile(id);
   if (!species || !profile) return <NotFoundScreen />;
   return (
-    <ProGate>
+    <ProGate feature="coach">
       <SpeciesGuide species={species} profile={profile} />
     </ProGate>
   );

@@ -7,6 +7,7 @@ import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
 import { Reading } from "@/ui/Reading";
+import { Text } from "@/ui/Text";
 import type { Quantity } from "@/units/quantities";
 
 export function CurrentReadings({ hour }: { hour: ConditionHour }) {
@@ -58,6 +59,9 @@ export function CurrentReadings({ hour }: { hour: ConditionHour }) {
   ];
   return (
     <View testID="current-readings" style={styles.grid}>
+      <Text role="heading" variant="label" color="textMuted" style={styles.title}>
+        {t("readings.title")}
+      </Text>
       {readings.map((reading) => (
         <Card key={reading.label} style={styles.card}>
           <Reading {...reading} />
@@ -69,5 +73,6 @@ export function CurrentReadings({ hour }: { hour: ConditionHour }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  title: { width: "100%", marginBottom: -SPACING.xs, paddingHorizontal: SPACING.lg },
   card: { flexGrow: 1, flexBasis: "40%", paddingVertical: SPACING.md, paddingRight: SPACING.sm },
 });

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { ScrollView, useWindowDimensions } from "react-native";
 
 import { useIsPro } from "@/account/accountState";
@@ -6,6 +5,7 @@ import type { Verdict } from "@/api/generated";
 import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { getVerdictTone, isDayLocked, isDayOver } from "@/forecast/verdictDays";
 import { capitalizeText } from "@/i18n/timeFormatter";
+import { openPaywall } from "@/subscription/openPaywall";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { TONES } from "@/theme/tones";
@@ -57,7 +57,7 @@ export function DayChips({ verdicts, selectedDate, isStale, currentTime, onSelec
             aria-label={isOver ? `${day}: ${t("headline.dayOver")}` : label}
             aria-selected={date === selectedDate}
             style={[styles.chip, { minWidth }, date === selectedDate && styles.selectedChip]}
-            onPress={() => (isLocked ? router.push("/paywall") : onSelect(date))}
+            onPress={() => (isLocked ? openPaywall("forecast") : onSelect(date))}
           >
             <Text variant="label" color="textMuted" numberOfLines={1}>
               {index === 0

@@ -18,6 +18,7 @@ import { useFormatters } from "@/forecast/hooks/useFormatters";
 import {
   getVerdictRange,
   isDayLocked,
+  isDayOver,
   isOutOfDate,
   selectLeadVerdict,
   selectRemainingVerdicts,
@@ -34,6 +35,7 @@ import { useRouteArea } from "@/tides/hooks/useRouteArea";
 import { useStationLabel } from "@/tides/hooks/useStationLabel";
 import { useTideTable } from "@/tides/hooks/useTideTable";
 import { selectEventsInRange } from "@/tides/tableLookup";
+import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
@@ -117,13 +119,23 @@ export function DayDetailScreen() {
         )}
       </View>
       <VerdictNotices verdict={verdict} context={data} isStale={isStale} />
-      {verdict.result !== "no" && verdict.bestStart && verdict.bestEnd && (
-        <PlanWindowButton
-          {...{ areaId, spotId, spotName }}
-          start={verdict.bestStart}
-          end={verdict.bestEnd}
-        />
-      )}
+      {verdict.result !== "no" &&
+        !isDayOver(verdict, currentTime) &&
+        verdict.bestStart &&
+        verdict.bestEnd && (
+          <PlanWindowButton
+            {...{ areaId, spotId, spotName }}
+            start={verdict.bestStart}
+            end={verdict.bestEnd}
+          />
+        )}
+      <Button
+        variant="text"
+        size="small"
+        icon="help-circle-outline"
+        label={t("glossary.title")}
+        onPress={() => router.push("/glossary")}
+      />
       {!forecast.data && <QueryFallback query={forecast} skeletonHeights={[320]} />}
       {forecast.data && hours.length === 0 && (
         <Notice tone="info" icon="cloud-off-outline" message={t("day.hoursNotSaved")} />

@@ -36,19 +36,20 @@ export function DaySummary({ verdict, hours, isStale, isSample }: Props) {
           </Text>
         )}
       </View>
-      {!!reason && (
-        <Text variant="secondary">
-          {reason}
-          {isSample && (
-            <Text variant="secondaryStrong" color="warning">{` ${t("status.sample")}`}</Text>
-          )}
-        </Text>
-      )}
+      <View style={styles.reason}>
+        {!!reason && <Text variant="secondary">{reason}</Text>}
+        {isSample && (
+          <Text variant="secondaryStrong" color="warning">
+            {t("status.sample")}
+          </Text>
+        )}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  reason: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,8 +8,8 @@ import { useHomeArea, useIsPro, useUser } from "@/account/accountState";
 import { CurrentReadings } from "@/forecast/components/CurrentReadings";
 import { DataAge } from "@/forecast/components/DataAge";
 import { DayChips } from "@/forecast/components/DayChips";
-import { ForecastCurve } from "@/forecast/components/ForecastCurve";
 import { ForecastRefreshControl } from "@/forecast/components/ForecastRefreshControl";
+import { HomeCurve } from "@/forecast/components/HomeCurve";
 import { HomeHero } from "@/forecast/components/HomeHero";
 import { ShelteredSpots } from "@/forecast/components/ShelteredSpots";
 import { SkyBackground } from "@/forecast/components/SkyBackground";
@@ -31,8 +31,6 @@ import { useCurrentTime } from "@/state/useCurrentTime";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { DepartureBanner } from "@/tides/components/DepartureBanner";
-import { TIDE_CURVE_HEIGHT } from "@/tides/components/TideCurve";
-import { useTideTable } from "@/tides/hooks/useTideTable";
 import { TourTarget } from "@/tour/components/TourTarget";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListRow } from "@/ui/ListRow";
@@ -53,7 +51,6 @@ export function HomeScreen() {
   const isFocused = useIsFocused();
   const currentTime = useCurrentTime();
   const { verdicts, forecast } = useForecastQueries({ areaId: area.id });
-  const table = useTideTable(area.id).data;
   const [isScrolled, setIsScrolled] = useState(false);
 
   const { data } = verdicts;
@@ -98,19 +95,17 @@ export function HomeScreen() {
                   onPress={() => openDay(lead.date)}
                 />
               </TourTarget>
-              <View style={data.station ? styles.curve : styles.noCurve}>
-                {table && (
-                  <ForecastCurve
-                    isOnHero
-                    verdict={lead}
-                    {...{ table, hours, isStale, currentTime }}
-                  />
-                )}
-              </View>
+              <HomeCurve
+                areaId={area.id}
+                hasStation={!!data.station}
+                verdict={lead}
+                {...{ hours, isStale, currentTime }}
+              />
             </>
           )}
         </HomeHero>
         <View style={styles.content}>
+          <DepartureBanner areaId={area.id} />
           {data && lead && (
             <>
               <DataAge
@@ -129,7 +124,6 @@ export function HomeScreen() {
               </TourTarget>
             </>
           )}
-          <DepartureBanner areaId={area.id} />
           {user.style === "both" && <StyleSwitch areaId={area.id} />}
           {data && lead && <VerdictNotices verdict={lead} context={data} isStale={isStale} />}
           {lead && isWeatherKnown && (lead.isWindy || lead.result === "no") && (
@@ -145,15 +139,20 @@ export function HomeScreen() {
           )}
           {currentHour && <CurrentReadings hour={currentHour} />}
           <SessionShortcuts />
-          {table?.station && (
-            <ListSection>
+          <ListSection>
+            {data?.station !== null && (
               <ListRow
                 icon="calendar-month"
                 title={t("day.tideTable")}
                 onPress={() => router.push("/tides")}
               />
-            </ListSection>
-          )}
+            )}
+            <ListRow
+              icon="help-circle-outline"
+              title={t("glossary.title")}
+              onPress={() => router.push("/glossary")}
+            />
+          </ListSection>
         </View>
       </ScrollView>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
@@ -164,8 +163,6 @@ export function HomeScreen() {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   scrollContent: { flexGrow: 1 },
-  curve: { height: TIDE_CURVE_HEIGHT },
-  noCurve: { height: SPACING.xl },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
   statusBarBackground: { position: "absolute", width: "100%", backgroundColor: colors.heroTop },
 }));

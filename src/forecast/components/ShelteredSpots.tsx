@@ -7,7 +7,9 @@ import type { ShelteredSpot } from "@/api/generated";
 import { ShelterRose } from "@/forecast/components/ShelterRose";
 import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { createShelteredSpotsQuery } from "@/forecast/queries";
+import { useForecastStyle } from "@/forecast/styleChoice";
 import { formatSpotName } from "@/spots/spotName";
+import { openPaywall } from "@/subscription/openPaywall";
 import { SPACING } from "@/theme/metrics";
 import { useChosenStationId } from "@/tides/stationChoice";
 import { Button } from "@/ui/Button";
@@ -55,6 +57,7 @@ function SuggestionRow({ areaId, date, suggestion }: Props & { suggestion: Shelt
 export function ShelteredSpots({ areaId, date }: Props) {
   const { t } = useFormatters();
   const isPro = useIsPro();
+  const style = useForecastStyle();
   const stationId = useChosenStationId(areaId);
   const { tier, fishesAtNight } = useUser();
   const { data } = useQuery(createShelteredSpotsQuery({ areaId, stationId, fishesAtNight }, tier));
@@ -63,7 +66,7 @@ export function ShelteredSpots({ areaId, date }: Props) {
   return (
     <Card testID="sheltered-spots" style={styles.card}>
       <Text role="heading" variant="strong">
-        {t("sheltered.title")}
+        {t(style === "boat" ? "sheltered.titleForBoat" : "sheltered.title")}
       </Text>
       {suggestions.map((suggestion) => (
         <SuggestionRow key={suggestion.spot.id} {...{ areaId, date, suggestion }} />
@@ -78,7 +81,7 @@ export function ShelteredSpots({ areaId, date }: Props) {
           variant="text"
           size="small"
           label={t("sheltered.morePro")}
-          onPress={() => router.push("/paywall")}
+          onPress={() => openPaywall("spots")}
         />
       )}
     </Card>

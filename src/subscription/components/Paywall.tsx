@@ -8,6 +8,7 @@ import { useIsPro } from "@/account/accountState";
 import { BenefitList } from "@/subscription/components/BenefitList";
 import { PaywallHero } from "@/subscription/components/PaywallHero";
 import { PurchaseForm } from "@/subscription/components/PurchaseForm";
+import type { ProFeature } from "@/subscription/features";
 import { usePlans } from "@/subscription/hooks/usePlans";
 import { useSubscriptionStatus } from "@/subscription/hooks/useSubscriptionStatus";
 import { SPACING } from "@/theme/metrics";
@@ -16,10 +17,11 @@ import { Notice } from "@/ui/Notice";
 import { QueryFallback } from "@/ui/QueryFallback";
 
 interface Props {
+  feature?: ProFeature;
   onActivated?: () => void;
 }
 
-function Offer({ onActivated }: Props) {
+function Offer({ onActivated }: Pick<Props, "onActivated">) {
   const { t } = useTranslation("subscription");
   const isPro = useIsPro();
   const status = useSubscriptionStatus();
@@ -30,7 +32,7 @@ function Offer({ onActivated }: Props) {
   return <PurchaseForm plans={plans.data} onActivated={onActivated} />;
 }
 
-export function Paywall({ onActivated }: Props) {
+export function Paywall({ feature = "forecast", onActivated }: Props) {
   const styles = useStyles();
   const bottomInset = useSafeAreaInsets().bottom;
   const isFocused = useIsFocused();
@@ -42,7 +44,7 @@ export function Paywall({ onActivated }: Props) {
       contentContainerStyle={styles.content}
     >
       {isFocused && <StatusBar style="light" />}
-      <PaywallHero />
+      <PaywallHero feature={feature} />
       <View style={[styles.body, { paddingBottom: bottomInset + SPACING.sm }]}>
         <BenefitList />
         <Offer onActivated={onActivated} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 
+import type { ProFeature } from "@/subscription/features";
 import { SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { IconButton } from "@/ui/IconButton";
@@ -12,7 +13,7 @@ import { Text } from "@/ui/Text";
 
 const WAVE_HEIGHT = 48;
 
-export function PaywallHero() {
+export function PaywallHero({ feature }: { feature: ProFeature }) {
   const { t } = useTranslation(["subscription", "common"]);
   const colors = useColors();
   const gradientId = useId();
@@ -43,7 +44,7 @@ export function PaywallHero() {
           />
         </View>
         <Text role="heading" variant="title" color="onHero">
-          {t("headline")}
+          {t(`headlines.${feature}`)}
         </Text>
       </View>
       <View style={styles.waves} aria-hidden>

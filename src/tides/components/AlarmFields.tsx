@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { SPACING } from "@/theme/metrics";
+import { ExactAlarmRow } from "@/tides/components/ExactAlarmRow";
 import { NotificationsBlockedNotice } from "@/tides/components/NotificationsBlockedNotice";
 import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
 import { MARGIN_CHOICES_MINUTES } from "@/tides/markerInput";
@@ -17,6 +18,8 @@ interface Props {
   alarm: Alarm;
   onChange: (changes: Partial<Alarm>) => void;
 }
+
+const NEEDS_EXACT_ALARM_PERMISSION = Platform.OS === "android" && Platform.Version >= 34;
 
 export function AlarmFields({ alarm, onChange }: Props) {
   const { t } = useTranslation("tides");
@@ -51,6 +54,7 @@ export function AlarmFields({ alarm, onChange }: Props) {
             />
           </View>
         )}
+        {alarm.isAlarmOn && NEEDS_EXACT_ALARM_PERMISSION && <ExactAlarmRow />}
       </ListSection>
       {alarm.isAlarmOn && <NotificationsBlockedNotice />}
     </>

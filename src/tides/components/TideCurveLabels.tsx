@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { TideExtreme } from "@/api/generated";
-import { SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
+import { useColors } from "@/theme/theme";
 import type { CurveGeometry } from "@/tides/curveGeometry";
 import { Text } from "@/ui/Text";
 import { useUnitFormatter } from "@/units/unitFormatter";
@@ -23,11 +24,13 @@ interface Props {
 
 export const EXTREME_LABEL_HEIGHT = 52;
 const LABEL_WIDTH = 68;
+const MARKER_LABEL_OFFSET = 9;
 const MAX_FONT_SCALE = 1.1;
 
 export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatTime }: Props) {
   const { t } = useTranslation();
   const { formatQuantity } = useUnitFormatter();
+  const colors = useColors();
   const mutedColor = isOnHero ? "onHero" : "textMuted";
   const labels = extremes.map(({ time, type, heightM }) => {
     const x = geometry.getX(Date.parse(time));
@@ -70,7 +73,10 @@ export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatT
           color={mutedColor}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.marker, { top: geometry.getY(heightM) + 2 }]}
+          style={[
+            styles.marker,
+            { top: geometry.getY(heightM) - MARKER_LABEL_OFFSET, backgroundColor: colors.card },
+          ]}
         >
           {`${name} ${formatQuantity("height", heightM).text}`}
         </Text>
@@ -87,5 +93,12 @@ const styles = StyleSheet.create({
     width: LABEL_WIDTH,
     height: EXTREME_LABEL_HEIGHT,
   },
-  marker: { position: "absolute", left: SPACING.lg, maxWidth: "60%" },
+  marker: {
+    position: "absolute",
+    right: SPACING.xs,
+    maxWidth: "60%",
+    paddingHorizontal: 6,
+    overflow: "hidden",
+    borderRadius: RADIUS.inset,
+  },
 });

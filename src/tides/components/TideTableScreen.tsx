@@ -1,11 +1,12 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { GlossaryButton } from "@/forecast/components/GlossaryButton";
 import { MonthTable } from "@/tides/components/MonthTable";
+import { TideTableLinks } from "@/tides/components/TideTableLinks";
 import { useRouteArea } from "@/tides/hooks/useRouteArea";
 import { useStationLabel } from "@/tides/hooks/useStationLabel";
 import { useTideTable } from "@/tides/hooks/useTideTable";
-import { IconButton } from "@/ui/IconButton";
 import { QueryFallback } from "@/ui/QueryFallback";
 import { Screen } from "@/ui/Screen";
 
@@ -22,23 +23,9 @@ export function TideTableScreen() {
       title={t("table.title")}
       subtitle={station ? getStationLabel(station) : undefined}
       isScrollable={!query.data}
-      actions={
-        station && (
-          <>
-            <IconButton
-              icon="map-marker-radius-outline"
-              label={t("station.title")}
-              onPress={() => router.push({ pathname: "/tides/stations", params: { areaId } })}
-            />
-            <IconButton
-              icon="ruler"
-              label={t("markers.title")}
-              onPress={() => router.push({ pathname: "/tides/markers", params: { areaId } })}
-            />
-          </>
-        )
-      }
+      actions={<GlossaryButton />}
     >
+      {station && <TideTableLinks areaId={areaId} />}
       {query.data ? (
         <MonthTable areaId={areaId} table={query.data} initialDate={date} />
       ) : (
