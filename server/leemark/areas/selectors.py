@@ -43,6 +43,12 @@ def find_nearest_area(lat: float, lon: float) -> NearbyArea | None:
     return next(iter(nearby_areas), None)
 
 
+def find_nearest_area_id(lat: float, lon: float) -> UUID | None:
+    """Like `find_nearest_area`, without a query. Another process may have deleted the area."""
+    areas = query_spatial_index(lat, lon, count=1) if is_covered(lat, lon) else []
+    return next((area.id for area in areas), None)
+
+
 def get_nearest_area(lat: float, lon: float) -> NearbyArea:
     nearby_area = find_nearest_area(lat, lon)
     if nearby_area is None:

@@ -39,8 +39,9 @@ def create_record(handler: TableHandler[Any], change: Change) -> Values:
     values = handler.parse_values(change.values)
     if missing_names := [name for name in handler.required_fields if name not in values]:
         raise ValidationError(dict.fromkeys(map(to_camel, missing_names), "Required field."))
-    is_deleted = handler.log.get_entry(change.table, change.record_id).is_deleted
-    if is_deleted or handler.model.objects.filter(pk=change.record_id).exists():
+    # A revision covers a deleted record, and one that this batch created.
+    entry = handler.log.get_entry(change.table, change.record_id)
+    if entry.revision or change.record_id in handler.used_ids:
         raise RecordIdInUseError
     if handler.is_obsolete(values):
         handler.log.record_deletion(change.table, change.record_id)

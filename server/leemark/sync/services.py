@@ -27,6 +27,8 @@ def sync_records(*, user: User, changes: Sequence[Change], cursor: int) -> dict[
     with open_revision_log(user) as log:
         handlers = create_handlers(log)
         log.load_entries((change.table, change.record_id) for change in changes)
+        for table, handler in handlers.items():
+            handler.load_used_ids([change.record_id for change in changes if change.table == table])
         applied_changes = AppliedChange.objects.filter(
             user=user, change_id__in=[change.id for change in changes]
         )

@@ -1,4 +1,4 @@
-from collections.abc import Mapping
+from collections.abc import Collection, Mapping
 from functools import cached_property
 from typing import Any, ClassVar, Generic
 from uuid import UUID
@@ -47,6 +47,7 @@ class TableHandler(Generic[ModelType]):
         self.user = log.user
         self.recorder = recorder
         self.verified_references: set[tuple[str, UUID]] = set()
+        self.used_ids: set[UUID] = set()
 
     @cached_property
     def serializer(self) -> RecordSerializer[ModelType]:
@@ -54,6 +55,11 @@ class TableHandler(Generic[ModelType]):
 
     def get_records(self) -> QuerySet[ModelType]:
         return self.model._default_manager.filter(**{self.owner_field: self.user})
+
+    def load_used_ids(self, record_ids: Collection[UUID]) -> None:
+        """Find which of `record_ids` any account already uses, with one query for a batch."""
+        records = self.model._default_manager.filter(pk__in=record_ids)
+        self.used_ids = set(records.values_list("pk", flat=True))
 
     def build_record(self, record_id: UUID) -> ModelType:
         return self.model(pk=record_id, **{self.owner_field: self.user})
@@ -82,11 +88,16 @@ class TableHandler(Generic[ModelType]):
         table = REFERENCED_TABLES.get(name)
         if table is not None and self.log.get_entry(table, record_id).is_deleted:
             return None
+        if not self.is_referable(name, record_id):
+            raise UnknownReferenceError(f"{name}={record_id} names no record of this account.")
+        return record_id
+
+    def is_referable(self, name: str, record_id: UUID) -> bool:
         if (name, record_id) not in self.verified_references:
             if not get_referable_records(self.user, name).filter(pk=record_id).exists():
-                raise UnknownReferenceError(f"{name}={record_id} names no record of this account.")
+                return False
             self.verified_references.add((name, record_id))
-        return record_id
+        return True
 
     def render_values(self, values: Values) -> dict[str, Any]:
         return {

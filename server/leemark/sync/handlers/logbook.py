@@ -1,6 +1,8 @@
+from typing import Any
+
 from rest_framework.exceptions import ValidationError
 
-from leemark.areas.selectors import find_nearest_area
+from leemark.areas.selectors import find_nearest_area_id
 from leemark.logbook.models import (
     Catch,
     FishingSession,
@@ -24,14 +26,14 @@ from leemark.sync.record_serializers import (
 )
 
 
-def update_area(record: Catch | FishingSession, values: Values) -> None:
+def update_area(handler: TableHandler[Any], record: Catch | FishingSession, values: Values) -> None:
     """Give `record` the area nearest to its new position, unless the phone chose one."""
     if (record.lat is None) != (record.lon is None):
         raise ValidationError({"lat": "lat and lon must both be set or both be null."})
     has_moved = ("lat" in values or "lon" in values) and values.get("area_id") is None
     if has_moved and record.lat is not None and record.lon is not None:
-        nearby = find_nearest_area(record.lat, record.lon)
-        record.area = nearby.area if nearby else None
+        area_id = find_nearest_area_id(record.lat, record.lon)
+        record.area_id = area_id if area_id and handler.is_referable("area_id", area_id) else None
 
 
 class SessionHandler(TableHandler[FishingSession]):
@@ -58,7 +60,7 @@ class SessionHandler(TableHandler[FishingSession]):
         if record.start and record.end and record.end < record.start:
             raise ValidationError({"end": "end must not be before start."})
         previous_area_id = record.area_id
-        update_area(record, values)
+        update_area(self, record, values)
         if record.area_id is None and record.spot is not None:
             record.area_id = record.spot.area_id
         if record.area_id != previous_area_id or "area_id" in values:
@@ -99,7 +101,7 @@ class CatchHandler(TableHandler[Catch]):
 
     def prepare_record(self, record: Catch, values: Values) -> None:
         previous_area_id = record.area_id
-        update_area(record, values)
+        update_area(self, record, values)
         if record.session_id is None:
             move_to_implicit_session(self.log, record)
         if record.area_id is None and record.lat is None:
