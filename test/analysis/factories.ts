@@ -32,7 +32,6 @@ export function buildHour(hour: number, values = {}) {
 
 export function buildCatch(hour: number, values = {}) {
   return {
-    sessionId: "trip",
     time: formatHour(hour),
     species: "dicentrarchus-labrax",
     quantity: 1,
@@ -45,7 +44,6 @@ export function buildCatch(hour: number, values = {}) {
 /** From 06:00 to 10:00. The flood turns to the ebb at 08:30. */
 export function buildTrip(values = {}) {
   return {
-    id: "trip",
     start: formatHour(6),
     end: formatHour(10),
     pauses: [],

@@ -22,3 +22,17 @@ test("a trip with only a draft is a blank trip", async () => {
 
   expect(await readDatabase(selectAnalysedTrips)).toMatchObject([{ catches: [] }]);
 });
+
+test("each trip has its own catches", async () => {
+  await writeDatabase(async (transaction) => {
+    for (const quantity of [2, 3]) {
+      const { id } = await createRecord(transaction, "sessions", SESSION_VALUES);
+      await createCatch(transaction, { sessionId: id, quantity, bait: "ragworm" });
+    }
+  });
+
+  expect(await readDatabase(selectAnalysedTrips)).toMatchObject([
+    { catches: [{ quantity: 2, bait: "ragworm", technique: null }] },
+    { catches: [{ quantity: 3, bait: "ragworm", technique: null }] },
+  ]);
+});

@@ -20,7 +20,7 @@ export function AnalysisScreen() {
   const missingTripCount = MIN_TRIP_COUNT - query.data.length;
   if (missingTripCount <= 0) {
     return (
-      <ProGate>
+      <ProGate feature="analysis">
         <AnalysisReport trips={query.data} />
       </ProGate>
     );
