@@ -6,6 +6,7 @@ from typing import Any
 import numpy as np
 import shapely
 from django.core.cache import cache
+from redis import RedisError
 from shapely.geometry.base import BaseGeometry
 
 from leemark.core.json_codec import encode_json
@@ -83,6 +84,10 @@ def get_cache_key(tile: Tile) -> str:
 
 
 def get_chart_tile_json(tile: Tile) -> bytes | None:
-    return cache.get_or_set(
-        get_cache_key(tile), lambda: encode_json(build_chart_tile(tile)), CACHE_TIMEOUT_S
-    )
+    def encode_tile() -> bytes:
+        return encode_json(build_chart_tile(tile))
+
+    try:
+        return cache.get_or_set(get_cache_key(tile), encode_tile, CACHE_TIMEOUT_S)
+    except RedisError:
+        return encode_tile()
