@@ -19,14 +19,10 @@ class NearbySpot(NamedTuple):
     distance_km: float
 
 
-def list_catalogue_spots(*, is_pro: bool) -> QuerySet[Spot]:
-    spots = Spot.objects.filter(owner=None)
-    return spots if is_pro else spots.filter(free_tier=True)
-
-
 def list_visible_spots(user: User) -> QuerySet[Spot]:
     """Return the user's marks, and the catalogue spots that the user's tier includes."""
-    return list_catalogue_spots(is_pro=user.is_pro) | Spot.objects.filter(owner=user)
+    catalogue = Q(owner=None) if user.is_pro else Q(owner=None, free_tier=True)
+    return Spot.objects.filter(catalogue | Q(owner=user))
 
 
 def get_visible_spot(user: User, spot_id: UUID | str) -> Spot:

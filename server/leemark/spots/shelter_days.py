@@ -2,8 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from operator import itemgetter
-from typing import Any
+from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
 import numpy as np
@@ -13,7 +12,7 @@ from pydantic.alias_generators import to_camel
 from leemark.accounts.models import User
 from leemark.core.local_days import get_day_start, get_local_date, get_utc_offset_minutes
 from leemark.spots.choices import ShelterColor
-from leemark.spots.shelter import Aspect, SeaState, ShelterLevel, compute_shelter
+from leemark.spots.shelter import Aspect, FloatArray, SeaState, ShelterLevel, compute_shelter
 from leemark.weather.selectors import get_weather_at_positions
 
 Json = dict[str, Any]
@@ -34,6 +33,16 @@ class ShelterDay:
     hour_index: int
     time_zone: str
     is_locked: bool
+
+
+class HourlyShelter(NamedTuple):
+    """Each field has one item per position."""
+
+    colors: list[list[str | None]]
+    scores: FloatArray
+    effective_wind_kn: FloatArray
+    effective_swell_m: FloatArray
+    weather_indices: list[int]
 
 
 def select_shelter_day(user: User, hour: datetime, time_zone: str) -> ShelterDay:
@@ -65,12 +74,10 @@ def read_weather(cells: NDArray[np.complex128], day: ShelterDay) -> tuple[SeaSta
     return SeaState(*arrays), weather
 
 
-def add_shelter(spots: list[Json], day: ShelterDay, first_weather_index: int = 0) -> list[Json]:
-    """Add the shelter fields to each of `spots`, and return the weather that they index."""
-    if not spots:
-        return []
-    get_values = itemgetter("lat", "lon", "seawardBearingDeg", "exposureArcDeg")
-    lats, lons, bearings, arcs = np.array(list(map(get_values, spots)), float).reshape(-1, 4).T
+def compute_day_shelter(
+    lats: FloatArray, lons: FloatArray, bearings: FloatArray, arcs: FloatArray, day: ShelterDay
+) -> tuple[HourlyShelter, list[Json]]:
+    """Return the shelter at each position, and the weather that it indexes."""
     spot_cells = np.round((lats + 1j * lons) / WEATHER_CELL_DEG) * WEATHER_CELL_DEG
     cells, weather_indices = np.unique(spot_cells, return_inverse=True)
     sea, weather = read_weather(cells, day)
@@ -78,19 +85,10 @@ def add_shelter(spots: list[Json], day: ShelterDay, first_weather_index: int = 0
         Aspect(bearings[:, None], arcs[:, None]),
         SeaState(*(getattr(sea, name)[weather_indices] for name in SERIES_NAMES)),
     )
-    colors = COLOR_BY_LEVEL[shelter.level].tolist()
-    wind_kn, swell_m = (
-        np.where(np.isnan(arcs)[:, None], np.nan, values.round(1))
-        for values in (shelter.effective_wind_kn, shelter.effective_swell_m)
-    )
-    for index, spot in enumerate(spots):
-        spot["shelter"] = colors[index][day.hour_index]
-        spot["shelterByHour"] = colors[index]
-        spot["shelterScoreByHour"] = shelter.score[index]
-        spot["effectiveWindKnByHour"] = wind_kn[index]
-        spot["effectiveSwellMByHour"] = swell_m[index]
-        spot["weatherIndex"] = first_weather_index + int(weather_indices[index])
-    return weather
+    wind_kn, swell_m = shelter.effective_wind_kn.round(1), shelter.effective_swell_m.round(1)
+    wind_kn[np.isnan(arcs)] = swell_m[np.isnan(arcs)] = np.nan
+    colors = COLOR_BY_LEVEL.take(shelter.level).tolist()
+    return HourlyShelter(colors, shelter.score, wind_kn, swell_m, weather_indices.tolist()), weather
 
 
 def describe_day(day: ShelterDay) -> Json:
