@@ -63,6 +63,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "leemark.core.request_log.RequestLogMiddleware",
     "django.middleware.security.SecurityMiddleware",
+    "whitenoise.middleware.WhiteNoiseMiddleware",
     "django.middleware.gzip.GZipMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -70,14 +71,12 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
-    # Last, because it is sync-only: Django then runs the middleware above it in one thread under
-    # ASGI, instead of switching threads for each hook.
-    "whitenoise.middleware.WhiteNoiseMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
 ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
+API_THREAD_COUNT = env.int("API_THREAD_COUNT", default=6)
 
 TEMPLATES = [
     {
@@ -99,8 +98,9 @@ DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 10,
+    # One more for the thread that authenticates WebSockets. A thread thus waits only in an outage.
+    "max_size": API_THREAD_COUNT + 1,
+    "timeout": 3,
     # Bounds the exponential backoff, so that a long outage does not delay the reconnection.
     "reconnect_timeout": 10,
 }

@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from io import BytesIO
 from uuid import UUID
@@ -18,6 +19,9 @@ MAX_PIXEL_COUNT = 50_000_000
 STORED_SIZE = (2048, 2048)
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 
+# malloc keeps freed pixel buffers per thread, so decoding in request threads multiplies the memory.
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
+
 
 class InvalidImageError(ApiError):
     default_code = "invalid_image"
@@ -26,13 +30,18 @@ class InvalidImageError(ApiError):
 
 def decode_photo(content: bytes, max_size: tuple[int, int] = STORED_SIZE) -> Image.Image:
     """Return the upright RGB pixels of `content`, within `max_size` and without metadata."""
+    return IMAGE_EXECUTOR.submit(decode_image, content, max_size).result()
+
+
+def decode_image(content: bytes, max_size: tuple[int, int]) -> Image.Image:
     size_error = PayloadTooLargeError(f"The image has more than {MAX_PIXEL_COUNT} pixels.")
     try:
         image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise size_error
         image.thumbnail(max_size, reducing_gap=1)
-        upright_image = ImageOps.exif_transpose(image).convert("RGB")
+        ImageOps.exif_transpose(image, in_place=True)
+        upright_image = image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise size_error from error
     except (OSError, SyntaxError, ValueError) as error:
