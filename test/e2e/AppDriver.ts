@@ -26,6 +26,10 @@ export class AppDriver {
   /** Opens a fresh installation. */
   async launch() {
     await this.page.addInitScript((url) => localStorage.setItem("apiUrl", url), API_URL);
+    // Chromium leaves `hourCycle` undefined, which expo-localization reports as an unknown setting.
+    await this.page.addInitScript(`Object.defineProperty(Intl.Locale.prototype, "hourCycle", {
+      get() { return this.region === "US" ? "h12" : "h23"; },
+    })`);
     // A development server's hot reloads would restart the app during a test.
     await this.page.routeWebSocket(/\/(hot|message)$/, () => {});
     await this.page.goto("/");
