@@ -2,10 +2,12 @@ import { millisecondsInDay } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useHomeArea } from "@/account/accountState";
 import { countFish } from "@/catches/fishCount";
 import { formatDurationReading } from "@/sessions/durationReading";
 import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
 import type { Recording } from "@/sessions/queries";
+import { selectTideAreaId } from "@/sessions/tideArea";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { useTideTable } from "@/tides/hooks/useTideTable";
@@ -34,6 +36,7 @@ export function RecordingReadings({ session, catches }: Recording) {
   const { t } = useTranslation("sessions");
   const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   const isSessionPaused = isPaused(session);
+  const areaId = selectTideAreaId(session, useHomeArea());
   return (
     <FloatingSurface style={styles.card}>
       <Icon
@@ -45,7 +48,7 @@ export function RecordingReadings({ session, catches }: Recording) {
         {...formatDurationReading(computeFishingMs(session, currentTime))}
       />
       <Reading label={t("readings.catches")} value={String(countFish(catches))} />
-      {session.areaId && <NextTideReading areaId={session.areaId} currentTime={currentTime} />}
+      {areaId && <NextTideReading areaId={areaId} currentTime={currentTime} />}
     </FloatingSurface>
   );
 }

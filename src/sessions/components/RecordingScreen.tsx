@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useHomeArea } from "@/account/accountState";
+import { useHomeArea, useIsPro } from "@/account/accountState";
 import { RecordFallback } from "@/catches/components/RecordFallback";
+import { findCurrentFix } from "@/location/locationFeed";
 import { RecordingPanel } from "@/sessions/components/RecordingPanel";
 import { RecordingReadings } from "@/sessions/components/RecordingReadings";
 import { StartSessionButton } from "@/sessions/components/StartSessionButton";
@@ -22,12 +23,19 @@ import { IconButton } from "@/ui/IconButton";
 import { closeScreen } from "@/ui/navigation";
 import { Screen } from "@/ui/Screen";
 
+/** Without a current fix, the form opens with an empty position. */
+function openNewMark(): void {
+  const fix = findCurrentFix();
+  router.push({ pathname: "/spots/edit", params: { lat: fix?.lat, lon: fix?.lon } });
+}
+
 function RunningSession({ recording, onStop }: { recording: Recording; onStop: () => void }) {
   const { t } = useTranslation(["sessions", "guidance"]);
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
   const [top, setTop] = useState<number | null>(null);
   const [bottom, setBottom] = useState<number | null>(null);
   const homeArea = useHomeArea();
+  const isPro = useIsPro();
   const { session } = recording;
   return (
     <View style={styles.screen}>
@@ -43,13 +51,27 @@ function RunningSession({ recording, onStop }: { recording: Recording; onStop: (
         {!isPaused(session) && <TrackNotice sessionId={session.id} />}
       </ScrollView>
       <View style={styles.controls}>
-        <IconButton isFloating icon="chevron-down" label={t("minimize")} onPress={closeScreen} />
         <IconButton
           isFloating
-          icon="anchor"
-          label={t("guidance:lock.title")}
-          onPress={() => router.push("/navigate")}
+          icon="chevron-down"
+          label={t("minimize")}
+          style={styles.minimize}
+          onPress={closeScreen}
         />
+        <IconButton
+          isFloating
+          icon="map-marker-plus-outline"
+          label={t("addMark")}
+          onPress={openNewMark}
+        />
+        {(isPro || session.mode === "boat") && (
+          <IconButton
+            isFloating
+            icon="anchor"
+            label={t("guidance:lock.title")}
+            onPress={() => router.push("/navigate")}
+          />
+        )}
       </View>
       <RecordingPanel
         {...recording}
@@ -86,9 +108,10 @@ const styles = StyleSheet.create({
   controls: {
     flexGrow: 1,
     flexDirection: "row",
-    justifyContent: "space-between",
+    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
     pointerEvents: "box-none",
   },
+  minimize: { marginRight: "auto" },
 });

@@ -10,6 +10,7 @@ import { useLiveQuery } from "@/database/useLiveQuery";
 import { useCurrentFix } from "@/location/useLocationFeed";
 import type { Position } from "@/map/camera";
 import { Chart, type ChartHandle } from "@/map/components/Chart";
+import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
 import type { Recording } from "@/sessions/queries";
 import { selectTrack } from "@/sync/tracks";
 import { SPACING } from "@/theme/metrics";
@@ -26,12 +27,17 @@ interface Props extends Recording {
 
 export function TrackChart({ session, catches, insets }: Props) {
   const { t } = useTranslation("sessions");
-  const color = useColors().track;
+  const colors = useColors();
   const homeArea = useHomeArea();
   const fix = useCurrentFix();
-  const pins = useCatchPins(catches);
+  const catchPins = useCatchPins(catches);
   const { data: track = [] } = useLiveQuery(selectTrack, session.id);
   const position: Position = fix ?? track.at(-1) ?? getPosition(session) ?? homeArea;
+  const spotPosition = session.spotId ? getPosition(session) : null;
+  const symbol = <ChartPinSymbol icon="flag" color={colors.primary} />;
+  const spotPins = spotPosition
+    ? [{ id: "spot", position: spotPosition, label: session.spotName, symbol }]
+    : [];
   const [initialCenter] = useState(position);
   const chartRef = useRef<ChartHandle>(null);
   const centerRef = useRef(position);
@@ -51,8 +57,8 @@ export function TrackChart({ session, catches, insets }: Props) {
         ref={chartRef}
         view={{ center: initialCenter, zoom: INITIAL_ZOOM }}
         insets={insets}
-        lines={track.length > 1 ? [{ id: "track", positions: track, color }] : []}
-        pins={pins}
+        lines={track.length > 1 ? [{ id: "track", positions: track, color: colors.track }] : []}
+        pins={[...spotPins, ...catchPins]}
         ownPosition={fix}
       />
       <IconButton
