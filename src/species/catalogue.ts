@@ -36,6 +36,10 @@ export function findSpecies(speciesId: string): Species | undefined {
   return SPECIES_BY_ID.get(speciesId);
 }
 
+export function findTackle(kind: TackleKind, tackleId: string): NamedItem | undefined {
+  return TACKLE[kind].find(({ id }) => id === tackleId);
+}
+
 /** Returns undefined outside the species' range. */
 export function findOccurrence(species: Species, regionCode: string): Occurrence | undefined {
   const region = REGIONS[regionCode];

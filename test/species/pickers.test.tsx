@@ -19,6 +19,14 @@ test("the species picker selects a species found by its local name", async () =>
   expect(onSelect).toHaveBeenCalledWith("pollachius-pollachius");
 });
 
+test("the species picker accepts a name that is not in the catalogue", async () => {
+  const onSelect = jest.fn();
+  renderPicker(<SpeciesPicker regionCode="US-FL" month={7} onSelect={onSelect} />);
+  fireEvent.changeText(screen.getByLabelText("Search for a fish"), " lionfish ");
+  fireEvent.press(await screen.findByRole("button", { name: "Log it as “lionfish”" }));
+  expect(onSelect).toHaveBeenCalledWith("Lionfish");
+});
+
 test("the tackle picker clears the selection", async () => {
   const onSelect = jest.fn();
   renderPicker(<TacklePicker kind="baits" selectedId="lugworm" onSelect={onSelect} />);

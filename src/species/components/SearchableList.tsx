@@ -9,6 +9,7 @@ import type { NamedItem } from "@/species/catalogue";
 import { searchByName } from "@/species/search";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { SPACING } from "@/theme/metrics";
+import { Button } from "@/ui/Button";
 import { Divider } from "@/ui/Divider";
 import { EmptyState } from "@/ui/EmptyState";
 import { TextField } from "@/ui/TextField";
@@ -21,18 +22,21 @@ interface Props<Item> {
   /** Shown above the items while the query is empty. */
   header?: ReactElement;
   renderRow: (item: Item) => ReactElement;
+  /** Offers the query itself as a name when no item matches it. */
+  onCustomName?: (name: string) => void;
 }
 
 const MAX_QUERY_LENGTH = 60;
 
 /** A search field above a list that fills the rest of its parent. */
 export function SearchableList<Item extends NamedItem>(props: Props<Item>) {
-  const { searchLabel, items, initialItems = items, header, renderRow } = props;
+  const { searchLabel, items, initialItems = items, header, renderRow, onCustomName } = props;
   const { t } = useTranslation("species");
   const { language } = useStoreSnapshot(languageState);
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState("");
-  const isSearching = query.trim() !== "";
+  const name = query.trim();
+  const isSearching = name !== "";
 
   return (
     <View style={styles.container}>
@@ -58,7 +62,15 @@ export function SearchableList<Item extends NamedItem>(props: Props<Item>) {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={isSearching ? null : header}
         ListEmptyComponent={
-          <EmptyState picture="magnify" title={t("noMatchTitle")} message={t("noMatchMessage")} />
+          <EmptyState picture="magnify" title={t("noMatchTitle")} message={t("noMatchMessage")}>
+            {onCustomName && (
+              <Button
+                variant="secondary"
+                label={t("useName", { name })}
+                onPress={() => onCustomName(name)}
+              />
+            )}
+          </EmptyState>
         }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { capitalizeText } from "@/i18n/timeFormatter";
 import { FishSilhouette } from "@/species/components/FishSilhouette";
 import { PickerRow } from "@/species/components/PickerRow";
 import { SearchableList } from "@/species/components/SearchableList";
@@ -19,6 +20,7 @@ export function SpeciesPicker({ selectedId, onSelect, ...context }: Props) {
     <SearchableList
       searchLabel={t("search.species")}
       items={rankSpecies(context)}
+      onCustomName={(name) => onSelect(capitalizeText(name))}
       renderRow={({ id, scientificName }) => (
         <PickerRow
           title={getSpeciesName(id)}

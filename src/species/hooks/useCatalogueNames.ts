@@ -1,5 +1,5 @@
 import { languageState } from "@/i18n/language";
-import { findSpecies, TACKLE, type TackleKind } from "@/species/catalogue";
+import { findSpecies, findTackle, type TackleKind } from "@/species/catalogue";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 
 /** Names in the app's language. An id that is not in the catalogue is returned unchanged. */
@@ -8,6 +8,6 @@ export function useCatalogueNames() {
   return {
     getSpeciesName: (speciesId: string) => findSpecies(speciesId)?.names[language] ?? speciesId,
     getTackleName: (kind: TackleKind, tackleId: string) =>
-      TACKLE[kind].find((item) => item.id === tackleId)?.names[language] ?? tackleId,
+      findTackle(kind, tackleId)?.names[language] ?? tackleId,
   };
 }
