@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import { subscribe } from "valtio";
 
 import { accountState } from "@/account/accountState";
-import { resumeLock, unlockPosition } from "@/guidance/positionLock";
+import { lockState, resumeLock, unlockPosition } from "@/guidance/positionLock";
 import { updateLocationFeed } from "@/location/locationFeed";
 import { followRecording } from "@/sessions/recordingState";
 
@@ -19,7 +19,9 @@ export async function followActivities(): Promise<() => Promise<void>> {
 
   async function switchAccount(nextAccountId: string | undefined): Promise<void> {
     if (nextAccountId === accountId) return;
-    if (accountId) await Promise.all([unlockPosition(), stopFollowingRecording?.()]);
+    // A merge changes the account's id and keeps its stores, while leaving it clears `lockState`.
+    const isLockKept = !!nextAccountId && !!lockState.lock;
+    if (accountId) await Promise.all([isLockKept || unlockPosition(), stopFollowingRecording?.()]);
     accountId = nextAccountId;
     if (!accountId) return;
     await resumeLock();

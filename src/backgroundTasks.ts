@@ -11,6 +11,7 @@ import { saveHourlyConditions } from "@/sessions/recordingActions";
 import { handleSessionAction } from "@/sessions/sessionNotification";
 import { startApp } from "@/startApp";
 import { syncAccountOnce } from "@/sync/accountSync";
+import { renewDepartureNotifications } from "@/tides/departureNotifications";
 import { followWatch } from "@/watch/watchUpdates";
 import { loadHomeTimeline } from "@/widgets/homeTimeline";
 import { followTimeline, publishTimeline } from "@/widgets/widgetUpdates";
@@ -21,6 +22,7 @@ const PERIODIC_STEPS: ((accountId: string) => Promise<unknown>)[] = [
   publishTimeline,
   saveHourlyConditions,
   showLocalAlerts,
+  renewDepartureNotifications,
   syncAccountOnce,
 ];
 

@@ -106,9 +106,12 @@ export function createUnitFormatter(language: Language, choices: UnitChoices) {
 
 export type UnitFormatter = ReturnType<typeof createUnitFormatter>;
 
-export function useUnitFormatter(): UnitFormatter {
+/** With `isNautical`, a user whose speeds are in knots gets distances in nautical miles. */
+export function useUnitFormatter({ isNautical = false } = {}): UnitFormatter {
   const { language } = useStoreSnapshot(languageState);
-  return createUnitFormatter(language, useStoreSnapshot(unitChoicesState));
+  const choices = useStoreSnapshot(unitChoicesState);
+  const distance = isNautical && choices.speed === "kn" ? "nmi" : choices.distance;
+  return createUnitFormatter(language, { ...choices, distance });
 }
 
 /** For code outside React, such as notifications and widgets. */

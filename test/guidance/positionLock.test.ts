@@ -1,6 +1,6 @@
 import { range } from "d3-array";
 
-import { leaveAccount } from "@/account/accountState";
+import { accountState, leaveAccount } from "@/account/accountState";
 import { createLock } from "@/guidance/drift";
 import {
   dismissDriftAlert,
@@ -177,6 +177,17 @@ describe("with a 30 m lock", () => {
     expect(services.alarm.isLooping).toBe(false);
     expect(services.location.updateMode).toBe("off");
     expect(services.notifications.visible.size + services.notifications.scheduled.size).toBe(0);
+  });
+
+  test("a merge into another account keeps the lock and its alarm", async () => {
+    await driftAway();
+
+    accountState.user = { ...accountState.user!, id: "merged-account" };
+    await flushEffects();
+
+    expect(lockState.lock?.phase).toBe("alerting");
+    expect(services.alarm.isLooping).toBe(true);
+    expect(services.location.updateMode).toBe("background");
   });
 });
 

@@ -2,6 +2,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { TravelMode } from "@/api/generated";
 import { type Course, formatBearing } from "@/guidance/course";
 import { formatDurationReading } from "@/sessions/durationReading";
 import { SPACING } from "@/theme/metrics";
@@ -12,9 +13,9 @@ import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
 
 const UNKNOWN_READING = { value: UNKNOWN_VALUE, unit: "" };
 
-export function CourseReadings({ course }: { course: Course | null }) {
+export function CourseReadings({ course, mode }: { course: Course | null; mode: TravelMode }) {
   const { t } = useTranslation("guidance");
-  const { formatDistance, formatQuantity } = useUnitFormatter();
+  const { formatDistance, formatQuantity } = useUnitFormatter({ isNautical: mode === "boat" });
   const remaining = course?.hasArrived ? null : course;
   const distance = course ? formatDistance(course.distanceM / 1000) : UNKNOWN_READING;
   const duration = remaining

@@ -57,7 +57,7 @@ export function GuidanceScreen({ destination }: { destination: Destination | nul
       ) : (
         <GuidanceChart position={fix} destination={destination} />
       )}
-      {destination && <CourseReadings course={course} />}
+      {destination && <CourseReadings course={course} mode={mode} />}
       <DriftRadiusCard />
       {destination && (
         <Text variant="caption" color="textMuted" align="center">

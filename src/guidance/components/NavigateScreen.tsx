@@ -23,7 +23,8 @@ export function NavigateScreen() {
   const isLocked = useStoreSnapshot(lockState).lock !== null;
 
   // A lock outlives the subscription, so its controls must stay within reach.
-  if (!isPro) return isLocked ? <GuidanceScreen destination={null} /> : <Paywall />;
+  if (!isPro)
+    return isLocked ? <GuidanceScreen destination={null} /> : <Paywall feature="navigation" />;
   if (position) return <Navigation {...position} name={params.name ?? ""} />;
   return params.lat || params.lon ? <NotFoundScreen /> : <GuidanceScreen destination={null} />;
 }

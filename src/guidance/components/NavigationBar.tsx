@@ -5,6 +5,7 @@ import { useIsPro } from "@/account/accountState";
 import { formatBearing } from "@/guidance/course";
 import { useCourse } from "@/guidance/hooks/useCourse";
 import { type Destination, endNavigation, navigationState } from "@/guidance/navigationState";
+import { lockState } from "@/guidance/positionLock";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { ActivityBar } from "@/ui/ActivityBar";
 import { IconButton } from "@/ui/IconButton";
@@ -12,8 +13,8 @@ import { useUnitFormatter } from "@/units/unitFormatter";
 
 function CourseBar({ destination }: { destination: Destination }) {
   const { t } = useTranslation("guidance");
-  const { formatDistance } = useUnitFormatter();
-  const { course } = useCourse(destination);
+  const { course, mode } = useCourse(destination);
+  const { formatDistance } = useUnitFormatter({ isNautical: mode === "boat" });
 
   function describeCourse(): string {
     if (!course) return t("gps.waiting");
@@ -35,8 +36,10 @@ function CourseBar({ destination }: { destination: Destination }) {
   );
 }
 
+/** Hidden while the position is locked, when the lock's bar says all that matters. */
 export function NavigationBar() {
   const { destination } = useStoreSnapshot(navigationState);
   const isPro = useIsPro();
-  return destination && isPro ? <CourseBar destination={destination} /> : null;
+  const { lock } = useStoreSnapshot(lockState);
+  return destination && isPro && !lock ? <CourseBar destination={destination} /> : null;
 }
