@@ -4,6 +4,8 @@ export type CoordinatesError = "format" | "range";
 
 const NUMBER_PATTERN = /[+-]?\d+(\.\d+)?/g;
 const MAX_DEGREES = { lat: 90, lon: 180 };
+/** The covered coasts beyond this longitude, east or west, are all in North America. */
+const IMPLIED_WEST_MIN_DEG = 45;
 
 /** Leaves numbers, hemisphere letters, minute signs and spaces, if `text` has nothing unknown. */
 function normalizeText(text: string): string {
@@ -55,7 +57,7 @@ function parseWithHemispheres(text: string, hemispheres: string[]): Position {
   return { lat: parseAxis("NS"), lon: parseAxis("EW") };
 }
 
-function parseWithSigns(text: string): Position {
+function parseWithSigns(text: string, homeLon: number): Position {
   const numbers = text.match(NUMBER_PATTERN) ?? [];
   const partCount = numbers.length / 2;
   const isComplete =
@@ -64,19 +66,26 @@ function parseWithSigns(text: string): Position {
     // 50°48.6' is one angle.
     (partCount > 1 || !text.includes("'"));
   if (!isComplete) return { lat: NaN, lon: NaN };
+  const lonText = numbers.slice(partCount).join(" ");
+  const lon = parseAngle(lonText);
+  const isWestImplied =
+    homeLon < -IMPLIED_WEST_MIN_DEG && lon > IMPLIED_WEST_MIN_DEG && !lonText.startsWith("+");
   return {
     lat: parseAngle(numbers.slice(0, partCount).join(" ")),
-    lon: parseAngle(numbers.slice(partCount).join(" ")),
+    lon: isWestImplied ? -lon : lon,
   };
 }
 
-/** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds. */
-export function parseCoordinates(text: string): Position | CoordinatesError {
+/**
+ * Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds. With `homeLon` in
+ * North America, where anglers omit the hemisphere, an unsigned longitude is west.
+ */
+export function parseCoordinates(text: string, homeLon = 0): Position | CoordinatesError {
   const normalizedText = normalizeText(text);
   const hemispheres = normalizedText.match(/[NSEW]/g);
   const position = hemispheres
     ? parseWithHemispheres(normalizedText, hemispheres)
-    : parseWithSigns(normalizedText);
+    : parseWithSigns(normalizedText, homeLon);
   if (Number.isNaN(position.lat) || Number.isNaN(position.lon)) return "format";
   return isValidPosition(position) ? position : "range";
 }

@@ -22,6 +22,12 @@ test("spot sheet and My Spots", async ({ app }) => {
   await clickButton("spots:list.add");
   await clickButton("common:actions.save");
   await captureScreen(app, "spots-form-errors");
+  const positionField = app.page.getByLabel(app.translate("spots:fields.position"), {
+    exact: true,
+  });
+  await positionField.fill("50.77, -1.09");
+  await captureScreen(app, "spots-form-typed-position");
+  await positionField.clear();
   await clickButton("common:actions.close");
   await importGpxText(app, "<gpx><rte><rtept/></rte></gpx>");
   await captureScreen(app, "spots-import-error");

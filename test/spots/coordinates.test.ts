@@ -80,3 +80,14 @@ test("parses what it formats", () => {
     }),
   );
 });
+
+test.each([
+  ["25 41.472 80 05.226", -80.13, -80.0871],
+  ["25.6912, 80.0871", -80.13, -80.0871],
+  ["25.6912, +80.0871", -80.13, 80.0871],
+  ["25.6912N 80.0871E", -80.13, 80.0871],
+  ["25.6912, 1.09", -80.13, 1.09],
+  ["25.6912, 80.0871", -1.09, 80.0871],
+])("%s with homeLon %d has the longitude %d", (text, homeLon, expectedLon) => {
+  expect(parseCoordinates(text, homeLon)).toEqual(closeTo(25.6912, expectedLon));
+});

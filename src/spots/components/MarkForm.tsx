@@ -31,7 +31,6 @@ interface Props {
 }
 
 const SEABEDS: Seabed[] = ["sand", "rock", "mud", "mixed"];
-const EXAMPLE_POSITION = { lat: 50.81, lon: -1.09 };
 const MAX_COORDINATES_LENGTH = 80;
 const PICKER_ZOOM = 12;
 
@@ -75,7 +74,7 @@ export function MarkForm({ mark, initialPosition }: Props) {
       />
       <TextField
         label={t("fields.position")}
-        placeholder={formatCoordinates(EXAMPLE_POSITION)}
+        placeholder={formatCoordinates(homeArea)}
         value={fields.coordinatesText}
         maxLength={MAX_COORDINATES_LENGTH}
         autoCapitalize="characters"
@@ -98,6 +97,11 @@ export function MarkForm({ mark, initialPosition }: Props) {
           onPress={() => setIsPickerOpen(true)}
         />
       </View>
+      {position && formatCoordinates(position) !== fields.coordinatesText && (
+        <Text role="status" variant="secondary" color="textMuted" align="center">
+          {t("form.readAs", { coordinates: formatCoordinates(position) })}
+        </Text>
+      )}
       {position && (
         <SpotPreview
           position={position}

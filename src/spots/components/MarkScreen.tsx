@@ -3,8 +3,8 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { readDatabase } from "@/database/accountStorage";
+import { parseRoutePosition } from "@/location/routePosition";
 import { MarkForm } from "@/spots/components/MarkForm";
-import { isValidPosition } from "@/spots/coordinates";
 import { findMark } from "@/spots/queries";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
 import { QueryFallback } from "@/ui/QueryFallback";
@@ -32,6 +32,5 @@ function StoredMark({ id }: { id: string }) {
 export function MarkScreen() {
   const params = useLocalSearchParams<{ id?: string; lat?: string; lon?: string }>();
   if (params.id) return <StoredMark key={params.id} id={params.id} />;
-  const position = { lat: parseFloat(params.lat ?? ""), lon: parseFloat(params.lon ?? "") };
-  return <MarkForm mark={null} initialPosition={isValidPosition(position) ? position : null} />;
+  return <MarkForm mark={null} initialPosition={parseRoutePosition(params)} />;
 }

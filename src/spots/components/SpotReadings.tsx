@@ -14,9 +14,10 @@ export function SpotReadings({ reading }: { reading: SpotReading }) {
   const { depthM, seabed } = reading.spot;
 
   function formatEffective(quantity: Quantity, effective: number | null, raw: number | null) {
-    const { value } = formatQuantity(quantity, effective);
-    const rawText = formatQuantity(quantity, raw).text;
-    return { value, unit: raw === null ? undefined : t("sheet.ofRaw", { raw: rawText }) };
+    const { value, unit } = formatQuantity(quantity, effective);
+    if (raw === null) return { value };
+    const { value: rawValue, text: rawText } = formatQuantity(quantity, raw);
+    return { value, unit: value === rawValue ? unit : t("sheet.ofRaw", { raw: rawText }) };
   }
 
   const depth = formatQuantity("height", depthM, 0);

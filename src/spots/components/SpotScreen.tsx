@@ -14,6 +14,7 @@ import { useSpotReading } from "@/spots/hooks/useSpotReading";
 import { useSpotText } from "@/spots/hooks/useSpotText";
 import type { SpotFields } from "@/spots/queries";
 import { Paywall } from "@/subscription/components/Paywall";
+import { openPaywall } from "@/subscription/openPaywall";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
@@ -59,7 +60,7 @@ function LockedSpot({ spot }: { spot: SpotFields }) {
   return (
     <Screen title={name}>
       <EmptyState picture="lock-outline" title={t("locked.title")} message={t("locked.message")}>
-        <Button label={t("locked.action")} onPress={() => router.push("/paywall")} />
+        <Button label={t("locked.action")} onPress={() => openPaywall("spots")} />
         <Button variant="text" label={t("locked.remove")} onPress={toggleSaved} />
       </EmptyState>
     </Screen>
@@ -80,7 +81,7 @@ export function SpotScreen() {
 
   if (isRemoved) return null;
   if (getErrorCode(query.error) === "pro_required") {
-    return reading ? <LockedSpot spot={reading.spot} /> : <Paywall />;
+    return reading ? <LockedSpot spot={reading.spot} /> : <Paywall feature="spots" />;
   }
   if (reading) return <LoadedSpot reading={reading} currentTime={currentTime} />;
   if (getErrorStatus(query.error) === 404) return <NotFoundScreen />;

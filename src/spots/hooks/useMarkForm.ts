@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useHomeArea } from "@/account/accountState";
 import { useDeletion } from "@/catches/hooks/useDeletion";
 import { writeDatabase } from "@/database/accountStorage";
 import type { Position } from "@/map/camera";
@@ -18,6 +19,7 @@ import { useUnitFormatter } from "@/units/unitFormatter";
 export function useMarkForm(mark: Row<"marks"> | null, initialPosition: Position | null) {
   const { t } = useTranslation("spots");
   const units = useUnitFormatter();
+  const homeArea = useHomeArea();
   const storedPosition = mark ? { lat: mark.lat, lon: mark.lon } : initialPosition;
   const storedDepthM = mark?.depthM ?? null;
   const [initialFields] = useState({
@@ -36,7 +38,7 @@ export function useMarkForm(mark: Row<"marks"> | null, initialPosition: Position
   // Unedited text keeps the stored value, which formatting and parsing would round.
   const parsedPosition =
     (fields.coordinatesText === initialFields.coordinatesText && storedPosition) ||
-    parseCoordinates(fields.coordinatesText);
+    parseCoordinates(fields.coordinatesText, homeArea.lon);
   const typedDepth = parseDecimal(fields.depthText);
   const depthM =
     fields.depthText === initialFields.depthText

@@ -6,6 +6,9 @@ import type { SpotFields } from "@/spots/queries";
 import { formatSpotName } from "@/spots/spotName";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
+/** From this width, the server's shelter no longer depends on the angle to the bearing. */
+const MIN_OPEN_WATER_ARC_DEG = 270;
+
 export function useSpotText(spot: SpotFields) {
   const { t } = useTranslation(["spots", "map"]);
   const units = useUnitFormatter();
@@ -13,7 +16,7 @@ export function useSpotText(spot: SpotFields) {
   function describeExposure(): string | null {
     const { seawardBearingDeg: bearingDeg, exposureArcDeg: arcDeg } = spot;
     if (bearingDeg === null || arcDeg === null) return null;
-    if (arcDeg === 360) return t("sheet.openWater");
+    if (arcDeg >= MIN_OPEN_WATER_ARC_DEG) return t("sheet.openWater");
     if (arcDeg === 0) return t("sheet.enclosed");
     const degrees = String(bearingDeg).padStart(3, "0");
     return t("sheet.faces", {
