@@ -43,6 +43,8 @@ export function useRegulationText() {
       minimum && t("limits.minimum", { size: formatSize(minimum.value, "minSizeCm").text }),
       maximum && t("limits.maximum", { size: formatSize(maximum.value, "maxSizeCm").text }),
       bag && t("limits.bag", { limit: bag.value }).replaceAll(" ", "\u00A0"),
+      // A bag limit alone would read as if any size could be kept.
+      bag && !minimum && !maximum && t("limits.noSize"),
       periods.length > 0 && t("limits.closed", { periods: periods.join(", ") }),
     ]
       .filter(Boolean)
