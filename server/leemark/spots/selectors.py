@@ -19,10 +19,13 @@ class NearbySpot(NamedTuple):
     distance_km: float
 
 
+def build_catalogue_filter(*, is_pro: bool) -> Q:
+    return Q(owner=None) if is_pro else Q(owner=None, free_tier=True)
+
+
 def list_visible_spots(user: User) -> QuerySet[Spot]:
     """Return the user's marks, and the catalogue spots that the user's tier includes."""
-    catalogue = Q(owner=None) if user.is_pro else Q(owner=None, free_tier=True)
-    return Spot.objects.filter(catalogue | Q(owner=user))
+    return Spot.objects.filter(build_catalogue_filter(is_pro=user.is_pro) | Q(owner=user))
 
 
 def get_visible_spot(user: User, spot_id: UUID | str) -> Spot:
