@@ -78,7 +78,7 @@ def build_columns(forecast: Forecast) -> dict[str, np.ndarray]:
         "gustKn": round_to_nullable(weather.gust_kn[0], 1),
         "windDirDeg": round_to_nullable(weather.wind_dir_deg[0], 0),
         "swellM": round_to_nullable(weather.swell_m[0], 2),
-        "effectiveSwellM": round_to_nullable(scores.shelter.effective_swell_m[0], 1),
+        "effectiveSwellM": round_to_nullable(scores.shelter.effective_swell_m[0], 2),
         "swellPeriodS": round_to_nullable(weather.swell_period_s[0], 1),
         "swellDirDeg": round_to_nullable(weather.swell_dir_deg[0], 0),
         "waterTempC": round_to_nullable(weather.water_temp_c[0], 1),

@@ -12,6 +12,7 @@ FloatArray = NDArray[np.float64]
 BoolArray = NDArray[np.bool_]
 
 OPEN_WATER_ARC_DEG = 360
+MIN_AFLOAT_ARC_DEG = 270
 EXPOSURE_OUTSIDE_ARC = 0.15
 AMBER_WIND_KN, RED_WIND_KN, ZERO_SCORE_WIND_KN = 12, 20, 25
 AMBER_SWELL_M, RED_SWELL_M, ZERO_SCORE_SWELL_M = 1, 2, 2.5
@@ -32,6 +33,8 @@ class Aspect:
 
     bearing_deg: FloatArray | float
     arc_deg: FloatArray | float
+    is_afloat: BoolArray | bool = False
+    """True for a wreck or a reef. An arc of `MIN_AFLOAT_ARC_DEG` is afloat without the flag."""
 
     def contains(self, direction_deg: ArrayLike, margin_deg: float = 0) -> BoolArray:
         """Test the arc, edges included. An unknown direction or arc counts as inside."""
@@ -65,9 +68,10 @@ class Shelter:
 def compute_exposure(aspect: Aspect, direction_deg: ArrayLike) -> FloatArray:
     """Return the fraction of wind or swell that arrives. An unknown direction is head-on."""
     difference = np.nan_to_num(compute_angle_difference(direction_deg, aspect.bearing_deg))
-    inside_exposure = np.maximum(0, np.cos(np.radians(difference)))
-    exposure = np.where(aspect.contains(direction_deg), inside_exposure, EXPOSURE_OUTSIDE_ARC)
-    return np.where(np.greater_equal(aspect.arc_deg, OPEN_WATER_ARC_DEG), 1.0, exposure)
+    # The cosine models a shoreline. Afloat, it would hide all weather from 90° off the bearing.
+    is_afloat = aspect.is_afloat | np.greater_equal(aspect.arc_deg, MIN_AFLOAT_ARC_DEG)
+    inside_exposure = np.where(is_afloat, 1.0, np.maximum(0, np.cos(np.radians(difference))))
+    return np.where(aspect.contains(direction_deg), inside_exposure, EXPOSURE_OUTSIDE_ARC)
 
 
 def is_swell_missing(aspect: Aspect, swell_m: FloatArray) -> BoolArray:

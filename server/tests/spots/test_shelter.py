@@ -25,6 +25,11 @@ def test_exposure_is_the_cosine_inside_the_arc_with_its_edges(direction_deg, exp
     assert compute_exposure(FACING_WEST, direction_deg) == pytest.approx(expected)
 
 
+@pytest.mark.parametrize("aspect", [Aspect(90, 270), Aspect(90, 200, is_afloat=True)])
+def test_position_afloat_is_fully_exposed_inside_its_arc_only(aspect):
+    assert compute_exposure(aspect, [0, 90, 190, 270]).tolist() == [1, 1, 1, 0.15]
+
+
 def test_arc_can_span_north():
     assert compute_exposure(Aspect(350, 120), 50) == pytest.approx(0.5)
 
