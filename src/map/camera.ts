@@ -88,7 +88,7 @@ export function getBoundingBox(points: Point[]): [number, number, number, number
 export type ChartView = { center: Position; zoom: number } | { fit: Position[] };
 
 /** The North Atlantic, which has all covered regions on its shores. */
-export const OVERVIEW = { center: { lat: 48, lon: -25 }, zoom: MIN_ZOOM };
+const OVERVIEW = { center: { lat: 48, lon: -25 }, zoom: MIN_ZOOM };
 
 export function createCamera(view: ChartView, size: Size, insets: Insets): Camera {
   const focusPoint = getFocusPoint(size, insets);

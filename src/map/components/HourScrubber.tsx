@@ -1,5 +1,4 @@
 import Slider from "@react-native-community/slider";
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,12 +7,14 @@ import { getLocalDate } from "@/i18n/localTime";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import type { MapTime } from "@/map/hooks/useMapTime";
 import { getServices } from "@/services/services";
+import { openPaywall } from "@/subscription/openPaywall";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { FloatingSurface } from "@/ui/FloatingSurface";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
+import { isDayLocked } from "@/forecast/verdictDays";
 
 interface Props {
   mapTime: MapTime;
@@ -23,13 +24,13 @@ interface Props {
   utcOffsetMinutes: number;
 }
 
-const DAY_COUNTS = { free: 2, pro: 10 };
+const FORECAST_DAY_COUNT = 10;
 
 export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Props) {
   const { t } = useTranslation("map");
   const colors = useColors();
   const { formatDate, formatTime } = useTimeFormatter();
-  const isNextDayLocked = !useIsPro() && mapTime.dayOffset + 1 >= DAY_COUNTS.free;
+  const isNextDayLocked = isDayLocked(mapTime.dayOffset + 1, useIsPro());
   const date = formatDate(getLocalDate(mapTime.time, utcOffsetMinutes), "shortWeekdayDay");
   const hourText = formatTime(hours[hourIndex] ?? mapTime.time, utcOffsetMinutes);
 
@@ -54,8 +55,8 @@ export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Pr
         <IconButton
           icon={isNextDayLocked ? "lock" : "chevron-right"}
           label={t(isNextDayLocked ? "time.nextDayLocked" : "time.nextDay")}
-          disabled={mapTime.dayOffset + 1 >= DAY_COUNTS.pro}
-          onPress={() => (isNextDayLocked ? router.push("/paywall") : mapTime.shiftDay(1))}
+          disabled={mapTime.dayOffset + 1 >= FORECAST_DAY_COUNT}
+          onPress={() => (isNextDayLocked ? openPaywall("forecast") : mapTime.shiftDay(1))}
         />
         <Button
           variant="text"

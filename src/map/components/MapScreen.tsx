@@ -109,7 +109,7 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
         {!hasSheet && (
           <IconButton
             isFloating
-            icon="star-outline"
+            icon="map-marker-star-outline"
             label={t("spots:list.title")}
             onPress={() => router.push("/spots")}
           />

@@ -1,3 +1,4 @@
+import { getLocales } from "expo-localization";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +7,6 @@ import {
   convertScreenToWorld,
   getFocusPoint,
   type Insets,
-  OVERVIEW,
   type Position,
   unprojectPoint,
   type Viewport,
@@ -20,26 +20,39 @@ interface Props {
   initialPosition: Position | null;
   initialZoom?: number;
   insets?: Insets;
-  /** Called after the first layout and after each move, with the position under the pin. */
+  /** Receives the position under the pin after each move, and first `initialPosition` if set. */
   onChange: (position: Position) => void;
 }
 
 const PIN_SIZE = 48;
+const NORTH_AMERICA_VIEW = { center: { lat: 39, lon: -95 }, zoom: 1.8 };
+const EUROPE_VIEW = { center: { lat: 48, lon: 5 }, zoom: 2.5 };
+
+function getContinentView() {
+  const { regionCode } = getLocales()[0];
+  return regionCode === "US" || regionCode === "CA" ? NORTH_AMERICA_VIEW : EUROPE_VIEW;
+}
 
 export function PositionPicker({ initialPosition, initialZoom = 8, insets = {}, onChange }: Props) {
   const { t } = useTranslation("map");
   const chartRef = useRef<ChartHandle>(null);
+  const isLaidOutRef = useRef(false);
   const { top = 0, bottom = 0 } = insets;
 
-  const reportPosition = (viewport: Viewport) =>
-    onChange(unprojectPoint(convertScreenToWorld(getFocusPoint(viewport, insets), viewport)));
+  function reportPosition(viewport: Viewport): void {
+    // The centre of the continent is not a position that the user chose.
+    if (isLaidOutRef.current || initialPosition) {
+      onChange(unprojectPoint(convertScreenToWorld(getFocusPoint(viewport, insets), viewport)));
+    }
+    isLaidOutRef.current = true;
+  }
 
   return (
     <View style={styles.container}>
       <Chart
         ref={chartRef}
         isBaseMapOnly
-        view={initialPosition ? { center: initialPosition, zoom: initialZoom } : OVERVIEW}
+        view={initialPosition ? { center: initialPosition, zoom: initialZoom } : getContinentView()}
         insets={insets}
         onPress={(position) => chartRef.current?.moveTo(position)}
         onViewportChange={reportPosition}

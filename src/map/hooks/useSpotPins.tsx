@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { Position, Viewport } from "@/map/camera";
@@ -10,6 +9,7 @@ import type { SpotReading } from "@/map/spotReadings";
 import type { SpotTile } from "@/map/spotTiles";
 import type { SpotFields } from "@/spots/queries";
 import { formatSpotName } from "@/spots/spotName";
+import { openPaywall } from "@/subscription/openPaywall";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
 interface Options {
@@ -53,7 +53,7 @@ export function useSpotPins(options: Options): ChartPin[] {
     position: group,
     label: t("cluster.locked", { count: group.spotCount }),
     symbol: <LockedSymbol spotCount={group.spotCount} />,
-    onPress: () => router.push("/paywall"),
+    onPress: () => openPaywall("spots"),
   });
 
   const listSummaries = (isLocked: boolean): SpotGroup[] =>
