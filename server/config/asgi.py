@@ -12,7 +12,10 @@ logging.captureWarnings(True)
 
 # Every view is synchronous. Django's ASGI handler would give each request a new thread, without
 # a limit, and would buffer a body of any size before a view can refuse it.
-http_application = WSGIMiddleware(get_wsgi_application(), workers=settings.API_THREAD_COUNT)
+http_application = WSGIMiddleware(
+    get_wsgi_application(),  # type: ignore[arg-type]  # a2wsgi declares its own WSGI types.
+    workers=settings.API_THREAD_COUNT,
+)
 
 # These modules need the app registry that the call above loads.
 from leemark.live_updates.consumers import LiveUpdateConsumer  # noqa: E402
