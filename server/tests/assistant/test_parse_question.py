@@ -12,14 +12,14 @@ from leemark.assistant.parsing.parser import Context, parse_question
 from leemark.assistant.serializers import IntentSerializer
 from tests.areas.factories import AreaFactory
 
-QUESTIONS_PATH = Path(__file__).with_name("questions.csv")
+QUESTION_PATHS = sorted(Path(__file__).parent.glob("questions*.csv"))
 SATURDAY = date(2026, 5, 23)
 
 
 def test_each_language_has_every_slot_right_in_90_percent_of_questions(db):
     call_command("load_areas", stdout=StringIO())
 
-    counts = count_correct(evaluate_file(QUESTIONS_PATH))
+    counts = count_correct([result for path in QUESTION_PATHS for result in evaluate_file(path)])
 
     assert counts.keys() == {"en", "fr", "es", "it", "pt"}
     assert all(correct >= 0.9 * total and total >= 30 for correct, total in counts.values())
@@ -41,6 +41,8 @@ def test_evaluation_names_the_missing_columns(tmp_path):
         ("this weekend", [23, 24]),
         ("next weekend", [30, 31]),
         ("Monday to Wednesday", [25, 26, 27]),
+        ("Friday to Sunday", [29, 30, 31]),
+        ("tomorrow or on Wednesday", [24, 27]),
         ("Tuesday next week", [26]),
         ("Saturday 30th", [30]),
         ("26/5", [26]),
@@ -68,6 +70,16 @@ def test_negated_species_is_excluded(area):
 
 def test_negation_ends_at_a_comma(area):
     assert parse_question("no, by boat", Context("en", area, SATURDAY)).intent.style == "boat"
+
+
+def test_longer_of_two_overlapping_phrases_wins(area):
+    assert parse_question("get out of the wind", Context("en", area, SATURDAY)).intent.is_sheltered
+
+
+def test_unknown_town_is_not_corrected_to_a_species(area):
+    parsed = parse_question("pescar en Albacete", Context("es", area, SATURDAY))
+
+    assert parsed.refusal == "unknown_place"
 
 
 def test_short_word_is_not_corrected_to_a_lure(area):

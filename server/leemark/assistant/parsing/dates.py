@@ -10,6 +10,7 @@ SATURDAY = 5
 MAX_DAY_COUNT = 31
 NUMERIC_DATE_PATTERN = re.compile(r"(\d{1,2})/(\d{1,2})(?:/\d+)?")
 CLOCK_TIME_PATTERN = re.compile(r"(\d{1,2})([:.]\d\d)?")
+TIMES_OF_DAY_BY_MERIDIEM = {"am": TimeOfDay.MORNING, "pm": TimeOfDay.AFTERNOON}
 TIMES_OF_DAY_BY_END_HOUR = {
     4: TimeOfDay.NIGHT,
     7: TimeOfDay.DAWN,
@@ -98,6 +99,14 @@ def read_following_date(terms: list[Term], index: int, today: date) -> list[int]
     return read_number_offsets(terms, index + 1, today) if is_number else []
 
 
+def is_range_end(terms: list[Term], index: int) -> bool:
+    """True for Sunday in "Friday to Sunday", and false in "Friday or on Sunday"."""
+    if any(term.has_tag("between") for term in terms[:index]):
+        return True
+    connector, start = get_term(terms, index - 1), get_term(terms, index - 2)
+    return connector.has_tag("until") or (connector.has_tag("on") and not start.has_tag("and"))
+
+
 def read_dates(
     terms: list[Term], today: date, previous_dates: tuple[date, ...]
 ) -> tuple[date, ...] | None:
@@ -106,10 +115,9 @@ def read_dates(
     offsets: set[int] = set()
     for index in range(len(terms)):
         term_offsets = read_term_offsets(terms, index, today, previous_offset)
-        is_range_end = get_term(terms, index - 1).has_tag("until", "on") or any(
-            term.has_tag("between") for term in terms[:index]
-        )
-        if offsets and term_offsets and is_range_end:
+        if offsets and term_offsets and is_range_end(terms, index):
+            if terms[index].has_tag("weekday") and term_offsets[0] < max(offsets):
+                term_offsets = [term_offsets[0] + 7]
             offsets.update(range(max(offsets), term_offsets[0]))
         offsets.update(term_offsets)
     periods = {term.tags.get("day") for term in terms}
@@ -125,6 +133,9 @@ def read_dates(
 
 
 def read_clock_time(term: Term, following: Term) -> TimeOfDay | None:
+    """Read "6 pm", "18:30" or the "am" of "Sunday am"."""
+    if term.has_tag("weekday", "day"):
+        return TIMES_OF_DAY_BY_MERIDIEM.get(following.tags.get("clock", ""))
     match = CLOCK_TIME_PATTERN.fullmatch(term.tags.get("number", ""))
     if not match or not (following.has_tag("clock") or ":" in match[0]):
         return None

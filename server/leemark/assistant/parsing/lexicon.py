@@ -55,7 +55,11 @@ def pluralize_word(word: str, language: str) -> str:
 def list_inflections(name: str, language: str) -> set[Phrase]:
     words = split_phrase(name)
     plurals = tuple(pluralize_word(word, language) for word in words)
-    return {words, plurals, (*words[:-1], plurals[-1]), (plurals[0], *words[1:])}
+    phrases = {words, plurals, (*words[:-1], plurals[-1]), (plurals[0], *words[1:])}
+    if language == "es":
+        # "ll" and "y" are homophones, but two edits apart.
+        phrases |= {tuple(word.replace("ll", "y") for word in phrase) for phrase in phrases}
+    return phrases
 
 
 def read_vocabulary(language: str) -> dict[Phrase, Tags]:

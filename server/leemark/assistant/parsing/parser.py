@@ -13,6 +13,7 @@ from leemark.assistant.parsing.terms import (
     correct_spelling,
     detect_lexicon,
     get_term,
+    is_unknown_place_name,
     match_terms,
     split_tokens,
 )
@@ -111,23 +112,28 @@ def build_intent(terms: list[Term], place: Place | None, base: Intent, context: 
 
 
 def has_unknown_place(terms: list[Term]) -> bool:
+    return any(is_unknown_place_name(terms, index) for index in range(len(terms)))
+
+
+def has_fishing_word(terms: list[Term]) -> bool:
+    """Next to a sign of another subject, a corrected spelling is not enough."""
+    has_aside = any(term.has_tag("aside") for term in terms)
     return any(
-        not term.tags and term.text.istitle() and get_term(terms, index - 1).has_tag("at")
-        for index, term in enumerate(terms)
+        term.has_tag(*TOPIC_TAGS) and not (has_aside and term.is_corrected) for term in terms
     )
 
 
-def find_refusal(terms: list[Term], place: Place | None, has_slot: bool) -> RefusalCode | None:
-    """Without a fishing word, a question must fill a slot and contain nothing else."""
+def find_refusal(terms: list[Term], place: Place | None, has_request: bool) -> RefusalCode | None:
+    """Without a fishing word or a mark, it needs a slot or "when" or "where", and nothing else."""
     if any(term.has_tag("off_topic") for term in terms):
         return RefusalCode.NOT_UNDERSTOOD
-    if any(term.has_tag(*TOPIC_TAGS) for term in terms):
+    if (place and place.is_mark) or has_fishing_word(terms):
         return RefusalCode.UNKNOWN_PLACE if place is None and has_unknown_place(terms) else None
     has_other_subject = any(not term.tags or term.has_tag("aside") for term in terms)
     asks_for_tide_time = slots.find_tag(terms, "tide") in (TideStage.HIGH, TideStage.LOW)
     if (
         has_other_subject
-        or not has_slot
+        or not has_request
         or (asks_for_tide_time and not has_follow_up_marker(terms))
     ):
         return RefusalCode.NOT_UNDERSTOOD
@@ -137,8 +143,8 @@ def find_refusal(terms: list[Term], place: Place | None, has_slot: bool) -> Refu
 def parse_question(question: str, context: Context) -> ParsedQuestion:
     terms, place = extract_terms(question, context)
     intent = build_intent(terms, place, Intent(), context)
-    has_slot = intent != Intent() or any(term.has_tag("day") for term in terms)
-    refusal = find_refusal(terms, place, has_slot)
+    has_request = intent != Intent() or any(term.has_tag("day", "question") for term in terms)
+    refusal = find_refusal(terms, place, has_request)
     if context.previous_intent and not refusal and is_follow_up(terms, intent):
         intent = build_intent(terms, place, context.previous_intent, context)
     unknown_words = list(dict.fromkeys(term.text for term in terms if not term.tags))

@@ -17,6 +17,7 @@ from leemark.core.geometry import compute_distance_km
 MAX_NAME_TERM_COUNT = 6
 MIN_NAME_LENGTH = 3
 MIN_MISSPELLED_NAME_LENGTH = 6
+MIN_BARE_MISSPELLED_NAME_LENGTH = 8
 MAX_TOWN_LOOKUP_COUNT = 3
 REGIONAL_DISTANCE_KM = 400
 MIN_CITY_POPULATION = 100_000
@@ -127,8 +128,12 @@ def find_exact_place(terms: list[Term], marks: list[Place], home: Area) -> Place
     return None
 
 
+def is_long_word(span: Span) -> bool:
+    return span.stop - span.start == 1 and len(span.key) >= MIN_BARE_MISSPELLED_NAME_LENGTH
+
+
 def find_misspelled_place(terms: list[Term], marks: list[Place], home: Area) -> PlaceMatch | None:
-    """A town must follow a preposition, and only the first few such spans are looked up."""
+    """A town must follow a preposition or be one long word. Only the first few are looked up."""
     spans = [
         span
         for span in list_spans(terms)
@@ -139,7 +144,9 @@ def find_misspelled_place(terms: list[Term], marks: list[Place], home: Area) -> 
         if key := find_nearest_spelling(span.key, list(mark_index)):
             return PlaceMatch(mark_index[key], span.start, span.stop)
     town_spans = [
-        span for span in spans if span.follows_preposition and not terms[span.stop - 1].tags
+        span
+        for span in spans
+        if not terms[span.stop - 1].tags and (span.follows_preposition or is_long_word(span))
     ]
     for span in town_spans[:MAX_TOWN_LOOKUP_COUNT]:
         key = find_nearest_spelling(span.key, list(town_index))

@@ -13,7 +13,7 @@ from leemark.species.catalogue import find_occurrence, get_species_catalogue
 NEARBY_DISTANCE_KM = 10
 MAX_DISTANCE_KM = 200
 CLOSER_DISTANCE_FACTOR = 0.9
-MAX_NEGATION_GAP = 3
+MAX_NEGATION_GAP = 4
 DECIMAL_PATTERN = re.compile(r"\d+([.,]\d+)?")
 NEGATABLE_TAGS = ("species", "style", "bait_kind", "bait", "technique", "day", "weekday", "time")
 FUNCTION_TAGS = ("filler", "at", "on", "with", "until")

@@ -8,7 +8,7 @@ from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
 
 from leemark.areas.search_text import normalize_name
-from leemark.assistant.parsing.lexicon import TOKEN_PATTERN, Lexicon, Tags, get_lexicon
+from leemark.assistant.parsing.lexicon import TOKEN_PATTERN, Lexicon, Phrase, Tags, get_lexicon
 
 MAX_PHRASE_WORD_COUNT = 6
 MIN_CORRECTED_LENGTH = 4
@@ -36,6 +36,10 @@ class Term:
     def text(self) -> str:
         return " ".join(token.text for token in self.tokens)
 
+    @property
+    def is_corrected(self) -> bool:
+        return any(token.word != normalize_word(token.text) for token in self.tokens)
+
     def has_tag(self, *names: str) -> bool:
         return not self.tags.keys().isdisjoint(names)
 
@@ -48,32 +52,52 @@ def get_term(terms: list[Term], index: int) -> Term:
     return terms[index] if 0 <= index < len(terms) else EMPTY_TERM
 
 
+def normalize_word(text: str) -> str:
+    return text if text[0].isdecimal() else normalize_name(text)
+
+
 def split_tokens(question: str) -> list[Token]:
     text = unicodedata.normalize("NFC", question)
     return [
         Token(
             text=match[0],
-            word=match[0] if match[0][0].isdecimal() else normalize_name(match[0]),
+            word=normalize_word(match[0]),
             ends_clause=text.startswith(CLAUSE_SEPARATORS, match.end()),
         )
         for match in TOKEN_PATTERN.finditer(text)
     ]
 
 
+def find_phrase_stop(words: Phrase, start: int, lexicon: Lexicon) -> int:
+    """Return the end of the longest known phrase at `start`, or `start + 1` without one."""
+    stops = range(min(start + MAX_PHRASE_WORD_COUNT, len(words)), start, -1)
+    return next((stop for stop in stops if words[start:stop] in lexicon.tags), start + 1)
+
+
 def match_terms(tokens: list[Token], lexicon: Lexicon) -> list[Term]:
-    """Take the longest known phrase at each position."""
+    """Of two overlapping phrases the longer wins: "out of the wind" over "get out"."""
     words = tuple(token.word for token in tokens)
+    stops = [find_phrase_stop(words, start, lexicon) for start in range(len(words))]
     terms: list[Term] = []
     start = 0
     while start < len(tokens):
-        ends = range(min(start + MAX_PHRASE_WORD_COUNT, len(tokens)), start, -1)
-        end = next((end for end in ends if words[start:end] in lexicon.tags), start + 1)
+        stop = stops[start]
+        for index in range(start + 1, stop):
+            if stops[index] - index > stop - start:
+                stop = find_phrase_stop(words[:index], start, lexicon)
+                break
         default_tags = {"number": words[start]} if words[start][:1].isdecimal() else {}
         terms.append(
-            Term(tuple(tokens[start:end]), lexicon.tags.get(words[start:end], default_tags))
+            Term(tuple(tokens[start:stop]), lexicon.tags.get(words[start:stop], default_tags))
         )
-        start = end
+        start = stop
     return terms
+
+
+def is_unknown_place_name(terms: list[Term], index: int) -> bool:
+    """True for an unknown, capitalized word after a preposition of place."""
+    term = terms[index]
+    return not term.tags and term.text.istitle() and get_term(terms, index - 1).has_tag("at")
 
 
 def detect_lexicon(tokens: list[Token], preferred_language: str) -> Lexicon:
@@ -113,9 +137,9 @@ def find_nearest_spelling(word: str, spellings: list[str]) -> str | None:
 def correct_spelling(terms: list[Term], lexicon: Lexicon) -> list[Term]:
     tokens = [
         token
-        if term.tags
+        if term.tags or is_unknown_place_name(terms, index)
         else replace(token, word=find_nearest_spelling(token.word, lexicon.spellings) or token.word)
-        for term in terms
+        for index, term in enumerate(terms)
         for token in term.tokens
     ]
     return match_terms(tokens, lexicon)
