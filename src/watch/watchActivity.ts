@@ -1,11 +1,11 @@
 /** What the watch displays of the running activities. targets/watch/Models.swift decodes it. */
 import i18next from "i18next";
 
+import type { TravelMode } from "@/api/generated";
 import { countFish } from "@/catches/fishCount";
 import { computeCourse, formatBearing } from "@/guidance/course";
 import { GPS_LOST_MS, type PositionLock } from "@/guidance/drift";
 import type { Destination } from "@/guidance/navigationState";
-import type { TravelMode } from "@/api/generated";
 import { MAX_FIX_AGE_MS } from "@/location/locationFeed";
 import type { LocationFix } from "@/services/location";
 import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
@@ -41,13 +41,13 @@ function getTexts() {
 
 function describeSession({ session, catches }: Recording, currentTime: number) {
   const fishingMs = computeFishingMs(session, currentTime);
-  const paused = isPaused(session);
+  const isSessionPaused = isPaused(session);
   return {
     id: session.id,
-    label: i18next.t(paused ? "sessions:readings.paused" : "sessions:readings.fishing"),
+    label: i18next.t(isSessionPaused ? "sessions:readings.paused" : "sessions:readings.fishing"),
     // The watch counts up from `timerStart` by itself, so neither value changes with time.
-    timerStart: paused ? null : currentTime - fishingMs,
-    pausedElapsedMs: paused ? fishingMs : null,
+    timerStart: isSessionPaused ? null : currentTime - fishingMs,
+    pausedElapsedMs: isSessionPaused ? fishingMs : null,
     fishCount: countFish(catches),
   };
 }

@@ -17,7 +17,7 @@ import {
 import { describeHeadline, type Formatters, formatWindow } from "@/forecast/verdictText";
 import { capitalizeText } from "@/i18n/timeFormatter";
 import { findDayAt, getDayRange, getUtcOffsetAt, selectEventsInRange } from "@/tides/tableLookup";
-import { buildEntryCurve } from "@/widgets/entryCurve";
+import { createCurveBuilder, type CurveBuilder } from "@/widgets/entryCurve";
 import type { EntryTide, EntryTone, TimelineEntry } from "@/widgets/timelineEntry";
 
 /** The cached data of the home area. */
@@ -35,7 +35,7 @@ export interface TimelineFormatters extends Formatters {
 type Status = "noArea" | "noForecast" | "outOfDate" | "sample";
 type EntryContent = Omit<TimelineEntry, "time" | "accessibilityLabel">;
 
-export const TIMELINE_DURATION_MS = 36 * millisecondsInHour;
+const TIMELINE_DURATION_MS = 36 * millisecondsInHour;
 const APP_URL = "leemark://";
 
 function describeStatus(status: Status, heading: string, { widgetT }: TimelineFormatters) {
@@ -66,8 +66,8 @@ function describeCaveat(verdict: Verdict, { t, widgetT }: TimelineFormatters) {
 }
 
 function listNextTides(table: TideTable, time: number, formatters: TimelineFormatters) {
-  const nextDay = { start: time + 1, end: time + 2 * millisecondsInDay };
-  const extremes = selectEventsInRange(table.extremes, nextDay);
+  const searchRange = { start: time + 1, end: time + 2 * millisecondsInDay };
+  const extremes = selectEventsInRange(table.extremes, searchRange);
   return extremes
     .filter((extreme) => extreme === extremes.find(({ type }) => type === extreme.type))
     .map(({ type, time: instant, heightM }): EntryTide => ({
@@ -90,13 +90,14 @@ function describeInstant(
   { areaName, verdictList, forecast, table }: TimelineSource,
   time: number,
   formatters: TimelineFormatters,
+  buildCurve: CurveBuilder,
 ): EntryContent {
   const { t, widgetT } = formatters;
   const lead = findLeadVerdict(verdictList, time);
   const tides = table ? listNextTides(table, time, formatters) : [];
   if (typeof lead === "string") {
     const today = table && findDayAt(table, time);
-    const curve = today && buildEntryCurve(table, getDayRange(today), null, time);
+    const curve = today && buildCurve(getDayRange(today), null, time);
     return { ...describeStatus(lead, areaName, formatters), tides, curve };
   }
 
@@ -117,10 +118,10 @@ function describeInstant(
       formatWindow(lead, formatters.time) ??
       (lead.result === "no" ? describeHeadline(lead, formatters) : widgetT("noWindow")),
     caveat: describeCaveat(lead, formatters),
-    age: runTime ? formatters.time.formatAge(runTime, time) : undefined,
+    age: runTime ? widgetT("age", { age: formatters.time.formatAge(runTime, time) }) : undefined,
     wind: forecast && describeWind(forecast, time, formatters),
     tides,
-    curve: table && buildEntryCurve(table, day, getWindowRange(lead), time),
+    curve: buildCurve(day, getWindowRange(lead), time),
   };
 }
 
@@ -160,9 +161,10 @@ export function buildTimeline(
 ): TimelineEntry[] {
   if (!source) return [createEntry(currentTime, describeStatus("noArea", "Leemark", formatters))];
   const end = currentTime + TIMELINE_DURATION_MS;
+  const buildCurve = createCurveBuilder(source.table);
   return [
     ...listEntryTimes(source, currentTime, end).map((time) =>
-      createEntry(time, describeInstant(source, time, formatters)),
+      createEntry(time, describeInstant(source, time, formatters, buildCurve)),
     ),
     createEntry(end, describeStatus("outOfDate", source.areaName, formatters)),
   ];

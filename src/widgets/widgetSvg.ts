@@ -20,6 +20,7 @@ export interface CurveBand {
   bottom: number;
 }
 
+const GLOW_RADIUS = 32;
 const TONE_SYMBOL_PATHS: Record<EntryTone, string> = {
   success: "M7 12.5l3.4 3.4L17 9",
   warning: "M7 12h10",
@@ -47,7 +48,7 @@ function drawCurve(curve: EntryCurve, size: WidgetSize, band: CurveBand, colors:
   const { points, windowPoints, currentPoint } = curve;
   const center = currentPoint && `cx="${getX(currentPoint)}" cy="${getY(currentPoint)}"`;
   return [
-    center && `<circle ${center} r="${size.height * 0.4}" fill="url(#glow)"/>`,
+    center && `<circle ${center} r="${GLOW_RADIUS}" fill="url(#glow)"/>`,
     `<path d="${createAreaPath(points, size.height)}" fill="url(#water)"/>`,
     `<path d="${createLinePath(points)}" fill="none" stroke="${colors.textMuted}" stroke-width="1.5"/>`,
     windowPoints.length > 0 &&

@@ -20,7 +20,7 @@ test("the small widget has the verdict, the window and the next tide", () => {
     "Go",
     "06:30–09:00",
     expect.stringMatching(/^(High|Low) \d\d:\d\d$/),
-    "3 hours ago",
+    "Forecast · 3 hours ago",
   ]);
 });
 

@@ -25,7 +25,7 @@ test("the first entry has today's verdict, window, wind, age and link", () => {
     title: "Go",
     detail: "06:30–09:00",
     wind: { value: "9\u00A0kn SW" },
-    age: "3 hours ago",
+    age: "Forecast · 3 hours ago",
     url: "leemark://day/2027-05-17",
   });
 });
