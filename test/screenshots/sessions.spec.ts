@@ -2,6 +2,9 @@ import type { AppDriver } from "../e2e/AppDriver";
 import { test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
 
+// Other specifications store strong winds for the Solent on the same server.
+const SWANAGE = { lat: 50.6085, lon: -1.952 };
+
 const pressButton = (app: AppDriver, key: string) =>
   app.getButton(app.translate(key)).last().click();
 const waitForText = (app: AppDriver, key: string) =>
@@ -10,21 +13,22 @@ const configureLocation = (app: AppDriver, values: object) =>
   app.page.evaluate(`void Object.assign(leemark.services.location, ${JSON.stringify(values)})`);
 
 test("planning and recording", async ({ app }) => {
-  await app.signIn();
+  await app.callApi("POST", "/dev/weather", { ...SWANAGE, radiusKm: 10 });
+  await app.signIn({ tier: "pro", ...SWANAGE });
   await app.setTime("2027-05-17T04:30:00Z");
   await app.openRoute("/sessions/recording");
   await waitForText(app, "sessions:idle.title");
   await captureScreen(app, "session-idle");
   await pressButton(app, "common:actions.close");
 
-  await app.openRoute("/sessions/plan?spotName=Eastney&lat=50.7785&lon=-1.0877");
+  await app.openRoute(`/sessions/plan?spotName=Peveril&lat=${SWANAGE.lat}&lon=${SWANAGE.lon}`);
   await app
     .getText(app.translate("sessions:plan.bestWindow", { times: "" }))
     .last()
     .waitFor();
   await captureScreen(app, "session-plan-new");
   await pressButton(app, "sessions:plan.save");
-  await app.getButton(/Eastney/).click();
+  await app.getButton(/Peveril/).click();
   await waitForText(app, "sessions:plan.startNow");
   await captureScreen(app, "session-plan-saved");
 
@@ -37,7 +41,7 @@ test("planning and recording", async ({ app }) => {
   await pressButton(app, "sessions:track.allowAlways");
   for (const step of [1, 2, 3, 4, 5, 6]) {
     await app.advanceClock(4 * 60_000);
-    await app.moveTo(50.7785 + (step % 3) * 0.0002, -1.0877 + step * 0.0008);
+    await app.moveTo(SWANAGE.lat + (step % 3) * 0.0002, SWANAGE.lon + step * 0.0008);
     await app.page.waitForTimeout(300);
     if (step % 2 === 0) continue;
     await app.page.evaluate(`(({ notifications }) => notifications.pressAction(

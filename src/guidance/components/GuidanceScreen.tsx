@@ -58,12 +58,12 @@ export function GuidanceScreen({ destination }: { destination: Destination | nul
         <GuidanceChart position={fix} destination={destination} />
       )}
       {destination && <CourseReadings course={course} mode={mode} />}
-      <DriftRadiusCard />
       {destination && (
         <Text variant="caption" color="textMuted" align="center">
           {t("disclaimer")}
         </Text>
       )}
+      <DriftRadiusCard />
     </Screen>
   );
 }
