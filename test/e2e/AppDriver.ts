@@ -9,6 +9,16 @@ declare const leemark: any;
 
 export const SOUTHSEA = { lat: 50.7785, lon: -1.0877 };
 
+/** expo-localization reads `hourCycle` from a formatter without an hour field, which omits it. */
+function reportHourCycle() {
+  const { prototype } = Intl.DateTimeFormat;
+  const { resolvedOptions } = prototype;
+  const { hourCycle } = Intl.DateTimeFormat(undefined, { hour: "numeric" }).resolvedOptions();
+  prototype.resolvedOptions = function () {
+    return { hourCycle, ...resolvedOptions.call(this) };
+  };
+}
+
 /** Drives one phone: a page with the dev entry point, whose actions are in dev/devActions.ts. */
 export class AppDriver {
   pageErrors: Error[] = [];
@@ -26,10 +36,7 @@ export class AppDriver {
   /** Opens a fresh installation. */
   async launch() {
     await this.page.addInitScript((url) => localStorage.setItem("apiUrl", url), API_URL);
-    // Chromium leaves `hourCycle` undefined, which expo-localization reports as an unknown setting.
-    await this.page.addInitScript(`Object.defineProperty(Intl.Locale.prototype, "hourCycle", {
-      get() { return this.region === "US" ? "h12" : "h23"; },
-    })`);
+    await this.page.addInitScript(reportHourCycle);
     // A development server's hot reloads would restart the app during a test.
     await this.page.routeWebSocket(/\/(hot|message)$/, () => {});
     await this.page.goto("/");
