@@ -5,7 +5,7 @@ import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
 
 import type { SqliteConnection, SqlValue } from "@/services/sqlite";
 
-export interface WriteContext {
+interface WriteContext {
   createUuid(): string;
   /** Milliseconds since the Unix epoch. */
   getTime(): number;

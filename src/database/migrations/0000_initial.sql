@@ -23,6 +23,7 @@ CREATE TABLE `catches` (
 );
 --> statement-breakpoint
 CREATE INDEX `catches_by_time` ON `catches` (`time`);--> statement-breakpoint
+CREATE INDEX `drafts_by_time` ON `catches` (`time`) WHERE is_draft = 1;--> statement-breakpoint
 CREATE INDEX `catches_by_session` ON `catches` (`session_id`,`time`);--> statement-breakpoint
 CREATE INDEX `catches_by_species` ON `catches` (`species`,`time`);--> statement-breakpoint
 CREATE INDEX `catches_by_length` ON `catches` (`length_cm`);--> statement-breakpoint
@@ -91,6 +92,7 @@ CREATE TABLE `saved_spots` (
 	`version` integer DEFAULT 0 NOT NULL,
 	`spot_id` text NOT NULL,
 	`name` text NOT NULL,
+	`name_parts` text,
 	`lat` real NOT NULL,
 	`lon` real NOT NULL,
 	`type` text NOT NULL,
@@ -144,4 +146,12 @@ CREATE TABLE `height_markers` (
 	`datum` text NOT NULL,
 	`margin_minutes` integer DEFAULT 30 NOT NULL,
 	`is_alarm_on` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tide_tables` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`area_id` text NOT NULL,
+	`station_id` text NOT NULL,
+	`is_default_station` integer DEFAULT false NOT NULL,
+	`body` text NOT NULL
 );

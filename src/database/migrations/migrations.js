@@ -2,17 +2,11 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
-import m0001 from './0001_mysterious_annihilus.sql';
-import m0002 from './0002_greedy_dark_beast.sql';
-import m0003 from './0003_fat_magneto.sql';
 
   export default {
     journal,
     migrations: {
-      m0000,
-m0001,
-m0002,
-m0003
+      m0000
     }
   }
   

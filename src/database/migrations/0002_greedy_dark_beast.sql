@@ -1,1 +1,0 @@
-ALTER TABLE `saved_spots` ADD `name_parts` text;

@@ -1,1 +1,0 @@
-CREATE INDEX `drafts_by_time` ON `catches` (`time`) WHERE is_draft = 1;
