@@ -25,7 +25,7 @@ const CONDITIONS_TOLERANCE_MS = 90 * millisecondsInMinute;
 
 const getCurrentTime = () => getServices().clock.getTime();
 
-export function findCachedConditions(areaId: string | null, time: string) {
+function findCachedConditions(areaId: string | null, time: string) {
   return areaId ? findCachedConditionHour(areaId, Date.parse(time)) : null;
 }
 
@@ -53,14 +53,14 @@ export async function buildCatch(
     utcOffsetMinutes: session?.utcOffsetMinutes ?? getDeviceUtcOffsetMinutes(time),
     lat: null,
     lon: null,
-    // The server needs a position to choose the area.
-    ...(!areaId && sessionPosition),
     areaId,
     conditions: findCachedConditions(areaId, time),
     notes: "",
     photoId: null,
     isPhotoUploaded: false,
     ...input,
+    // The server needs a position to choose the area.
+    ...(!areaId && !getPosition(input) && sessionPosition),
     id: input.id ?? randomUUID(),
     time,
     sessionId: session?.id ?? null,

@@ -15,7 +15,7 @@ export interface Measurements {
   weightKg: number | null;
 }
 
-export type MeasurementError = "notANumber" | "outOfRange";
+type MeasurementError = "notANumber" | "outOfRange";
 type ParsedMeasurement = { value: number | null; error: MeasurementError | null };
 
 export const MEASUREMENT_RANGES = {

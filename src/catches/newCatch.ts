@@ -6,7 +6,7 @@ import type { Reader } from "@/database/Database";
 import type { Photo } from "@/services/camera";
 import { getServices } from "@/services/services";
 
-export interface NewCatchOptions {
+interface NewCatchOptions {
   /** The past trip to add the catch to. */
   sessionId?: string;
   /** The catch whose species and tackle are repeated. */
@@ -36,7 +36,8 @@ export async function buildUnsavedCatch(
 ): Promise<CatchValues> {
   const time = await chooseTime(reader, sessionId ?? null, null);
   const repeated = repeatId ? await findCatch(reader, repeatId) : null;
-  const record = await buildCatch(reader, { sessionId, time });
+  // The session's position would prevent `createCatch` from attaching the device's.
+  const record = { ...(await buildCatch(reader, { sessionId, time })), lat: null, lon: null };
   if (!repeated) return record;
   const { species, bait, technique, released } = repeated;
   return { ...record, species, bait, technique, released };

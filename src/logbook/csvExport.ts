@@ -3,7 +3,7 @@ import { unparse } from "papaparse";
 import type { Language } from "@/i18n/language";
 import { type Instant, shiftToLocalTime } from "@/i18n/localTime";
 import { computeFishingMs } from "@/sessions/fishingTime";
-import { findSpecies } from "@/species/catalogue";
+import { findSpecies, findTackle, type TackleKind } from "@/species/catalogue";
 import type { Row } from "@/sync/syncedTables";
 
 export interface ExportedTrip {
@@ -15,14 +15,18 @@ type TripCatch = Row<"catches"> | undefined;
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = "\uFEFF";
-// The library's own pattern does not match a cell with a line break.
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+// The library's own pattern does not match a cell with a line break, and matches "-4,77".
+const FORMULA_PATTERN = /^(?!-\d+,\d+$)\s*[=+\-@]|^[\t\r]/;
 
 function formatLocalTime(instant: Instant | null | undefined, utcOffsetMinutes: number) {
   return (
     instant &&
     shiftToLocalTime(instant, utcOffsetMinutes).toISOString().slice(0, 19).replace("T", " ")
   );
+}
+
+function findTackleName(kind: TackleKind, id: string | null | undefined, language: Language) {
+  return findTackle(kind, id ?? "")?.names[language] ?? id;
 }
 
 function buildRow(session: Row<"sessions">, record: TripCatch, language: Language) {
@@ -46,8 +50,8 @@ function buildRow(session: Row<"sessions">, record: TripCatch, language: Languag
     length_cm: record?.lengthCm,
     weight_kg: record?.weightKg,
     released: record?.released,
-    bait: record?.bait,
-    technique: record?.technique,
+    bait: findTackleName("baits", record?.bait, language),
+    technique: findTackleName("techniques", record?.technique, language),
     latitude: (record ?? session).lat,
     longitude: (record ?? session).lon,
     tide_stage: conditions?.tideStage,
@@ -63,12 +67,27 @@ function buildRow(session: Row<"sessions">, record: TripCatch, language: Languag
   };
 }
 
-/** One row for each catch, and one for each trip without a catch. */
-export function buildCsv(trips: ExportedTrip[], language: Language): string {
+function formatDecimalCommas(row: object) {
+  const formatCell = (value: unknown) =>
+    typeof value === "number" && !Number.isInteger(value) ? String(value).replace(".", ",") : value;
+  return Object.fromEntries(Object.entries(row).map(([name, value]) => [name, formatCell(value)]));
+}
+
+/**
+ * One row for each catch, and one for each trip without a catch. Where `decimalSeparator` is a
+ * comma, spreadsheets expect semicolons between cells.
+ */
+export function buildCsv(
+  trips: ExportedTrip[],
+  language: Language,
+  decimalSeparator: string | null,
+): string {
   const rows = trips.flatMap(({ session, catches }) =>
     (catches.length > 0 ? catches : [undefined]).map((record) =>
       buildRow(session, record, language),
     ),
   );
-  return BYTE_ORDER_MARK + unparse(rows, { escapeFormulae: FORMULA_PATTERN });
+  const hasDecimalComma = decimalSeparator === ",";
+  const options = { delimiter: hasDecimalComma ? ";" : ",", escapeFormulae: FORMULA_PATTERN };
+  return BYTE_ORDER_MARK + unparse(hasDecimalComma ? rows.map(formatDecimalCommas) : rows, options);
 }

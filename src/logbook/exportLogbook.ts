@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { and, eq } from "drizzle-orm";
+import { getLocales } from "expo-localization";
 
 import { IS_CONFIRMED } from "@/catches/queries";
 import { catches } from "@/catches/tables";
@@ -51,11 +52,14 @@ export async function exportLogbook(format: ExportFormat, sessionId?: string): P
   const trips = await readDatabase((reader) => selectExportedTrips(reader, sessionId));
   if (trips.length === 0) return false;
   const { language } = languageState;
+  const [{ decimalSeparator }] = getLocales();
   await getServices().sharing.shareFile({
     name: `leemark-${sessionId ? getTripDate(trips[0].session) : "logbook"}.${format}`,
     mimeType: MIME_TYPES[format],
     content:
-      format === "csv" ? buildCsv(trips, language) : buildGpx(await addTracks(trips), language),
+      format === "csv"
+        ? buildCsv(trips, language, decimalSeparator)
+        : buildGpx(await addTracks(trips), language),
   });
   return true;
 }

@@ -22,9 +22,10 @@ export class RetryingTask {
 
   /** Resolves when a run that started after this call has ended. It never rejects. */
   runNow(): Promise<void> {
+    if (this.signal.aborted) return this.waitUntilIdle();
     this.cancelTimer();
     this.isRequested = true;
-    this.currentRun ??= this.runWhileRequested().finally(() => (this.currentRun = undefined));
+    this.currentRun ??= this.runWhileRequested();
     return this.currentRun;
   }
 
@@ -49,5 +50,7 @@ export class RetryingTask {
         if (!this.isRequested) this.schedule(computeBackoffMs(this.failureCount));
       }
     }
+    // In the same tick as the last check of `isRequested`, so that no request is lost.
+    this.currentRun = undefined;
   }
 }

@@ -1,3 +1,4 @@
+import { group } from "d3-array";
 import { inArray, isNull } from "drizzle-orm";
 
 import type { Reader, Transaction } from "@/database/Database";
@@ -60,11 +61,5 @@ export function getChangedFields(changes: OutboxEntry[]): Set<string> {
 }
 
 export function groupByRecord(changes: OutboxEntry[]): Map<string, OutboxEntry[]> {
-  const groups = new Map<string, OutboxEntry[]>();
-  for (const change of changes) {
-    const group = groups.get(change.recordId) ?? [];
-    group.push(change);
-    groups.set(change.recordId, group);
-  }
-  return groups;
+  return group(changes, (change) => change.recordId);
 }

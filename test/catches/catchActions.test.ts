@@ -1,3 +1,5 @@
+import { waitFor } from "@testing-library/react-native";
+
 import { httpClient } from "@/api/httpClient";
 import { createCatch, deleteCatch, saveCatch } from "@/catches/catchActions";
 import { buildUnsavedCatch, createDraft } from "@/catches/newCatch";
@@ -130,5 +132,31 @@ describe("an uploaded catch with a photo", () => {
     await photos.uploadPhotos({});
 
     expect(await readCatch(id)).toMatchObject({ species: BASS, syncState: "rejected" });
+  });
+});
+
+describe("a catch without a photo, in a session whose area is pending", () => {
+  async function saveManualCatch() {
+    const start = "2026-05-20T11:00:00.000Z";
+    await storeTrip({ status: "recording", start, end: null, areaId: null, lat: 48.3, lon: -4.7 });
+    const record = await readDatabase((reader) => buildUnsavedCatch(reader, {}));
+    await saveCatch(record, { species: BASS, isDraft: false });
+    const [{ id }] = await readDatabase((reader) => reader.select().from(catches));
+    return id;
+  }
+
+  test("gets the position of the device", async () => {
+    services.location.permission.state = "granted";
+    services.location.moveTo(48.31, -4.71);
+
+    const id = await saveManualCatch();
+
+    await waitFor(async () => expect(await readCatch(id)).toMatchObject({ lat: 48.31 }));
+  });
+
+  test("gets the position of the session without a fix", async () => {
+    const id = await saveManualCatch();
+
+    expect(await readCatch(id)).toMatchObject({ lat: 48.3, lon: -4.7 });
   });
 });

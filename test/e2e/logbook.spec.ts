@@ -81,7 +81,7 @@ test("a past trip is added, exported and deleted", async ({ app }) => {
   await app.getButton("Save catch").click();
   await expect(app.getButton(/Atlantic mackerel/)).toBeVisible();
 
-  await app.openRoute("/settings");
+  await app.openRoute("/logbook/export");
   const downloadPromise = app.page.waitForEvent("download");
   await app.getButton(/Spreadsheet/).click();
   const csv = await readFile(await (await downloadPromise).path(), "utf8");

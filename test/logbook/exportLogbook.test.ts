@@ -2,6 +2,7 @@ import { XMLParser } from "fast-xml-parser";
 import { parse } from "papaparse";
 
 import { writeDatabase } from "@/database/accountStorage";
+import { buildCsv } from "@/logbook/csvExport";
 import { exportLogbook } from "@/logbook/exportLogbook";
 import { appendTrackPoints } from "@/sync/tracks";
 import { services } from "@/test/environment";
@@ -53,6 +54,23 @@ test("CSV keeps separators, quotes and line breaks in a cell", async () => {
   await storeTrip({}, [{ notes }]);
 
   expect(await exportCsvRows()).toMatchObject([{ catch_notes: notes }]);
+});
+
+test("CSV has semicolons and decimal commas for a French spreadsheet", async () => {
+  const { catches, ...session } = await storeTrip({}, [
+    { weightKg: 3.5, lat: 48.33, lon: -4.77, technique: "bottom-fishing", notes: "-1,5+A1" },
+  ]);
+
+  const content = buildCsv([{ session, catches }], "fr", ",");
+
+  expect(parse(content, { header: true, delimiter: ";" }).data).toMatchObject([
+    {
+      weight_kg: "3,5",
+      longitude: "-4,77",
+      technique: "Pêche à la calée",
+      catch_notes: "'-1,5+A1",
+    },
+  ]);
 });
 
 test("GPX has the waypoints and the track of the requested trip", async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from "expo-router/testing-library";
 
 import { findCatch } from "@/catches/queries";
 import { readDatabase, writeDatabase } from "@/database/accountStorage";
+import { selectTotals } from "@/logbook/queries";
 import { conflicts } from "@/sync/tables";
 import { buildArea } from "@/test/account/factories";
 import { api, services } from "@/test/environment";
@@ -30,6 +31,22 @@ test("with the camera denied, the last catch can be repeated in the form", async
 
   expect(await screen.findByText("Save as released")).toBeOnTheScreen();
   expect(screen.getByText(/The camera is off/)).toBeOnTheScreen();
+});
+
+test("without a photo no species is preselected, and a quantity can be typed", async () => {
+  services.camera.permission.answer = "denied";
+  services.clock.setTime("2026-07-16T12:00:00Z");
+  await storeTrip({}, Array(10).fill({}));
+  await renderApp("/catches/new");
+  const speciesChip = await screen.findByText("European bass");
+  expect(screen.getByRole("button", { name: "Save catch" })).toBeDisabled();
+
+  fireEvent.press(speciesChip);
+  fireEvent.changeText(screen.getByLabelText("How many"), "12");
+  fireEvent.press(screen.getByText("Save catch"));
+
+  await screen.findByText("Catch saved");
+  expect(await readDatabase((reader) => selectTotals(reader, {}))).toMatchObject({ fishCount: 22 });
 });
 
 test("the bag counts a Los Angeles day across sessions and preselects Released", async () => {

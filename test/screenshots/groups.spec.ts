@@ -71,4 +71,12 @@ test("groups, sharing and trophies", async ({ app }) => {
   await captureWithText("share-offline", translate("share.offline"));
   await app.getButton(translate("share.submit")).click();
   await captureWithText("feed-offline", translate("share.queued"));
+  await app.openRoute(`/catches/${catchId}`);
+  await app.getText(translate("share.queued")).waitFor({ state: "hidden" });
+  await captureWithText("shared-catch", app.translate("groups:share.summary", { names: "" }));
+  await goBack();
+
+  await app.setAirplaneMode(false);
+  await app.openRoute(`/groups/${crypto.randomUUID()}`);
+  await captureWithText("gone", translate("gone.title"));
 });

@@ -66,12 +66,44 @@ test("Logbook", async ({ app }) => {
   await pressButton(app, "common:actions.back");
   await pressButton(app, "logbook:views.catches");
   await captureScreen(app, "logbook-catches");
+  await pressButton(app, "logbook:filters.species");
+  await captureScreen(app, "logbook-filter");
+  await pressButton(app, "common:actions.close");
 
   await pressButton(app, "logbook:bests.title");
   await captureScreen(app, "logbook-bests");
   await app.getButton(/\d/).first().click();
   await app.getText(app.translate("catches:delete.action")).waitFor();
   await captureBothEnds(app, "logbook-catch");
+});
+
+test("offline entries", async ({ app }) => {
+  await app.signIn();
+  await app.openRoute("/logbook/bests");
+  await app.getText(app.translate("logbook:bests.emptyTitle")).waitFor();
+  await captureScreen(app, "logbook-bests-empty");
+  await pressButton(app, "common:actions.back");
+  await app.openRoute("/logbook/export");
+  await captureScreen(app, "logbook-export");
+  await pressButton(app, "common:actions.back");
+
+  await app.setAirplaneMode(true);
+  await app.advanceClock(4 * 24 * 3600_000);
+  await app.openRoute("/logbook");
+  await pressButton(app, "logbook:add.pastTrip");
+  await captureScreen(app, "logbook-past-trip");
+  await pressButton(app, "common:actions.save");
+  await app.getText(app.translate("logbook:conditions.pending.title")).waitFor();
+  await captureScreen(app, "logbook-trip-pending");
+  await pressButton(app, "common:actions.back");
+
+  await app.openRoute("/catches/new");
+  await takePhoto(app);
+  await app.getText(app.translate("catches:species.question")).waitFor();
+  await captureScreen(app, "catch-draft");
+  await pressButton(app, "common:actions.close");
+  await app.getText(app.translate("logbook:sections.drafts")).waitFor();
+  await captureScreen(app, "logbook-offline");
 });
 
 test("a conflict", async ({ app }) => {

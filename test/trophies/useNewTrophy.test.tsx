@@ -10,11 +10,11 @@ const earnedAt = "2026-05-16T07:10:00Z";
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-async function renderNewTrophy() {
+async function renderNewTrophy(isDeferred = false) {
   const wrapper = ({ children }: { children: ReactNode }) => (
     <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
   );
-  const hook = renderHook(useNewTrophy, { wrapper });
+  const hook = renderHook(useNewTrophy, { wrapper, initialProps: isDeferred });
   await advanceTime(0);
   return hook;
 }
@@ -55,4 +55,14 @@ test("a celebration is not repeated while the server's flag is stale", async () 
   firstRender.unmount();
 
   expect((await renderNewTrophy()).result.current).toBe("bigFish");
+});
+
+test("a deferred trophy is celebrated when the deferral ends", async () => {
+  const { result, rerender } = await renderNewTrophy(true);
+  await advanceTime(CELEBRATION_DURATION_MS);
+  expect(result.current).toBeUndefined();
+
+  rerender(false);
+
+  expect(result.current).toBe("speciesFive");
 });

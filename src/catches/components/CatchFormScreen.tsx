@@ -79,7 +79,7 @@ export function CatchFormScreen({ record, isStored = false, children }: Props) {
         />
       </CatchHero>
       <SpeciesChoice
-        prompt={t(record.isDraft ? "species.question" : "fields.species")}
+        prompt={t(form.isSpeciesSuggested ? "species.question" : "fields.species")}
         selectedId={values.species}
         suggestions={form.suggestions}
         onSelect={(species) => applyEdits({ species, confidence: null })}

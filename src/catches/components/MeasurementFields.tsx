@@ -52,7 +52,7 @@ export function MeasurementFields({ form }: { form: CatchForm }) {
         />
         <TextField
           {...getFieldProps("weight")}
-          label={t("fields.weightKg")}
+          label={t(choices.weight === "lb" ? "pounds" : "fields.weightKg")}
           unit={getSymbol("weight")}
           isInvalid={!!form.errors.weight}
         />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useHomeArea } from "@/account/accountState";
 import type { Position } from "@/map/camera";
 import { PositionPickerModal } from "@/map/components/PositionPickerModal";
+import { formatCoordinates } from "@/spots/coordinates";
 import { ListRow } from "@/ui/ListRow";
 
 interface Props {
@@ -11,9 +12,7 @@ interface Props {
   onChange: (position: Position) => void;
 }
 
-export function formatPosition({ lat, lon }: Position): string {
-  return `${lat.toFixed(4)}, ${lon.toFixed(4)}`;
-}
+const PICKER_ZOOM = 12;
 
 export function PositionRow({ position, onChange }: Props) {
   const { t } = useTranslation("catches");
@@ -23,13 +22,15 @@ export function PositionRow({ position, onChange }: Props) {
     <>
       <ListRow
         title={t("fields.lat")}
-        value={position ? formatPosition(position) : t("chooseOnMap")}
+        subtitle={position ? formatCoordinates(position) : undefined}
+        value={position ? undefined : t("chooseOnMap")}
         onPress={() => setIsPickerOpen(true)}
       />
       {isPickerOpen && (
         <PositionPickerModal
           title={t("fields.lat")}
           initialPosition={position ?? { lat, lon }}
+          initialZoom={PICKER_ZOOM}
           onPick={onChange}
           onClose={() => setIsPickerOpen(false)}
         />

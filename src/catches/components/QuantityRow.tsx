@@ -1,43 +1,62 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { TextInput, View } from "react-native";
 
-import { SIZE } from "@/theme/metrics";
+import { SIZE, TEXT_VARIANTS } from "@/theme/metrics";
+import { createThemedStyles } from "@/theme/theme";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
-import { Text } from "@/ui/Text";
 
-const MAX_QUANTITY = 999;
-
-export function QuantityRow({
-  value,
-  onChange,
-}: {
+interface Props {
   value: number;
   onChange: (quantity: number) => void;
-}) {
+}
+
+const MAX_QUANTITY = 999;
+const BUTTON_COLORS = { color: "primary", fill: "primaryContainer" } as const;
+
+/** A stepper whose value can also be typed. */
+export function QuantityRow({ value, onChange }: Props) {
   const { t } = useTranslation("catches");
-  const buttonColors = { color: "primary", fill: "primaryContainer" } as const;
+  const styles = useStyles();
+  const [isCleared, setIsCleared] = useState(false);
+
+  function setQuantity(quantity: number): void {
+    const isValid = quantity >= 1;
+    setIsCleared(!isValid);
+    onChange(isValid ? quantity : 1);
+  }
+
   return (
     <ListRow
       title={t("fields.quantity")}
       trailing={
         <View style={styles.stepper}>
           <IconButton
-            {...buttonColors}
+            {...BUTTON_COLORS}
             icon="minus"
             label={t("quantity.decrease")}
             disabled={value <= 1}
-            onPress={() => onChange(value - 1)}
+            onPress={() => setQuantity(value - 1)}
           />
-          <Text variant="section" align="center" aria-live="polite" style={styles.value}>
-            {value}
-          </Text>
+          <TextInput
+            selectTextOnFocus
+            aria-label={t("fields.quantity")}
+            inputMode="numeric"
+            returnKeyType="done"
+            maxLength={String(MAX_QUANTITY).length}
+            maxFontSizeMultiplier={1.4}
+            style={styles.input}
+            value={isCleared ? "" : String(value)}
+            onChangeText={(text) => setQuantity(Number.parseInt(text, 10))}
+            onBlur={() => setIsCleared(false)}
+          />
           <IconButton
-            {...buttonColors}
+            {...BUTTON_COLORS}
             icon="plus"
             label={t("quantity.increase")}
             disabled={value >= MAX_QUANTITY}
-            onPress={() => onChange(value + 1)}
+            onPress={() => setQuantity(value + 1)}
           />
         </View>
       }
@@ -45,7 +64,15 @@ export function QuantityRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   stepper: { flexDirection: "row", alignItems: "center" },
-  value: { minWidth: SIZE.touchTarget },
-});
+  input: {
+    width: 56,
+    height: SIZE.touchTarget,
+    padding: 0,
+    color: colors.text,
+    fontSize: TEXT_VARIANTS.section.fontSize,
+    fontWeight: "700",
+    textAlign: "center",
+  },
+}));

@@ -38,7 +38,7 @@ export function useCatchForm(record: CatchValues) {
   const { data: session } = useLiveQuery(findSession, record.sessionId);
   const trip = session && !session.isImplicit ? session : null;
   const edited = { ...record, ...edits };
-  const regionCode = useCatchRegion(edited);
+  const regionCode = useCatchRegion(edited, trip);
   const suggestions = useSpeciesSuggestions(edited, regionCode ?? homeArea.regionCode);
   const texts = { ...formatMeasurements(record, units), ...textEdits };
   const measurements = parseMeasurements(texts, record, units);
@@ -84,6 +84,7 @@ export function useCatchForm(record: CatchValues) {
   return {
     values: { ...edited, ...answers, released },
     texts,
+    isSpeciesSuggested: !edited.species,
     errors: {
       length: isSubmitted ? measurements.length.error : null,
       weight: isSubmitted ? measurements.weight.error : null,

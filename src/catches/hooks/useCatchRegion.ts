@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { getDistance } from "geolib";
 
 import { useHomeArea } from "@/account/accountState";
-import { createNearestAreaQuery, getPosition } from "@/catches/areas";
+import { createNearestAreaQuery, getPosition, type Located } from "@/catches/areas";
 import { type CatchValues, findDevicePosition } from "@/catches/catchActions";
 import { isRecent } from "@/catches/catchTime";
 import { useArea } from "@/catches/hooks/useArea";
@@ -12,7 +12,7 @@ import { useCurrentTime } from "@/state/useCurrentTime";
 const REGION_DISTANCE_LIMIT_M = 30_000;
 
 /** The region code of the area nearest to the catch, or null when the phone cannot tell. */
-export function useCatchRegion(record: CatchValues): string | null {
+export function useCatchRegion(record: CatchValues, session: Located | null): string | null {
   const homeArea = useHomeArea();
   const needsFix = isRecent(record.time, useCurrentTime()) && record.lat === null;
   const { data: devicePosition } = useQuery({
@@ -21,7 +21,8 @@ export function useCatchRegion(record: CatchValues): string | null {
     networkMode: "always",
     enabled: needsFix,
   });
-  const position = getPosition(record) ?? ((needsFix && devicePosition) || null);
+  const sessionPosition = session && !record.areaId ? getPosition(session) : null;
+  const position = getPosition(record) ?? ((needsFix && devicePosition) || sessionPosition);
   const { data: nearestArea } = useQuery(createNearestAreaQuery(position));
   const storedArea = useArea(record.areaId);
 

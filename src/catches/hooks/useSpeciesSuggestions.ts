@@ -14,7 +14,7 @@ export interface SpeciesSuggestions {
   isJustReplaced: boolean;
   /** Discards a pending identification. */
   freezeShortlist: () => void;
-  /** The species that Save confirms unless the angler chooses another. */
+  /** The species that Save confirms unless the angler chooses another. Null without a photo. */
   preselectedId: string | null;
   /** Of `preselectedId`. Null when the photo was not classified. */
   confidence: number | null;
@@ -34,7 +34,7 @@ export function useSpeciesSuggestions(record: CatchValues, regionCode: string): 
   return {
     ...identification,
     shortlist,
-    preselectedId: shortlist?.speciesIds.at(0) ?? null,
+    preselectedId: (photoId && shortlist?.speciesIds.at(0)) ?? null,
     confidence: shortlist?.confidence ?? null,
     rankingContext,
   };

@@ -50,12 +50,12 @@ export function CatchFacts({ sharedCatch }: { sharedCatch: SharedCatch }) {
 }
 
 export function ConditionFacts({ conditions }: { conditions: SharedConditions }) {
-  const { t } = useTranslation(["forecast", "logbook", "common"]);
+  const { t } = useTranslation(["forecast", "common"]);
   const { formatCompassPoint, formatQuantity } = useUnitFormatter();
   const { tideStage, windKn, windDirDeg, swellM, waterTempC, isSample } = conditions;
   const windDirection = windDirDeg === null ? "" : ` ${formatCompassPoint(windDirDeg)}`;
   const facts: Fact[] = [
-    { icon: "waves-arrow-up", text: tideStage && t(`common:tideStages.${tideStage}`) },
+    { icon: "sine-wave", text: tideStage && t(`common:tideStages.${tideStage}`) },
     {
       icon: "weather-windy",
       label: t("fields.wind"),
@@ -71,7 +71,7 @@ export function ConditionFacts({ conditions }: { conditions: SharedConditions })
       label: t("fields.water"),
       text: waterTempC !== null && formatQuantity("temperature", waterTempC).text,
     },
-    { icon: "flask-outline", text: isSample && t("logbook:conditions.sample") },
+    { icon: "flask-outline", text: isSample && t("status.sample") },
   ];
   return <FactRow facts={facts} isMuted />;
 }

@@ -14,6 +14,7 @@ import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
 import { ListSection } from "@/ui/ListSection";
 import { closeScreen } from "@/ui/navigation";
+import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
@@ -28,21 +29,19 @@ export function ShareForm({ record, session }: { record: SharedRecord; session: 
   const isOnline = useIsOnline();
   const isNearPrivateMark = previewQuery.data?.isNearPrivateMark ?? false;
   const visibility = values.hideLocation ? "hidden" : "visible";
-
-  function closeWithToast(message: string) {
-    closeScreen();
-    showToast(isOnline ? message : t("share.queued"));
-  }
+  const isRevealing = session.hideLocation && !values.hideLocation && !isNearPrivateMark;
 
   const sharing = useLocalAction(async () => {
     if (!nameInput.saveName()) return;
     await queueShare({ ...record, ...values }, session.id);
-    closeWithToast(t("share.done"));
+    closeScreen();
+    showToast(t(isOnline ? "share.done" : "share.queued"));
   });
 
   function stopSharing() {
     queueUnshare(record);
-    closeWithToast(t("share.stopped"));
+    closeScreen();
+    showToast(t(isOnline ? "share.stopped" : "share.stopQueued"));
   }
 
   const stopButton = <Button variant="danger" label={t("share.stop")} onPress={stopSharing} />;
@@ -69,6 +68,7 @@ export function ShareForm({ record, session }: { record: SharedRecord; session: 
           onChange={(hideLocation) => updateValues({ hideLocation })}
         />
       </ListSection>
+      {isRevealing && <Notice tone="warning" message={t("share.location.revealing")} />}
       {wasShared && isShared(values) && stopButton}
       <Text role="heading" variant="secondaryStrong" color="textMuted" style={styles.heading}>
         {t("share.preview")}

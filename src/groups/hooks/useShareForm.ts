@@ -2,13 +2,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { feedSelectionState, findSelectedGroup } from "@/groups/feedSelection";
-import {
-  AUDIENCES_QUERY,
-  createPreviewQuery,
-  GROUPS_QUERY,
-  type SharedRecord,
-} from "@/groups/queries";
-import { isShared, shareQueueState } from "@/groups/shareQueue";
+import { useAudience } from "@/groups/hooks/useAudience";
+import { createPreviewQuery, GROUPS_QUERY, type SharedRecord } from "@/groups/queries";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 
 interface Values {
@@ -20,21 +15,16 @@ interface Values {
 /** A shared record starts with its audience, a new share with the selected group, never public. */
 export function useShareForm(record: SharedRecord, isSessionHidden: boolean) {
   const groupsQuery = useQuery(GROUPS_QUERY);
-  const audiencesQuery = useQuery({ ...AUDIENCES_QUERY, refetchOnMount: "always" });
-  const { changes } = useStoreSnapshot(shareQueueState);
+  const audience = useAudience(record.recordId);
   const selection = useStoreSnapshot(feedSelectionState);
   const [edits, setEdits] = useState<Partial<Values>>({});
 
   const groups = groupsQuery.data ?? [];
-  const audience =
-    changes[record.recordId] ??
-    audiencesQuery.data?.find(({ recordId }) => recordId === record.recordId);
-  const wasShared = !!audience && isShared(audience);
   const defaultGroup = findSelectedGroup(selection, groups);
   const defaultGroupIds = defaultGroup ? [defaultGroup.id] : [];
   const values: Values = {
-    groupIds: wasShared ? [...audience.groupIds] : defaultGroupIds,
-    isPublic: wasShared && audience.isPublic,
+    groupIds: audience ? [...audience.groupIds] : defaultGroupIds,
+    isPublic: audience?.isPublic ?? false,
     hideLocation: isSessionHidden,
     ...edits,
   };
@@ -44,7 +34,7 @@ export function useShareForm(record: SharedRecord, isSessionHidden: boolean) {
     groups,
     previewQuery,
     values,
-    wasShared,
+    wasShared: !!audience,
     updateValues: (newValues: Partial<Values>) => setEdits({ ...edits, ...newValues }),
   };
 }

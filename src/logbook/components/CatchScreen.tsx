@@ -11,6 +11,7 @@ import { useDeletion } from "@/catches/hooks/useDeletion";
 import { findCatch, findSession, isPersonalBest } from "@/catches/queries";
 import type { Reader } from "@/database/Database";
 import { useLiveQuery } from "@/database/useLiveQuery";
+import { AudienceSummary } from "@/groups/components/AudienceSummary";
 import { ConditionsCard } from "@/logbook/components/ConditionsCard";
 import { DetailActions } from "@/logbook/components/DetailActions";
 import { MapCard } from "@/logbook/components/MapCard";
@@ -80,6 +81,7 @@ export function CatchScreen() {
         {isBest && <StatusBadge tone="info" icon="trophy-outline" label={t("personalBest")} />}
         <SyncFlag state={record.syncState} />
       </View>
+      <AudienceSummary recordId={id} sessionId={record.sessionId} />
       <Card style={styles.sizes}>
         <Reading
           label={t("fields.lengthCm")}
@@ -93,7 +95,7 @@ export function CatchScreen() {
         />
       </Card>
       <ConditionsCard {...record} isSynced={record.syncState === "synced"} />
-      <TideCard {...record} period={{ start: time, end: time }} catchTimes={[time]} />
+      <TideCard record={record} period={{ start: time, end: time }} catchTimes={[time]} />
       <MapCard catches={[record]} isPinPressable={false} />
       <ListSection>
         {(["bait", "technique"] as const).map(

@@ -76,7 +76,7 @@ export function ConditionsCard({ conditions, areaId, utcOffsetMinutes, isSynced 
           </Text>
         </View>
         {conditions.isSample && (
-          <StatusBadge tone="warning" icon="flask-outline" label={t("conditions.sample")} />
+          <StatusBadge tone="warning" icon="flask-outline" label={t("forecast:status.sample")} />
         )}
       </View>
       <View style={styles.grid}>

@@ -2,18 +2,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { joinTexts } from "@/catches/hooks/useCatchText";
-import { useDeletion } from "@/catches/hooks/useDeletion";
-import { writeDatabase } from "@/database/accountStorage";
+import { IssueActions } from "@/logbook/components/IssueActions";
 import { useFieldText } from "@/logbook/hooks/useFieldText";
-import { restoreLosingValues, type SyncIssue } from "@/logbook/syncIssues";
-import { updateRecord } from "@/sync/records";
-import { discardRejectedChanges, retryRejectedChanges } from "@/sync/rejections";
-import { dismissConflicts } from "@/sync/syncState";
-import { Button } from "@/ui/Button";
+import type { SyncIssue } from "@/logbook/syncIssues";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
-import { useLocalAction } from "@/ui/useLocalAction";
 
 const REJECTION_KEYS: Record<string, "missingReference" | "tooLarge" | "notAnImage" | undefined> = {
   unknown_reference: "missingReference",
@@ -24,22 +18,9 @@ const REJECTION_KEYS: Record<string, "missingReference" | "tooLarge" | "notAnIma
 const IDENTIFYING_FIELDS = ["species", "name", "spotName", "time", "start", "plannedStart"];
 
 export function IssueCard({ issue }: { issue: SyncIssue }) {
-  const { t } = useTranslation(["logbook", "catches", "common"]);
+  const { t } = useTranslation("logbook");
   const { listFields, getLabel, formatField } = useFieldText();
-  const { kind, recordId, row = issue.values, values, rejection } = issue;
-  const action = useLocalAction(writeDatabase<void>);
-  const restoration = useLocalAction(() => restoreLosingValues(issue));
-  const confirmDiscard = useDeletion(
-    { title: t("issues.discardTitle"), message: t("issues.discardMessage") },
-    () => writeDatabase((transaction) => discardRejectedChanges(transaction, recordId)),
-  );
-  const dismissIssue = () =>
-    action.mutate((transaction) => dismissConflicts(transaction, recordId));
-  const removePhoto = () =>
-    action.mutate((transaction) =>
-      updateRecord(transaction, "catches", recordId, { photoId: null }),
-    );
-
+  const { kind, row = issue.values, values, rejection } = issue;
   const names = listFields(row).filter((name) => IDENTIFYING_FIELDS.includes(name) && row[name]);
   const fields = listFields(rejection ? (rejection.fields ?? {}) : values).filter(
     (name) => kind !== "conflict" || values[name] !== row[name],
@@ -76,56 +57,7 @@ export function IssueCard({ issue }: { issue: SyncIssue }) {
           </Text>
         </View>
       ))}
-      {kind === "conflict" && (
-        <>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t("issues.keep")}
-            onPress={dismissIssue}
-          />
-          <Button
-            size="small"
-            variant="text"
-            label={t("issues.restore")}
-            onPress={() => restoration.mutate()}
-          />
-        </>
-      )}
-      {kind === "deleted" && (
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("issues.dismiss")}
-          onPress={dismissIssue}
-        />
-      )}
-      {kind === "rejected" && (
-        <>
-          <Button
-            size="small"
-            variant="secondary"
-            label={t("common:actions.retry")}
-            onPress={() =>
-              action.mutate((transaction) => retryRejectedChanges(transaction, recordId))
-            }
-          />
-          <Button
-            size="small"
-            variant="text"
-            label={t("issues.discard")}
-            onPress={confirmDiscard}
-          />
-        </>
-      )}
-      {kind === "photo" && (
-        <Button
-          size="small"
-          variant="secondary"
-          label={t("catches:photo.remove")}
-          onPress={removePhoto}
-        />
-      )}
+      <IssueActions issue={issue} />
     </Card>
   );
 }

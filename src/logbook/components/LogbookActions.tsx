@@ -15,6 +15,7 @@ export function LogbookActions() {
           { title: t("bests.title"), icon: "medal-outline", path: "/logbook/bests" },
           { title: t("links.trophies"), icon: "trophy-outline", path: "/trophies" },
           { title: t("regulations:title"), icon: "ruler", path: "/regulations" },
+          { title: t("export.title"), icon: "export-variant", path: "/logbook/export" },
         ]}
       />
       <IconButton

@@ -1,20 +1,19 @@
 import { StyleSheet } from "react-native";
 
-import { useTripTide } from "@/logbook/hooks/useTripTide";
+import { type TideRecord, useTripTide } from "@/logbook/hooks/useTripTide";
 import { TideCurve } from "@/tides/components/TideCurve";
 import type { TimeRange } from "@/tides/curveGeometry";
 import { Card } from "@/ui/Card";
 
 interface Props {
-  areaId: string | null;
+  record: TideRecord;
   period: TimeRange;
-  utcOffsetMinutes: number;
   catchTimes: number[];
 }
 
 /** Renders nothing while the phone has no tide table for `period`. */
-export function TideCard({ areaId, period, utcOffsetMinutes, catchTimes }: Props) {
-  const { table, range } = useTripTide(areaId, period, utcOffsetMinutes);
+export function TideCard({ record, period, catchTimes }: Props) {
+  const { table, range } = useTripTide(record, period);
   if (!table) return null;
   const highlight = period.end > period.start ? { ...period, tone: "info" as const } : undefined;
   return (

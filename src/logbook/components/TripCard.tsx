@@ -40,7 +40,7 @@ export function TripCard({ trip }: { trip: Trip }) {
   const styles = useStyles();
   const { formatDate, formatDuration, formatTimeRange } = useTimeFormatter();
   const { title, period, fishingMs, fishCount, catchTimes } = useTripSummary(trip);
-  const { table, range } = useTripTide(trip.areaId, period, trip.utcOffsetMinutes);
+  const { table, range } = useTripTide(trip, period);
   const isPlanned = trip.status === "planned";
   const cover = trip.catches.find(({ photoId }) => photoId) ?? trip.catches.at(0);
   const details = [

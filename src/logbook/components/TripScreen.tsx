@@ -12,6 +12,7 @@ import { joinTexts } from "@/catches/hooks/useCatchText";
 import { useDeletion } from "@/catches/hooks/useDeletion";
 import type { Reader } from "@/database/Database";
 import { useLiveQuery } from "@/database/useLiveQuery";
+import { AudienceSummary } from "@/groups/components/AudienceSummary";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { ConditionsCard } from "@/logbook/components/ConditionsCard";
 import { DetailActions } from "@/logbook/components/DetailActions";
@@ -75,13 +76,14 @@ function TripDetails({ trip }: { trip: Trip & { track: TrackPoint[] } }) {
       }
     >
       <RecordIssues recordId={id} />
+      <AudienceSummary recordId={id} />
       <MapCard catches={trip.catches} track={track} center={getPosition(trip)} />
       <Card style={styles.totals}>
         <Reading label={t(`modes.${trip.mode}`)} value={formatDuration(fishingMs)} />
         <Reading label={t("totals.fishCount")} value={String(fishCount)} />
         <Reading label={t("totals.speciesCount")} value={String(speciesCount)} />
       </Card>
-      <TideCard {...trip} period={period} catchTimes={catchTimes} />
+      <TideCard record={trip} period={period} catchTimes={catchTimes} />
       <ListSection
         title={t("views.catches")}
         footer={trip.catches.length === 0 ? t("trip.blank") : undefined}

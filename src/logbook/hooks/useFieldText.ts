@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { formatPosition } from "@/catches/components/PositionRow";
 import { getLocalDate } from "@/i18n/localTime";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
+import { formatCoordinates } from "@/spots/coordinates";
 import type { FieldValues } from "@/sync/tables";
 import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
 
@@ -40,7 +40,7 @@ export function useFieldText() {
     end: formatDateTime,
     plannedStart: formatDateTime,
     plannedEnd: formatDateTime,
-    lat: (lat, { lon }) => formatPosition({ lat: Number(lat), lon: Number(lon) }),
+    lat: (lat, { lon }) => formatCoordinates({ lat: Number(lat), lon: Number(lon) }),
     photoId: () => t("logbook:issues.otherPhoto"),
     notes: String,
   } satisfies Record<string, Formatter>;

@@ -1,12 +1,17 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
+import { useHomeArea } from "@/account/accountState";
 import { getTides, type TideTable } from "@/api/generated";
 import { getLocalDate } from "@/i18n/localTime";
+import { selectTideAreaId } from "@/sessions/tideArea";
+import type { Row } from "@/sync/syncedTables";
 import type { TimeRange } from "@/tides/curveGeometry";
 import { useChosenStationId } from "@/tides/stationChoice";
 import { findStoredTable } from "@/tides/storedTables";
 import { findDayAt } from "@/tides/tableLookup";
+
+export type TideRecord = Pick<Row<"sessions">, "areaId" | "lat" | "lon" | "utcOffsetMinutes">;
 
 /** A month with its margins. */
 const DAY_COUNT = 38;
@@ -27,9 +32,10 @@ async function loadMonth(
 }
 
 /** The tide table for `period`, if it is available, and the range to draw around `period`. */
-export function useTripTide(areaId: string | null, period: TimeRange, utcOffsetMinutes: number) {
+export function useTripTide(record: TideRecord, period: TimeRange) {
+  const areaId = selectTideAreaId(record, useHomeArea());
   const stationId = useChosenStationId(areaId ?? "");
-  const firstDate = `${getLocalDate(period.start, utcOffsetMinutes).slice(0, 7)}-01`;
+  const firstDate = `${getLocalDate(period.start, record.utcOffsetMinutes).slice(0, 7)}-01`;
   const { data } = useQuery({
     queryKey: ["tripTide", areaId, stationId, firstDate],
     queryFn: areaId ? () => loadMonth(areaId, stationId, firstDate) : skipToken,

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { TrophyKind } from "@/api/generated";
 import { getServices } from "@/services/services";
+import { useRecording } from "@/sessions/hooks/useRecording";
 import { FLOATING_SHADOW, RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { TrophyBadge } from "@/trophies/components/TrophyBadge";
@@ -69,9 +70,9 @@ function Banner({ kind }: { kind: TrophyKind }) {
   );
 }
 
-/** Floats over every screen and takes no touches, so it never interrupts fishing. */
+/** Deferred while a session records, where it would cover the readings and the warnings. */
 export function TrophyCelebration() {
-  const kind = useNewTrophy();
+  const kind = useNewTrophy(!!useRecording().data);
   const styles = useStyles();
   const top = useSafeAreaInsets().top + TOP_OFFSET;
   if (!kind) return null;

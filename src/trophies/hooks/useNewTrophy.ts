@@ -20,12 +20,13 @@ function finishCelebration(kind: TrophyKind): void {
 }
 
 /** Returns each trophy that no device has celebrated yet, for `CELEBRATION_DURATION_MS`. */
-export function useNewTrophy(): TrophyKind | undefined {
+export function useNewTrophy(isDeferred = false): TrophyKind | undefined {
   const { data: trophies } = useQuery(TROPHIES_QUERY);
   const { kinds: celebratedKinds } = useStoreSnapshot(celebrationState);
-  const kind = trophies?.find(
+  const newTrophy = trophies?.find(
     (trophy) => trophy.earnedAt && !trophy.isCelebrated && !celebratedKinds.includes(trophy.kind),
-  )?.kind;
+  );
+  const kind = isDeferred ? undefined : newTrophy?.kind;
 
   useEffect(() => {
     const cleanups = [
