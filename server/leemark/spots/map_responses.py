@@ -1,21 +1,27 @@
 """Builds the bodies of `/spots` as plain dicts, which is several times faster than serializers."""
 
 from datetime import datetime
+from functools import lru_cache
 from operator import attrgetter
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import numpy as np
-from django.db.models import F
+import orjson
+from django.db.models import Q
+from django.utils import timezone
+from pydantic.alias_generators import to_camel
 
 from leemark.accounts.models import User
 from leemark.areas.selectors import find_time_zone
+from leemark.core.json_codec import encode_json
 from leemark.spots.bounding_box import BoundingBox
 from leemark.spots.catalogue_index import get_catalogue_version, load_catalogue_index
-from leemark.spots.clusters import build_clusters
-from leemark.spots.models import Spot
+from leemark.spots.clusters import Cluster, build_clusters
+from leemark.spots.models import Spot, SpotType
 from leemark.spots.name_parts import build_name_parts
-from leemark.spots.selectors import get_visible_spot, list_visible_spots
+from leemark.spots.selectors import build_catalogue_filter, get_visible_spot
+from leemark.spots.shelter import Aspect
 from leemark.spots.shelter_days import (
     Json,
     ShelterDay,
@@ -23,74 +29,105 @@ from leemark.spots.shelter_days import (
     describe_day,
     select_shelter_day,
 )
+from leemark.weather.selectors import get_weather_version
 
 MAX_SPOT_COUNT = 600
 MAX_ROW_COUNT = 1200
 COLUMNS = [field.attname for field in Spot._meta.fields]
+JSON_KEYS = list(map(to_camel, COLUMNS))
+AFLOAT_TYPES = {SpotType.WRECK.value, SpotType.REEF.value}
+# A full box takes about 0.7 MB.
+CACHED_BOX_COUNT = 32
+
+Row = tuple[Any, ...]
 
 
-def describe_spots(spots: list[Any], day: ShelterDay) -> tuple[list[Json], list[Json]]:
-    """Return the items of `MapSpotSerializer`, and the weather that they index.
+class CataloguePart(NamedTuple):
+    spot_count: int
+    spots: list[orjson.Fragment]
+    weather: list[Json]
+    clusters: list[Cluster]
 
-    Each of `spots` is a `Spot`, or a named tuple of its `COLUMNS`.
-    """
-    if not spots:
+
+def read_rows(condition: Q, box: BoundingBox, limit: int) -> list[Row]:
+    return list(Spot.objects.filter(condition, box.build_filter()).values_list(*COLUMNS)[:limit])
+
+
+def describe_spots(
+    rows: list[Row], day: ShelterDay, first_weather_index: int = 0
+) -> tuple[list[Json], list[Json]]:
+    """Return the items of `MapSpotSerializer` for rows of `COLUMNS`, and the weather they index."""
+    if not rows:
         return [], []
-    get_values = attrgetter("lat", "lon", "seaward_bearing_deg", "exposure_arc_deg")
-    lats, lons, bearings, arcs = np.array(list(map(get_values, spots)), float).T
-    hourly_values, weather = compute_day_shelter(lats, lons, bearings, arcs, day)
-    items = [
-        {
-            "id": spot.id,
-            "name": spot.name,
-            "nameParts": build_name_parts(spot.name, spot.name_distance_km, spot.name_bearing_deg),
-            "lat": spot.lat,
-            "lon": spot.lon,
-            "type": spot.type,
-            "depthM": spot.depth_m,
-            "seabed": spot.seabed,
-            "seawardBearingDeg": spot.seaward_bearing_deg,
-            "exposureArcDeg": spot.exposure_arc_deg,
-            "freeTier": spot.free_tier,
-            "ownerId": spot.owner_id,
-            "isPrivate": spot.is_private,
-            "regionCode": spot.region_code,
-            "areaId": spot.area_id,
-            "source": spot.source,
-            "isUnverified": spot.is_unverified,
-            "shelter": colors[day.hour_index],
-            "shelterByHour": colors,
-            "shelterScoreByHour": scores,
-            "effectiveWindKnByHour": wind_kn,
-            "effectiveSwellMByHour": swell_m,
-            "weatherIndex": weather_index,
-        }
-        for spot, colors, scores, wind_kn, swell_m, weather_index in zip(
-            spots, *hourly_values, strict=True
-        )
-    ]
+    columns: Json = dict(zip(JSON_KEYS, zip(*rows, strict=True), strict=True))
+    lats, lons, bearings, arcs = (
+        np.array(columns[key], float)
+        for key in ("lat", "lon", "seawardBearingDeg", "exposureArcDeg")
+    )
+    is_afloat = np.array([spot_type in AFLOAT_TYPES for spot_type in columns["type"]])
+    aspect = Aspect(bearings[:, None], arcs[:, None], is_afloat[:, None])
+    shelter, weather = compute_day_shelter(lats, lons, aspect, day)
+    name_offsets = columns.pop("nameDistanceKm"), columns.pop("nameBearingDeg")
+    columns |= {
+        "nameParts": map(build_name_parts, columns["name"], *name_offsets),
+        "shelter": [colors[day.hour_index] for colors in shelter.colors],
+        "shelterByHour": shelter.colors,
+        "shelterScoreByHour": shelter.scores,
+        "effectiveWindKnByHour": shelter.effective_wind_kn,
+        "effectiveSwellMByHour": shelter.effective_swell_m,
+        "weatherIndex": [first_weather_index + index for index in shelter.weather_indices],
+    }
+    items = [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
     return items, weather
+
+
+def encode_items(items: list[Json]) -> list[orjson.Fragment]:
+    """Return one fragment of comma-separated items, to be placed in a list."""
+    return [orjson.Fragment(encode_json(items)[1:-1])] if items else []
+
+
+@lru_cache(maxsize=CACHED_BOX_COUNT)
+def build_catalogue_part(
+    box: BoundingBox,
+    day: ShelterDay,
+    *,
+    is_pro: bool,
+    catalogue_version: tuple[UUID, ...],
+    weather_version: str,
+) -> CataloguePart:
+    """The app requests fixed tiles, so accounts share this part. The versions are cache keys."""
+    index = load_catalogue_index(catalogue_version)
+    points = index.all_spots if is_pro else index.free_spots
+    clusters = [] if is_pro else build_clusters(index.locked_spots, box, is_locked=True)
+    if len(points.select(box).lats) > MAX_SPOT_COUNT:
+        return CataloguePart(0, [], [], clusters + build_clusters(points, box, is_locked=False))
+    rows = read_rows(build_catalogue_filter(is_pro=is_pro), box, MAX_SPOT_COUNT)
+    spots, weather = describe_spots(rows, day)
+    return CataloguePart(len(spots), encode_items(spots), weather, clusters)
 
 
 def build_box_response(user: User, box: BoundingBox, hour: datetime) -> Json:
     """Return the user's marks, and the catalogue as spots or, past `MAX_SPOT_COUNT`, clusters."""
-    index = load_catalogue_index(get_catalogue_version())
-    points = index.all_spots if user.is_pro else index.free_spots
-    clusters = [] if user.is_pro else build_clusters(index.locked_spots, box, is_locked=True)
-    if len(points.select(box).lats) > MAX_SPOT_COUNT:
-        clusters += build_clusters(points, box, is_locked=False)
-        spots = Spot.objects.filter(owner=user)
-    else:
-        # The limit then drops marks, which the phone also stores.
-        spots = list_visible_spots(user).order_by(F("owner_id").asc(nulls_first=True))
-    rows = spots.filter(box.build_filter()).values_list(*COLUMNS, named=True)[:MAX_ROW_COUNT]
     day = select_shelter_day(user, hour, find_time_zone(*box.center))
-    items, weather = describe_spots(list(rows), day)
-    return describe_day(day) | {"spots": items, "weather": weather, "clusters": clusters}
+    catalogue = build_catalogue_part(
+        box,
+        day,
+        is_pro=user.is_pro,
+        catalogue_version=get_catalogue_version(),
+        # The current hour decides which run counts as the newest.
+        weather_version=f"{get_weather_version()} {timezone.now():%F %H}",
+    )
+    mark_rows = read_rows(Q(owner=user), box, MAX_ROW_COUNT - catalogue.spot_count)
+    marks, mark_weather = describe_spots(mark_rows, day, len(catalogue.weather))
+    return describe_day(day) | {
+        "spots": [*catalogue.spots, *marks],
+        "weather": [*catalogue.weather, *mark_weather],
+        "clusters": catalogue.clusters,
+    }
 
 
 def build_spot_response(user: User, spot_id: UUID, hour: datetime) -> Json:
     spot = get_visible_spot(user, spot_id)
     day = select_shelter_day(user, hour, find_time_zone(spot.lat, spot.lon))
-    [item], weather = describe_spots([spot], day)
+    [item], weather = describe_spots([attrgetter(*COLUMNS)(spot)], day)
     return describe_day(day) | {"spot": item, "weather": weather}

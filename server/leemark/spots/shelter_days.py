@@ -58,7 +58,7 @@ def select_shelter_day(user: User, hour: datetime, time_zone: str) -> ShelterDay
     )
 
 
-def read_weather(cells: NDArray[np.complex128], day: ShelterDay) -> tuple[SeaState, list[Json]]:
+def read_weather(cells: NDArray[np.inexact[Any]], day: ShelterDay) -> tuple[SeaState, list[Json]]:
     """Return the raw values by cell and hour, as arrays and as JSON. `cells` is `lat + lon·i`."""
     if day.is_locked:
         arrays = [np.full((len(cells), len(day.hours)), np.nan)] * len(SERIES_NAMES)
@@ -75,18 +75,22 @@ def read_weather(cells: NDArray[np.complex128], day: ShelterDay) -> tuple[SeaSta
 
 
 def compute_day_shelter(
-    lats: FloatArray, lons: FloatArray, bearings: FloatArray, arcs: FloatArray, day: ShelterDay
+    lats: FloatArray, lons: FloatArray, aspect: Aspect, day: ShelterDay
 ) -> tuple[HourlyShelter, list[Json]]:
-    """Return the shelter at each position, and the weather that it indexes."""
+    """Return the shelter at each position, and the weather that it indexes.
+
+    The arrays of `aspect` have the shape (position, 1).
+    """
     spot_cells = np.round((lats + 1j * lons) / WEATHER_CELL_DEG) * WEATHER_CELL_DEG
     cells, weather_indices = np.unique(spot_cells, return_inverse=True)
     sea, weather = read_weather(cells, day)
     shelter = compute_shelter(
-        Aspect(bearings[:, None], arcs[:, None]),
+        aspect,
         SeaState(*(getattr(sea, name)[weather_indices] for name in SERIES_NAMES)),
     )
-    wind_kn, swell_m = shelter.effective_wind_kn.round(1), shelter.effective_swell_m.round(1)
-    wind_kn[np.isnan(arcs)] = swell_m[np.isnan(arcs)] = np.nan
+    wind_kn, swell_m = shelter.effective_wind_kn.round(1), shelter.effective_swell_m.round(2)
+    is_unknown = np.isnan(aspect.arc_deg).ravel()
+    wind_kn[is_unknown] = swell_m[is_unknown] = np.nan
     colors = COLOR_BY_LEVEL.take(shelter.level).tolist()
     return HourlyShelter(colors, shelter.score, wind_kn, swell_m, weather_indices.tolist()), weather
 

@@ -3,7 +3,7 @@ from tests.spots.requests import get_spots
 from tests.weather.factories import CALM_WEATHER, store_weather
 
 
-def test_new_weather_changes_the_shelter(pro_client):
+def test_new_weather_replaces_the_cached_shelter(pro_client):
     SpotFactory()
     assert get_spots(pro_client)["spots"][0]["shelter"] is None
 
@@ -12,7 +12,7 @@ def test_new_weather_changes_the_shelter(pro_client):
     assert get_spots(pro_client)["spots"][0]["shelter"] == "green"
 
 
-def test_free_user_gets_nothing_of_a_previous_pro_response(pro_client, api_client, pro_user):
+def test_free_user_gets_nothing_of_a_cached_pro_response(pro_client, api_client, pro_user):
     SpotFactory()
     MarkFactory(owner=pro_user)
     assert len(get_spots(pro_client)["spots"]) == 2
