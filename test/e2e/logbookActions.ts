@@ -18,7 +18,7 @@ export async function chooseSpecies(app: AppDriver, query: string) {
   await picker.getByRole("radio").first().click();
 }
 
-export function getCatchField(app: AppDriver, name: "lengthCm" | "weightKg" | "notes") {
+export function getCatchField(app: AppDriver, name: "lengthCm" | "notes") {
   return app.page.getByRole("textbox", { name: app.translate(`catches:fields.${name}`) });
 }
 

@@ -33,10 +33,14 @@ test("Log Catch", async ({ app }) => {
   await chooseSpecies(app, "Dicentrarchus labrax");
   await getCatchField(app, "lengthCm").fill("12");
   await captureBothEnds(app, "catch-warning");
-  await getCatchField(app, "weightKg").fill("900");
-  await pressButton(app, "catches:saveReleased");
+  await getCatchField(app, "lengthCm").fill("900");
+  // In a closed season the fish is still released.
+  await app
+    .getButton(app.translate("catches:save"))
+    .or(app.getButton(app.translate("catches:saveReleased")))
+    .click();
   await captureScreen(app, "catch-invalid");
-  await getCatchField(app, "weightKg").fill("");
+  await getCatchField(app, "lengthCm").fill("12");
   await pressButton(app, "catches:saveReleased");
   await app.getText(app.translate("catches:saved")).waitFor();
 

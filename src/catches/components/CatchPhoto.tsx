@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import type { CatchValues } from "@/catches/catchActions";
+import { PhotoDimmer } from "@/catches/components/PhotoDimmer";
 import { FishSilhouette } from "@/species/components/FishSilhouette";
 import { useCatchPhoto } from "@/sync/hooks/useCatchPhoto";
 import { RADIUS } from "@/theme/metrics";
@@ -37,6 +38,7 @@ export function CatchPhoto({ record, size, label, style }: Props) {
           size={Math.min(size * 0.8, MAX_SILHOUETTE_WIDTH)}
         />
       )}
+      {!!uri && <PhotoDimmer />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { Image } from "expo-image";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { SharedCatch } from "@/api/generated";
+import { PhotoDimmer } from "@/catches/components/PhotoDimmer";
 import { useSharedPhotoSource } from "@/groups/hooks/useSharedPhotoSource";
-import { useColors, useThemeName } from "@/theme/theme";
 
 interface Props {
   sharedCatch: SharedCatch;
@@ -15,8 +15,6 @@ interface Props {
 /** Fills its parent. It is transparent until the photo has loaded. */
 export function SharedPhoto({ sharedCatch, label = "", contentFit }: Props) {
   const source = useSharedPhotoSource(sharedCatch);
-  const backgroundColor = useColors().scrim;
-  const isNight = useThemeName() === "night";
   if (!source) return null;
   return (
     <>
@@ -27,11 +25,7 @@ export function SharedPhoto({ sharedCatch, label = "", contentFit }: Props) {
         contentFit={contentFit}
         style={StyleSheet.absoluteFill}
       />
-      {isNight && <View style={[StyleSheet.absoluteFill, styles.dimmer, { backgroundColor }]} />}
+      <PhotoDimmer />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  dimmer: { opacity: 0.7 },
-});
