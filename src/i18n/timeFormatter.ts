@@ -5,7 +5,7 @@ import { es } from "date-fns/locale/es";
 import { fr } from "date-fns/locale/fr";
 import { it } from "date-fns/locale/it";
 import { pt } from "date-fns/locale/pt";
-import { getCalendars } from "expo-localization";
+import { getCalendars, getLocales } from "expo-localization";
 import i18next from "i18next";
 
 import { type Language, languageState } from "@/i18n/language";
@@ -17,6 +17,12 @@ type DateStyle = keyof (typeof en)["datePatterns"];
 
 const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr, es, it, pt };
 
+const US_DATE_PATTERNS: Partial<Record<DateStyle, string>> = {
+  dayMonth: "MMM d",
+  full: "EEEE, MMMM d",
+  withYear: "MMM d, yyyy",
+};
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
@@ -26,6 +32,9 @@ export function createTimeFormatter(language: Language) {
   const t = i18next.getFixedT(language, "common");
   const timePattern = getCalendars()[0].uses24hourClock === false ? "h:mmaaa" : "HH:mm";
 
+  const isUsEnglish = language === "en" && getLocales()[0].regionCode === "US";
+  const getDatePattern = (style: DateStyle) =>
+    (isUsEnglish && US_DATE_PATTERNS[style]) || t(`datePatterns.${style}`);
   const formatTime = (instant: Instant, utcOffsetMinutes: number) =>
     format(shiftToLocalTime(instant, utcOffsetMinutes), timePattern);
 
@@ -38,7 +47,7 @@ export function createTimeFormatter(language: Language) {
 
     /** Formats a `YYYY-MM-DD` date, in lower case where the language writes it so. */
     formatDate: (localDate: string, style: DateStyle) =>
-      format(new UTCDate(localDate), t(`datePatterns.${style}`), { locale }),
+      format(new UTCDate(localDate), getDatePattern(style), { locale }),
 
     /** "3 hours ago". */
     formatAge: (instant: Instant, currentTime: number) =>

@@ -49,6 +49,14 @@ describe("Home", () => {
     expect(screen.getByText("Tides only")).toBeOnTheScreen();
   });
 
+  test("opens the glossary", async () => {
+    await openRoute("/");
+
+    fireEvent.press(await screen.findByText("Reading the forecast"));
+
+    expect(await screen.findByText("Springs and neaps")).toBeOnTheScreen();
+  });
+
   test("offline on the next day, leads with that day's cached verdict", async () => {
     await openRoute("/");
     await screen.findByTestId("verdict");

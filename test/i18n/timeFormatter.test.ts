@@ -15,6 +15,14 @@ test("a date follows the language's pattern", () => {
   expect(createTimeFormatter("es").formatDate("2027-05-17", "full")).toBe("lunes 17 de mayo");
 });
 
+test("an English date on a US phone has the month first", () => {
+  jest
+    .spyOn(jest.requireMock("expo-localization"), "getLocales")
+    .mockReturnValueOnce([{ regionCode: "US" }]);
+
+  expect(createTimeFormatter("en").formatDate("2027-05-17", "full")).toBe("Monday, May 17");
+});
+
 test("a duration rounds up into the next hour", () => {
   expect(english.formatDuration(119.8 * 60_000)).toBe("2 h 00 min");
 });

@@ -2,7 +2,17 @@ import { createEmailAddress, getCodeField, getIncorrectCode, requestCode } from 
 import { expect, test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
 
-const SETTINGS_PAGES = ["units", "theme", "language", "level", "name", "privacy", "sources"];
+const SETTINGS_PAGES = [
+  "units",
+  "theme",
+  "language",
+  "level",
+  "style",
+  "name",
+  "email",
+  "privacy",
+  "sources",
+];
 
 test("onboarding", async ({ app }) => {
   const press = (key: string) => app.getText(app.translate(key)).last().click();
@@ -14,6 +24,9 @@ test("onboarding", async ({ app }) => {
   await press("onboarding:continue");
   await captureScreen(app, "onboarding-4-area");
 
+  await press("account:area.pickOnMap");
+  await captureScreen(app, "onboarding-4-map");
+  await app.getButton(app.translate("common:actions.back")).click();
   await app.moveTo(-33.9, 151.2);
   await press("account:area.useLocation");
   await expect(app.getText(app.translate("account:area.notCoveredTitle"))).toBeVisible();
@@ -59,4 +72,10 @@ test("settings and paywall", async ({ app }) => {
   await captureScreen(app, "paywall");
   await app.getButton(app.translate("subscription:restore")).click();
   await captureScreen(app, "paywall-nothing-to-restore");
+  await app.openRoute("/coach");
+  await captureScreen(app, "paywall-coach");
+  await app.getButton(app.translate("subscription:startTrial")).click();
+  await expect(app.getText(app.translate("coach:guide.title"))).toBeVisible();
+  await app.openRoute("/paywall?feature=navigation");
+  await captureScreen(app, "paywall-active");
 });

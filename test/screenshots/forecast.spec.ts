@@ -80,3 +80,21 @@ test("home in bad weather", async ({ app }) => {
   await expect(app.getText(app.translate("forecast:home.expiredTitle"))).toBeVisible();
   await captureScreen(app, "forecast-9-home-expired");
 });
+
+test("home while requests are slow or fail", async ({ app }) => {
+  await app.page.route("**/tides?*", () => {});
+  let failRequests = () => {};
+  const failure = new Promise<void>((resolve) => (failRequests = resolve));
+  await app.page.route("**/verdicts?*", (route) => failure.then(() => route.abort()));
+  await app.signIn();
+  await captureScreen(app, "forecast-10-home-loading");
+  failRequests();
+  const retryButton = app.getButton(app.translate("common:actions.retry"));
+  await expect(retryButton).toBeVisible();
+  await captureScreen(app, "forecast-11-home-unreachable");
+
+  await app.page.unroute("**/verdicts?*");
+  await retryButton.click();
+  await expect(app.page.getByTestId("tide-curve-placeholder")).toBeVisible();
+  await captureScreen(app, "forecast-12-home-curve-loading");
+});

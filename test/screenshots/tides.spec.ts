@@ -30,12 +30,22 @@ test("tide table, stations and markers", async ({ app }) => {
   await captureScreen(app, "tides-5-marker");
 
   await clickButton("common:actions.save");
+  await app.getButton(/Gully · /).waitFor();
   await captureScreen(app, "tides-6-markers");
 
   await clickButton("common:actions.back");
   const todayRow = app.page.getByRole("button", { expanded: false });
   await todayRow.filter({ hasText: app.translate("tides:table.today") }).click();
+  await app.getText(app.translate("tides:marker.cover")).first().waitFor();
   await captureScreen(app, "tides-7-day");
+  await clickButton("forecast:glossary.title");
+  await captureScreen(app, "forecast-glossary");
+  await app.openRoute("/");
+  await app
+    .getText(/^Gully/)
+    .first()
+    .waitFor();
+  await captureScreen(app, "tides-7-home-departure");
 });
 
 test("currents, a negligible tide and no signal", async ({ app }) => {

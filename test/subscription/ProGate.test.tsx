@@ -11,7 +11,7 @@ import { Text } from "@/ui/Text";
 function LockedScreen() {
   return (
     <QueryClientProvider client={queryClient}>
-      <ProGate>
+      <ProGate feature="coach">
         <Text>Pro content</Text>
       </ProGate>
     </QueryClientProvider>
@@ -23,6 +23,7 @@ test("a free account sees the content only after a purchase", async () => {
   await signIn();
   renderRouter({ index: LockedScreen });
   expect(screen.queryByText("Pro content")).toBeNull();
+  expect(screen.getByText(/from your coach/)).toBeOnTheScreen();
 
   fireEvent.press(await screen.findByText("Start my free trial"));
 

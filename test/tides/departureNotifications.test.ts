@@ -1,9 +1,15 @@
 import { accountState } from "@/account/accountState";
 import { queryClient } from "@/api/queryClient";
+import { writeDatabase } from "@/database/accountStorage";
+import { createRecord } from "@/sync/records";
 import { buildArea, buildUser } from "@/test/account/factories";
 import { api, services } from "@/test/environment";
 import { buildMarker, buildTideTable, parseLocalTime } from "@/test/tides/factories";
-import { NOTIFICATION_LIMIT, scheduleDepartureNotifications } from "@/tides/departureNotifications";
+import {
+  NOTIFICATION_LIMIT,
+  renewDepartureNotifications,
+  scheduleDepartureNotifications,
+} from "@/tides/departureNotifications";
 import { downloadTable } from "@/tides/storedTables";
 
 const listScheduled = () => [...services.notifications.scheduled.values()];
@@ -57,6 +63,17 @@ test("does not schedule a deadline that has passed", async () => {
   await scheduleDepartureNotifications([buildMarker()]);
 
   expect(listScheduled()[0].time).toBe(parseLocalTime("05-18T01:30"));
+});
+
+test("a renewal extends the stored alarms past the first 16 days", async () => {
+  await writeDatabase((transaction) =>
+    createRecord(transaction, "heightMarkers", buildMarker({ isAlarmOn: true })),
+  );
+  services.clock.setTime("2027-05-27T11:00+01:00");
+
+  await renewDepartureNotifications();
+
+  expect(listScheduled().at(-1)?.time).toBeGreaterThan(parseLocalTime("06-05T00:00"));
 });
 
 test("gives the limited slots to the earliest deadlines of all markers", async () => {

@@ -17,24 +17,19 @@ interface Props extends Omit<ComponentProps<typeof ForecastCurve>, "table" | "is
 function CurvePlaceholder() {
   const { heroControl } = useColors();
   return (
-    <Svg
-      aria-hidden
-      testID="tide-curve-placeholder"
-      width="100%"
-      height={TIDE_CURVE_HEIGHT}
-      viewBox="0 0 400 188"
-      preserveAspectRatio="none"
-    >
-      <Path d={`M0 70q25-8 50 0${"t50 0".repeat(7)}V188H0Z`} fill={heroControl} />
-      <Path d={`M-25 120q25-8 50 0${"t50 0".repeat(8)}V188H-25Z`} fill={heroControl} />
-    </Svg>
+    <View aria-hidden testID="tide-curve-placeholder">
+      <Svg width="100%" height={TIDE_CURVE_HEIGHT} viewBox="0 0 400 188" preserveAspectRatio="none">
+        <Path d={`M0 70q25-8 50 0${"t50 0".repeat(7)}V188H0Z`} fill={heroControl} />
+        <Path d={`M-25 120q25-8 50 0${"t50 0".repeat(8)}V188H-25Z`} fill={heroControl} />
+      </Svg>
+    </View>
   );
 }
 
 /** The tide table loads separately from the verdict, and can be slower or fail. */
 export function HomeCurve({ areaId, hasStation, ...curveProps }: Props) {
-  const { data: table, isError } = useTideTable(areaId);
-  if (!hasStation || (isError && !table)) return <View style={styles.spacer} />;
+  const { data: table, errorUpdateCount } = useTideTable(areaId);
+  if (!hasStation || (errorUpdateCount > 0 && !table)) return <View style={styles.spacer} />;
   return table ? <ForecastCurve isOnHero table={table} {...curveProps} /> : <CurvePlaceholder />;
 }
 

@@ -137,7 +137,7 @@ export function HomeScreen() {
               message={t("home.expiredMessage")}
             />
           )}
-          {currentHour && <CurrentReadings hour={currentHour} />}
+          {data && currentHour && <CurrentReadings hour={currentHour} />}
           <SessionShortcuts />
           <ListSection>
             {data?.station !== null && (

@@ -45,7 +45,8 @@ function SuggestionRow({ areaId, date, suggestion }: Props & { suggestion: Shelt
             {t("sheltered.badge")}
           </Text>
           {` ${range}`}
-          {!isDistanceInName && ` · ${units.formatDistance(distanceKm).text}`}
+          {!isDistanceInName &&
+            ` · ${t("sheltered.distance", { distance: units.formatDistance(distanceKm).text })}`}
         </Text>
       </View>
       <Icon name="chevron-right" size={20} color="textMuted" />
