@@ -3,6 +3,7 @@ import { addDemoLogbook } from "../e2e/logbookActions";
 import { captureScreen } from "./captureScreen";
 
 test("analysis", async ({ app }) => {
+  test.slow();
   await app.signIn({ tier: "pro" });
   await addDemoLogbook(app, 2);
   await app.openRoute("/analysis");

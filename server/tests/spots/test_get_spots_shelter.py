@@ -35,6 +35,17 @@ def test_offshore_wreck_in_40_kn_is_red_from_every_direction(pro_client):
     assert get_spots(pro_client)["spots"][0]["shelterByHour"] == ["red"] * 24
 
 
+@pytest.mark.parametrize(
+    ("spot_type", "expected"),
+    [(SpotType.WRECK, "amber"), (SpotType.REEF, "amber"), (SpotType.SHORE, "green")],
+)
+def test_alongshore_wind_of_18_kn_reaches_only_a_spot_afloat(pro_client, spot_type, expected):
+    store_weather(**CALM_WEATHER | {"wind_kn": 18, "wind_dir_deg": 0})
+    SpotFactory(type=spot_type, seaward_bearing_deg=90, exposure_arc_deg=200)
+
+    assert get_spots(pro_client)["spots"][0]["shelter"] == expected
+
+
 def test_hour_selects_the_shelter_from_the_days_list(pro_client):
     wind = {"wind_kn": [5] * 12 + [15] * 12, "wind_dir_deg": 180}
     store_weather(start=DAY_START, **CALM_WEATHER | wind)
