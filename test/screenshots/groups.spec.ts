@@ -37,8 +37,8 @@ test("groups, sharing and trophies", async ({ app }) => {
   await scrollBy(2000);
   await captureScreen(app, "groups-feed-no-photo");
   await scrollBy(-4000);
-  const nearPattern = new RegExp(app.translate("groups:post.near", { name: ".+" }));
-  await app.getButton(nearPattern).first().click();
+  const nearPrefix = app.translate("groups:post.near", { name: "" });
+  await page.getByRole("button", { name: nearPrefix }).first().click();
   await captureWithText("area", translate("post.cellHint"));
   await app.getButton(app.translate("common:actions.close")).click();
   await app.getButton(translate("report.title")).first().click();

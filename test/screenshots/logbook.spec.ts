@@ -75,6 +75,7 @@ test("Logbook", async ({ app }) => {
   await pressButton(app, "common:actions.close");
 
   await pressButton(app, "logbook:bests.title");
+  await app.getText(app.translate("logbook:bests.footer")).waitFor();
   await captureScreen(app, "logbook-bests");
   await app.getButton(/\d/).first().click();
   await app.getText(app.translate("catches:delete.action")).waitFor();

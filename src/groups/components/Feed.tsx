@@ -62,6 +62,7 @@ export function Feed({ groupId, header }: Props) {
   const items = query.data?.pages
     .flatMap((page) => page.items)
     .filter(({ post }) => !changes[post.recordId] || isShared(changes[post.recordId]));
+  const emptyFeed = Object.values(changes).some(isShared) ? null : <EmptyFeed />;
   return (
     <FlashList
       data={items}
@@ -93,7 +94,7 @@ export function Feed({ groupId, header }: Props) {
         </View>
       }
       ListEmptyComponent={
-        items ? <EmptyFeed /> : <QueryFallback query={query} skeletonHeights={[420, 200]} />
+        items ? emptyFeed : <QueryFallback query={query} skeletonHeights={[420, 200]} />
       }
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton heights={[120]} /> : null}
     />

@@ -8,7 +8,6 @@ import { getPosition } from "@/catches/areas";
 import { CatchRow } from "@/catches/components/CatchRow";
 import { RecordFallback } from "@/catches/components/RecordFallback";
 import { SyncFlag } from "@/catches/components/SyncFlag";
-import { joinTexts } from "@/catches/hooks/useCatchText";
 import { useDeletion } from "@/catches/hooks/useDeletion";
 import type { Reader } from "@/database/Database";
 import { useLiveQuery } from "@/database/useLiveQuery";
@@ -62,10 +61,7 @@ function TripDetails({ trip }: { trip: Trip & { track: TrackPoint[] } }) {
   return (
     <Screen
       title={title}
-      subtitle={joinTexts([
-        formatDate(getTripDate(trip), "withYear"),
-        formatTimeRange(period.start, period.end, utcOffsetMinutes),
-      ])}
+      subtitle={formatDate(getTripDate(trip), "withYear")}
       actions={
         <DetailActions
           sharePath={
@@ -79,7 +75,11 @@ function TripDetails({ trip }: { trip: Trip & { track: TrackPoint[] } }) {
       <AudienceSummary recordId={id} />
       <MapCard catches={trip.catches} track={track} center={getPosition(trip)} />
       <Card style={styles.totals}>
-        <Reading label={t(`modes.${trip.mode}`)} value={formatDuration(fishingMs)} />
+        <Reading
+          label={t(`modes.${trip.mode}`)}
+          value={formatDuration(fishingMs)}
+          caption={formatTimeRange(period.start, period.end, utcOffsetMinutes)}
+        />
         <Reading label={t("totals.fishCount")} value={String(fishCount)} />
         <Reading label={t("totals.speciesCount")} value={String(speciesCount)} />
       </Card>
