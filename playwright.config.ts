@@ -27,7 +27,7 @@ const apiServer = {
 };
 
 const previewServer = {
-  command: `expo export --platform web && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
+  command: `expo export --platform web --no-minify && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
   cwd: "dev",
   url: APP_URL,
   timeout: 600_000,

@@ -51,10 +51,11 @@ function checkPlatformModules(platform: string, sources: string[]): void {
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "leemark-bundles-"));
 try {
-  // Hermes bytecode is skipped because its compiler has no Arm Linux build.
+  // Hermes bytecode is skipped because its compiler has no Arm Linux build, and minification
+  // because it is slow and does not change which modules are bundled.
   execFileSync(
     "expo",
-    ["export", "--source-maps", "--no-bytecode", "--output-dir", outputDirectory],
+    ["export", "--source-maps", "--no-bytecode", "--no-minify", "--output-dir", outputDirectory],
     {
       stdio: "inherit",
       env: { EXPO_PUBLIC_API_URL: "https://api.example.com", ...process.env },
