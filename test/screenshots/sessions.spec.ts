@@ -2,7 +2,7 @@ import type { AppDriver } from "../e2e/AppDriver";
 import { test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
 
-// Other specifications store strong winds for the Solent on the same server.
+// Other test files store strong winds for the Solent on the same server.
 const SWANAGE = { lat: 50.6085, lon: -1.952 };
 
 const pressButton = (app: AppDriver, key: string) =>
@@ -14,7 +14,7 @@ const configureLocation = (app: AppDriver, values: object) =>
 
 test("planning and recording", async ({ app }) => {
   await app.callApi("POST", "/dev/weather", { ...SWANAGE, radiusKm: 10 });
-  await app.signIn({ tier: "pro", ...SWANAGE });
+  await app.signIn(SWANAGE);
   await app.setTime("2027-05-17T04:30:00Z");
   await app.openRoute("/sessions/recording");
   await waitForText(app, "sessions:idle.title");
@@ -50,6 +50,7 @@ test("planning and recording", async ({ app }) => {
   await app.page.waitForTimeout(5000);
   await captureScreen(app, "session-recording");
   await pressButton(app, "sessions:pause");
+  await waitForText(app, "sessions:readings.paused");
   await pressButton(app, "sessions:allCatches");
   await captureScreen(app, "session-paused");
   await pressButton(app, "sessions:minimize");

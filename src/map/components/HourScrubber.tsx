@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsPro } from "@/account/accountState";
+import { isDayLocked } from "@/forecast/verdictDays";
 import { getLocalDate } from "@/i18n/localTime";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import type { MapTime } from "@/map/hooks/useMapTime";
@@ -14,7 +15,6 @@ import { Button } from "@/ui/Button";
 import { FloatingSurface } from "@/ui/FloatingSurface";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
-import { isDayLocked } from "@/forecast/verdictDays";
 
 interface Props {
   mapTime: MapTime;

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { useState } from "react";
 
-import { useCurrentTime } from "@/state/useCurrentTime";
 import { getDeviceUtcOffsetMinutes, getLocalDate } from "@/i18n/localTime";
+import { useCurrentTime } from "@/state/useCurrentTime";
 
 interface Selection {
   /** The local date from which `dayOffset` counts. */
