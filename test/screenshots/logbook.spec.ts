@@ -107,7 +107,7 @@ test("offline entries", async ({ app }) => {
   await app.getText(app.translate("catches:species.question")).waitFor();
   await captureScreen(app, "catch-draft");
   await pressButton(app, "common:actions.close");
-  await app.getText(app.translate("logbook:sections.drafts")).waitFor();
+  await app.getText(app.translate("logbook:sections.drafts")).first().waitFor();
   await captureScreen(app, "logbook-offline");
 });
 
