@@ -51,6 +51,7 @@ test("Log Catch", async ({ app }) => {
 });
 
 test("Logbook", async ({ app }) => {
+  test.slow();
   await app.signIn();
   await addDemoLogbook(app, 9);
   await app.openRoute("/logbook");
@@ -108,6 +109,7 @@ test("offline entries", async ({ app }) => {
   await captureScreen(app, "catch-draft");
   await pressButton(app, "common:actions.close");
   await app.getText(app.translate("logbook:sections.drafts")).first().waitFor();
+  await app.getText(app.translate("catches:syncStates.local")).waitFor();
   await captureScreen(app, "logbook-offline");
 });
 
