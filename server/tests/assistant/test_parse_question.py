@@ -42,6 +42,13 @@ def test_evaluation_names_the_missing_columns(tmp_path):
         ("next weekend", [30, 31]),
         ("Monday to Wednesday", [25, 26, 27]),
         ("Friday to Sunday", [29, 30, 31]),
+        ("mon-wed", [25, 26, 27]),
+        ("from the 26th to the 28th", [26, 27, 28]),
+        ("du 26 au 28", [26, 27, 28]),
+        ("de 5 a 10 km", []),
+        ("by Monday", [23, 24, 25]),
+        ("les 3 prochains jours", [23, 24, 25]),
+        ("blanked yesterday, where tomorrow?", [24]),
         ("tomorrow or on Wednesday", [24, 27]),
         ("Tuesday next week", [26]),
         ("Saturday 30th", [30]),
@@ -70,6 +77,36 @@ def test_negated_species_is_excluded(area):
 
 def test_negation_ends_at_a_comma(area):
     assert parse_question("no, by boat", Context("en", area, SATURDAY)).intent.style == "boat"
+
+
+def test_unavailable_boat_implies_shore(area):
+    intent = parse_question("my boat is broken", Context("en", area, SATURDAY)).intent
+
+    assert intent.style == "shore"
+
+
+def test_species_with_a_bait_modifier_is_not_a_target(area):
+    intent = parse_question("bass on live pouting", Context("en", area, SATURDAY)).intent
+
+    assert (intent.species, intent.bait) == (("dicentrarchus-labrax",), "live-fish")
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_is_sheltered"),
+    [("bass without much swell", True), ("bass in a big swell", False)],
+)
+def test_swell_implies_shelter_only_when_limited(area, question, expected_is_sheltered):
+    intent = parse_question(question, Context("en", area, SATURDAY)).intent
+
+    assert intent.is_sheltered == expected_is_sheltered
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_refusal"),
+    [("what did I catch yesterday", "not_understood"), ("blanked yesterday, bass tomorrow?", None)],
+)
+def test_past_reference_is_refused_only_without_a_date(area, question, expected_refusal):
+    assert parse_question(question, Context("en", area, SATURDAY)).refusal == expected_refusal
 
 
 def test_longer_of_two_overlapping_phrases_wins(area):

@@ -52,6 +52,17 @@ def find_calendar_offsets(today: date, day: int | None, month: int | None) -> li
     ][: 1 if day else MAX_DAY_COUNT]
 
 
+def starts_day_range(terms: list[Term], index: int) -> bool:
+    """True for the 17 of "du 17 au 20", and false for the 5 of "de 5 a 10 km"."""
+    return (
+        get_term(terms, index - 1).has_tag("range_start")
+        and get_term(terms, index).has_tag("number")
+        and get_term(terms, index + 1).has_tag("until", "on")
+        and get_term(terms, index + 2).has_tag("number")
+        and not get_term(terms, index + 3).has_tag("unit", "clock")
+    )
+
+
 def read_number_offsets(terms: list[Term], index: int, today: date) -> list[int]:
     """Read "in 3 days", "next 3 days", "15 May", "May 15", "the 15th" or "15/5"."""
     before, after = get_term(terms, index - 1), get_term(terms, index + 1)
@@ -64,11 +75,13 @@ def read_number_offsets(terms: list[Term], index: int, today: date) -> list[int]
         return []
     if after.has_tag("day_unit"):
         return list(range(min(number, MAX_DAY_COUNT))) if before.has_tag("next") else [number]
-    if after.has_tag("next") and get_term(terms, index + 2).has_tag("day_unit"):
+    is_next_days = after.has_tag("next") and get_term(terms, index + 2).has_tag("day_unit")
+    if is_next_days or after.tags.get("day") == "next_days":
         return list(range(min(number, MAX_DAY_COUNT)))
     neighbours = [before, *terms[index + 1 : index + 4]]
     month = next((int(term.tags["month"]) for term in neighbours if term.has_tag("month")), None)
-    if month or after.has_tag("ordinal") or before.has_tag("day_unit", "weekday"):
+    is_range_bound = starts_day_range(terms, index) or starts_day_range(terms, index - 2)
+    if month or is_range_bound or after.has_tag("ordinal") or before.has_tag("day_unit", "weekday"):
         return find_calendar_offsets(today, number, month)
     return []
 
@@ -85,6 +98,8 @@ def read_term_offsets(
         return [7 if is_next and offset == 0 else offset]
     if tags.get("day") == "weekend" and is_next and weekday >= SATURDAY:
         return [SATURDAY + 7 - weekday, SATURDAY + 8 - weekday]
+    if tags.get("day") == "next_days" and get_term(terms, index - 1).has_tag("number"):
+        return []
     if "day" in tags:
         return list(list_period_offsets(tags["day"], weekday, previous_offset))
     has_number = any(term.has_tag("number") for term in terms)
@@ -100,11 +115,13 @@ def read_following_date(terms: list[Term], index: int, today: date) -> list[int]
 
 
 def is_range_end(terms: list[Term], index: int) -> bool:
-    """True for Sunday in "Friday to Sunday", and false in "Friday or on Sunday"."""
+    """True for Sunday in "Friday to Sunday" or "Fri-Sun", and false in "Friday or on Sunday"."""
     if any(term.has_tag("between") for term in terms[:index]):
         return True
     connector, start = get_term(terms, index - 1), get_term(terms, index - 2)
-    return connector.has_tag("until") or (connector.has_tag("on") and not start.has_tag("and"))
+    if connector.has_tag("until") or connector.tokens[-1].precedes_dash:
+        return True
+    return connector.has_tag("on") and not start.has_tag("and")
 
 
 def read_dates(
@@ -115,7 +132,9 @@ def read_dates(
     offsets: set[int] = set()
     for index in range(len(terms)):
         term_offsets = read_term_offsets(terms, index, today, previous_offset)
-        if offsets and term_offsets and is_range_end(terms, index):
+        if not offsets and term_offsets and get_term(terms, index - 1).has_tag("deadline"):
+            offsets.update(range(term_offsets[0]))
+        elif offsets and term_offsets and is_range_end(terms, index):
             if terms[index].has_tag("weekday") and term_offsets[0] < max(offsets):
                 term_offsets = [term_offsets[0] + 7]
             offsets.update(range(max(offsets), term_offsets[0]))

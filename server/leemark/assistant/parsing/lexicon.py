@@ -17,7 +17,9 @@ VOCABULARY_DIRECTORY = Path(__file__).parent / "vocabulary"
 TOKEN_PATTERN = re.compile(r"\d+(?:[.,/:]\d+)*|[^\W\d_]+")
 MIN_FOREIGN_NAME_LENGTH = 5
 # A misspelling is never corrected to these tags, which reverse or refuse a question.
-EXACT_TAGS = {"negation", "off_topic", "aside", "month"}
+EXACT_TAGS = {"negation", "off_topic", "aside", "month", "past", "unavailable"}
+# A phrase of a vocabulary file with one of these tags also matches in the plural.
+INFLECTED_TAGS = {"species", "bait"}
 
 # Per language: the ending of a singular and its replacement. The first match applies.
 PLURAL_ENDINGS = {
@@ -113,6 +115,10 @@ def get_lexicon(language: str) -> Lexicon:
         for phrase in list_inflections(name, language):
             if phrase not in vocabulary or "species" in vocabulary[phrase]:
                 add_tags(tags_by_phrase.setdefault(phrase, {}), tags)
+    for singular, tags in vocabulary.items():
+        if INFLECTED_TAGS & tags.keys():
+            for phrase in list_inflections(" ".join(singular), language):
+                tags_by_phrase.setdefault(phrase, dict(tags))
     spellings = {
         word
         for phrase, tags in tags_by_phrase.items()

@@ -96,7 +96,7 @@ def build_intent(terms: list[Term], place: Place | None, base: Intent, context: 
         "time_of_day": read_time_of_day(affirmed),
         "tide_stage": slots.find_tag(affirmed, "tide"),
         "place": place,
-        "is_sheltered": any(term.has_tag("sheltered") for term in terms),
+        "is_sheltered": slots.requests_shelter(terms),
         "is_own_spot": any(term.has_tag("own_spots") for term in terms),
     }
     distance_km = slots.read_distance_km(affirmed, context.previous_distance_km)
@@ -123,16 +123,25 @@ def has_fishing_word(terms: list[Term]) -> bool:
     )
 
 
-def find_refusal(terms: list[Term], place: Place | None, has_request: bool) -> RefusalCode | None:
+def has_other_subject(terms: list[Term], intent: Intent) -> bool:
+    """An unknown word indicates another subject, unless `intent` has a place and a date."""
+    has_unknown_word = any(not term.tags for term in terms)
+    has_aside = any(term.has_tag("aside") for term in terms)
+    return has_aside or (has_unknown_word and not (intent.place and intent.dates))
+
+
+def find_refusal(terms: list[Term], intent: Intent) -> RefusalCode | None:
     """Without a fishing word or a mark, it needs a slot or "when" or "where", and nothing else."""
-    if any(term.has_tag("off_topic") for term in terms):
+    is_about_past = not intent.dates and any(term.has_tag("past") for term in terms)
+    if is_about_past or any(term.has_tag("off_topic") for term in terms):
         return RefusalCode.NOT_UNDERSTOOD
+    place = intent.place
     if (place and place.is_mark) or has_fishing_word(terms):
         return RefusalCode.UNKNOWN_PLACE if place is None and has_unknown_place(terms) else None
-    has_other_subject = any(not term.tags or term.has_tag("aside") for term in terms)
+    has_request = intent != Intent() or any(term.has_tag("day", "question") for term in terms)
     asks_for_tide_time = slots.find_tag(terms, "tide") in (TideStage.HIGH, TideStage.LOW)
     if (
-        has_other_subject
+        has_other_subject(terms, intent)
         or not has_request
         or (asks_for_tide_time and not has_follow_up_marker(terms))
     ):
@@ -143,8 +152,7 @@ def find_refusal(terms: list[Term], place: Place | None, has_request: bool) -> R
 def parse_question(question: str, context: Context) -> ParsedQuestion:
     terms, place = extract_terms(question, context)
     intent = build_intent(terms, place, Intent(), context)
-    has_request = intent != Intent() or any(term.has_tag("day", "question") for term in terms)
-    refusal = find_refusal(terms, place, has_request)
+    refusal = find_refusal(terms, intent)
     if context.previous_intent and not refusal and is_follow_up(terms, intent):
         intent = build_intent(terms, place, context.previous_intent, context)
     unknown_words = list(dict.fromkeys(term.text for term in terms if not term.tags))

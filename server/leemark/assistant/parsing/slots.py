@@ -14,6 +14,7 @@ NEARBY_DISTANCE_KM = 10
 MAX_DISTANCE_KM = 200
 CLOSER_DISTANCE_FACTOR = 0.9
 MAX_NEGATION_GAP = 4
+MAX_QUANTIFIER_GAP = 2
 DECIMAL_PATTERN = re.compile(r"\d+([.,]\d+)?")
 NEGATABLE_TAGS = ("species", "style", "bait_kind", "bait", "technique", "day", "weekday", "time")
 FUNCTION_TAGS = ("filler", "at", "on", "with", "until")
@@ -30,13 +31,21 @@ Slots = dict[str, Any]
 """Values of `Intent`, for the slots that a question mentions."""
 
 
+def is_unavailable_boat(terms: list[Term], index: int) -> bool:
+    """True for the boat in "my boat is broken", where the negation follows its subject."""
+    following = terms[index + 1 : index + MAX_NEGATION_GAP]
+    is_boat = terms[index].tags.get("style") == FishingStyle.BOAT
+    return is_boat and any(term.has_tag("unavailable") for term in following)
+
+
 def split_negated_terms(terms: list[Term]) -> tuple[list[Term], list[Term]]:
     """Return the affirmed terms and the negated ones, such as the boat in "I have no boat"."""
     affirmed: list[Term] = []
     negated: list[Term] = []
     remaining_gap = 0
-    for term in terms:
-        is_negated = remaining_gap > 0 and term.has_tag(*NEGATABLE_TAGS)
+    for index, term in enumerate(terms):
+        follows_negation = remaining_gap > 0 and term.has_tag(*NEGATABLE_TAGS)
+        is_negated = follows_negation or is_unavailable_boat(terms, index)
         (negated if is_negated else affirmed).append(term)
         if term.tokens[-1].ends_clause:
             remaining_gap = 0
@@ -61,10 +70,18 @@ def is_used_as_bait(terms: list[Term], index: int) -> bool:
     )
 
 
+def find_modifier_bait(terms: list[Term], index: int) -> str | None:
+    """Return the bait id that an adjacent modifier implies: "live scad", "strips of garfish"."""
+    before, after = get_term(terms, index - 1), get_term(terms, index + 1)
+    return before.tags.get("bait_prefix") or after.tags.get("bait_suffix")
+
+
 def resolve_bait_species(terms: list[Term]) -> list[Term]:
-    """Keep one meaning of each name that is both a species and a bait."""
+    """Tag each name of a fish as either a target species or a bait."""
 
     def resolve_term(index: int, term: Term) -> Term:
+        if term.has_tag("species") and (bait_id := find_modifier_bait(terms, index)):
+            return replace(term, tags={"bait": term.tags.get("bait", bait_id)})
         if not (term.has_tag("species") and term.has_tag("bait")):
             return term
         name = "bait" if is_used_as_bait(terms, index) else "species"
@@ -119,6 +136,19 @@ def read_style(affirmed: list[Term], negated: list[Term]) -> Slots:
         or find_tag(affirmed, "default_style")
     )
     return {"style": style, "is_wreck": find_tag(affirmed, "wreck") is not None} if style else {}
+
+
+def requests_shelter(terms: list[Term]) -> bool:
+    """True for a phrase such as "sheltered", and for "little swell" or "without much wind"."""
+
+    def is_limited(index: int) -> bool:
+        preceding = terms[max(index - MAX_QUANTIFIER_GAP, 0) : index]
+        return any(term.has_tag("negation", "little") for term in preceding)
+
+    return any(
+        term.has_tag("sheltered") or (term.has_tag("exposure") and is_limited(index))
+        for index, term in enumerate(terms)
+    )
 
 
 def read_distance_km(terms: list[Term], previous_distance_km: float | None) -> float | None:

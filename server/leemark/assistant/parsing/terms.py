@@ -1,5 +1,6 @@
 """Splits a question into terms: known phrases, numbers and unknown words."""
 
+import re
 import unicodedata
 from dataclasses import dataclass, replace
 
@@ -15,6 +16,7 @@ MIN_CORRECTED_LENGTH = 4
 MIN_TWO_EDIT_LENGTH = 8
 MIN_INITIAL_EDIT_LENGTH = 6
 CLAUSE_SEPARATORS = tuple(",.;!?")
+DASH_PATTERN = re.compile(r" ?[-\N{EN DASH}]")
 
 
 @dataclass(frozen=True)
@@ -24,6 +26,7 @@ class Token:
     word: str
     """Without case and accents."""
     ends_clause: bool
+    precedes_dash: bool
 
 
 @dataclass(frozen=True)
@@ -63,6 +66,7 @@ def split_tokens(question: str) -> list[Token]:
             text=match[0],
             word=normalize_word(match[0]),
             ends_clause=text.startswith(CLAUSE_SEPARATORS, match.end()),
+            precedes_dash=bool(DASH_PATTERN.match(text, match.end())),
         )
         for match in TOKEN_PATTERN.finditer(text)
     ]
