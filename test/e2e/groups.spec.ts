@@ -61,7 +61,10 @@ test("an offline share survives a restart, and the feed is cached", async ({ app
   await app.setAirplaneMode(false);
 
   await expect(secondApp.page.getByTestId("post")).toContainText(/Skipper.*Near /);
-  await secondApp.page.waitForFunction(() => /labrax/.test(localStorage.REACT_QUERY_OFFLINE_CACHE));
+  await secondApp.page.waitForFunction(
+    (id) => localStorage.REACT_QUERY_OFFLINE_CACHE.includes(id),
+    catchId,
+  );
   await secondApp.setAirplaneMode(true);
   await secondApp.restart();
   await secondApp.openRoute("/groups");
