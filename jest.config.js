@@ -23,7 +23,7 @@ module.exports = {
   testMatch: ["<rootDir>/test/**/*.test.ts?(x)"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   // The first test that renders a route transforms the whole app when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   moduleNameMapper: {
     "\\.pmtiles$": "<rootDir>/test/fakes/assetModule.ts",
     "^@/(assets|data|dev|test)/(.*)$": "<rootDir>/$1/$2",

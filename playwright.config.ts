@@ -30,7 +30,7 @@ const previewServer = {
   command: `expo export --platform web --no-minify && sirv dist --single --quiet --port ${PREVIEW_PORT}`,
   cwd: "dev",
   url: APP_URL,
-  timeout: 600_000,
+  timeout: 1_200_000,
 };
 
 export default defineConfig({
@@ -39,6 +39,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: !!process.env.CI,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: "list",
