@@ -20,6 +20,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   pt: "Português",
 };
 
+/** The Portuguese texts are European. Plain `pt` has Brazilian plurals, where zero is singular. */
+export function getLocaleTag(language: Language): string {
+  return language === "pt" ? "pt-PT" : language;
+}
+
 function getDeviceLanguage(): Language {
   const matches = getLocales().flatMap(({ languageCode }) =>
     LANGUAGES.filter((language) => language === languageCode),
@@ -42,13 +47,20 @@ export function setLanguage(language: Language): void {
 }
 
 void i18next.use(initReactI18next).init({
-  lng: languageState.language,
+  lng: getLocaleTag(languageState.language),
   fallbackLng: "en",
   defaultNS: "common",
-  resources: Object.fromEntries(LANGUAGES.map((language) => [language, getResources(language)])),
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [getLocaleTag(language), getResources(language)]),
+  ),
   initAsync: false,
   // Native text views do not interpret markup.
   interpolation: { escapeValue: false },
 });
 
-subscribeKey(languageState, "language", (language) => void i18next.changeLanguage(language), true);
+subscribeKey(
+  languageState,
+  "language",
+  (language) => void i18next.changeLanguage(getLocaleTag(language)),
+  true,
+);

@@ -8,7 +8,7 @@ import { pt } from "date-fns/locale/pt";
 import { getCalendars, getLocales } from "expo-localization";
 import i18next from "i18next";
 
-import { type Language, languageState } from "@/i18n/language";
+import { getLocaleTag, type Language, languageState } from "@/i18n/language";
 import type { en } from "@/i18n/locales";
 import { type Instant, shiftToLocalTime } from "@/i18n/localTime";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
@@ -29,7 +29,7 @@ export function capitalizeText(text: string): string {
 
 export function createTimeFormatter(language: Language) {
   const locale = DATE_LOCALES[language];
-  const t = i18next.getFixedT(language, "common");
+  const t = i18next.getFixedT(getLocaleTag(language), "common");
   const timePattern = getCalendars()[0].uses24hourClock === false ? "h:mmaaa" : "HH:mm";
 
   const isUsEnglish = language === "en" && getLocales()[0].regionCode === "US";

@@ -4,7 +4,7 @@ import type { Plan } from "@/services/billing";
 
 /** For example "£39.99 a year". */
 export function formatPlanPrice(plan: Plan, language: string): string {
-  const price = new Intl.NumberFormat(language === "pt" ? "pt-PT" : language, {
+  const price = new Intl.NumberFormat(language, {
     style: "currency",
     currency: plan.currencyCode,
   }).format(plan.price);

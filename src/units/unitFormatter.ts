@@ -1,6 +1,6 @@
 import i18next from "i18next";
 
-import { type Language, languageState } from "@/i18n/language";
+import { getLocaleTag, type Language, languageState } from "@/i18n/language";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import {
   getUnitDefinition,
@@ -11,7 +11,7 @@ import {
 import { unitChoicesState } from "@/units/unitChoices";
 
 /** `value` and `unit` for a large reading; `text` joins them for a sentence. */
-export interface Measurement {
+interface Measurement {
   value: string;
   unit: string;
   text: string;
@@ -27,7 +27,7 @@ function createMeasurement(value: string, unit: string): Measurement {
 }
 
 export function createUnitFormatter(language: Language, choices: UnitChoices) {
-  const t = i18next.getFixedT(language, "common");
+  const t = i18next.getFixedT(getLocaleTag(language), "common");
   const decimalSeparator = language === "en" ? "." : ",";
 
   function formatNumber(value: number, decimals = 0): string {

@@ -29,7 +29,8 @@ export class AppDriver {
     readonly page: Page,
     private options: { language: string; theme: string },
   ) {
-    void this.translator.init({ lng: options.language, initAsync: false, resources: {} });
+    const lng = options.language === "pt" ? "pt-PT" : options.language;
+    void this.translator.init({ lng, initAsync: false, resources: {} });
     page.on("pageerror", (error) => this.pageErrors.push(error));
   }
 
@@ -102,7 +103,7 @@ export class AppDriver {
     const [namespace] = key.split(":");
     const directory = namespace === "common" ? "i18n" : namespace;
     const texts = JSON.parse(readFileSync(`src/${directory}/locales/${language}.json`, "utf8"));
-    this.translator.addResourceBundle(language, namespace, texts);
+    this.translator.addResourceBundle(this.translator.language, namespace, texts);
     return this.translator.t(key, { ...params, interpolation: { escapeValue: false } });
   }
 

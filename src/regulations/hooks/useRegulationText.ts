@@ -1,15 +1,18 @@
 import { useTranslation } from "react-i18next";
 
 import type { ClosedPeriod, Regulation } from "@/api/generated";
+import { languageState } from "@/i18n/language";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import type { Finding } from "@/regulations/checkCatch";
 import { findStrictestLimit, prohibitsRetention } from "@/regulations/limits";
+import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
 const LEAP_YEAR = 2000;
 
 export function useRegulationText() {
-  const { t, i18n } = useTranslation("regulations");
+  const { t } = useTranslation("regulations");
+  const { language } = useStoreSnapshot(languageState);
   const { formatDate } = useTimeFormatter();
   const { convertForDisplay, convertForStorage, formatQuantity } = useUnitFormatter();
 
@@ -75,6 +78,6 @@ export function useRegulationText() {
       message: t(`findings.${finding.kind}.message`, { limit: formatFindingLimit(finding) }),
     }),
     describeSource: (rule: Regulation) => `${rule.source} · ${formatSourceDate(rule.sourceDate)}`,
-    getNotes: (rule: Regulation) => rule.noteTranslations[i18n.language] ?? rule.notes,
+    getNotes: (rule: Regulation) => rule.noteTranslations[language] ?? rule.notes,
   };
 }
