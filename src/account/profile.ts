@@ -9,7 +9,7 @@ import { queryClient } from "@/api/queryClient";
 import { tokenState } from "@/api/tokens";
 import { createPersistedState } from "@/state/persistedState";
 
-export type ProfileChanges = Partial<
+type ProfileChanges = Partial<
   Pick<
     User,
     "alertsOn" | "displayName" | "fishesAtNight" | "language" | "level" | "style" | "units"

@@ -3,7 +3,7 @@ import { sum } from "d3-array";
 import type { Tally } from "@/analysis/tripSplitting";
 
 /** One trip's tally in a bucket, and in all buckets of that dimension. */
-export interface TripTallies {
+interface TripTallies {
   bucket: Tally | undefined;
   total: Tally;
 }

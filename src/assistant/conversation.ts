@@ -34,7 +34,7 @@ export function isUnderstood({ refusal }: Answer): boolean {
 }
 
 /** Returns the latest exchange that a follow-up can build on: understood, recent, in this area. */
-export function findPreviousExchange(exchanges: Exchange[], areaId: string, currentTime: number) {
+function findPreviousExchange(exchanges: Exchange[], areaId: string, currentTime: number) {
   return exchanges
     .filter((exchange) => exchange.areaId === areaId && isUnderstood(exchange.answer))
     .filter((exchange) => currentTime - exchange.askedAt < FOLLOW_UP_TIMEOUT_MS)

@@ -2,7 +2,7 @@ import type { Answer } from "@/api/generated";
 
 const MIN_CLOSER_DISTANCE_KM = 2;
 
-export type FollowUp = "withBait" | "withLures" | "closer" | "sheltered" | "anyDay" | "tomorrow";
+type FollowUp = "withBait" | "withLures" | "closer" | "sheltered" | "anyDay" | "tomorrow";
 
 /** Returns the follow-ups that can change `answer`. Each is sent as its translated text. */
 export function listFollowUps({ card, understood }: Answer, isLure: boolean): FollowUp[] {

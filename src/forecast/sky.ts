@@ -12,7 +12,7 @@ import {
 
 export type SkyConditions = Pick<ConditionHour, "sunAltitudeDeg" | "cloudPct" | "precipMm">;
 
-export interface Sky {
+interface Sky {
   topColor: string;
   bottomColor: string;
   glowColor: string;

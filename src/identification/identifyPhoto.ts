@@ -10,7 +10,7 @@ const UPLOAD_EDGE_PX = 512;
 // This many keep the URL near 2 kB. The server gives the other species a small weight.
 const PRIOR_SPECIES_COUNT = 60;
 
-export function formatPrior(context: RankingContext): string {
+function formatPrior(context: RankingContext): string {
   return rankSpecies(context)
     .slice(0, PRIOR_SPECIES_COUNT)
     .map((species) => ({ id: species.id, score: computeSpeciesScore(species, context) }))

@@ -8,13 +8,13 @@ import type { FixHandler, LocationFix } from "@/services/location";
 import { getServices } from "@/services/services";
 import { createPersistedState } from "@/state/persistedState";
 
-export interface LocationConsumer {
+interface LocationConsumer {
   /** `ifPermitted` runs in the background only with the "always" permission. */
   background: "never" | "ifPermitted" | "always";
   handleFixes?: FixHandler;
 }
 
-export type FeedStatus = "off" | "foreground" | "background" | "noPermission" | "unavailable";
+type FeedStatus = "off" | "foreground" | "background" | "noPermission" | "unavailable";
 
 export const feedState = proxy<{ status: FeedStatus }>({ status: "off" });
 

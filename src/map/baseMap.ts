@@ -12,7 +12,7 @@ export type DepthBand = { depthM: number; rings: Shape[] };
 /** `rank` is ten times the logarithm of the population. */
 export type Place = Point & { name: string; rank: number };
 export type BaseTile = { address: TileAddress; land: Shape[]; bands: DepthBand[]; places: Place[] };
-export type ReadBytes = (offset: number, length: number) => Promise<ArrayBuffer>;
+type ReadBytes = (offset: number, length: number) => Promise<ArrayBuffer>;
 
 const MAX_TILE_ZOOM = 10;
 const CACHED_TILE_COUNT = 32;

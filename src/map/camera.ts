@@ -9,7 +9,7 @@ export type Camera = Point & { zoom: number };
 export type Viewport = Camera & Size;
 
 export const TILE_SIZE = 512;
-export const MIN_ZOOM = 1.5;
+const MIN_ZOOM = 1.5;
 export const MAX_ZOOM = 17;
 const MAX_FIT_ZOOM = 15;
 const FIT_PADDING = 36;

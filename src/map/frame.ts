@@ -43,7 +43,7 @@ export interface Frame {
 /** Their sum is the limit of 20,000 vertices on screen. */
 export const VERTEX_BUDGETS = { frame: 14_500, backdrop: 3_500, overlays: 2_000 };
 /** From this zoom on, the base map's 9 km depth grid would mislead. */
-export const MAX_BASE_DEPTH_ZOOM = 9;
+const MAX_BASE_DEPTH_ZOOM = 9;
 const CELL_OVERLAP = 1;
 const SAMPLE_SPACING_PER_TOLERANCE = 30;
 

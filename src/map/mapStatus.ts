@@ -5,7 +5,7 @@ import { DETAIL_TILE_ZOOMS, type DetailTile, MIN_SEABED_ZOOM } from "@/map/detai
 import type { ChartLayers } from "@/map/frame";
 import type { SpotReading } from "@/map/spotReadings";
 
-export type LayerStatus = "available" | "loading" | "noData" | "notStored" | "zoomedOut";
+type LayerStatus = "available" | "loading" | "noData" | "notStored" | "zoomedOut";
 
 const MIN_LAYER_ZOOMS = { depth: DETAIL_TILE_ZOOMS[0], seabed: MIN_SEABED_ZOOM };
 

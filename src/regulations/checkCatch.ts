@@ -8,7 +8,7 @@ import {
   selectRules,
 } from "@/regulations/limits";
 
-export interface CountedCatch {
+interface CountedCatch {
   species: string | null;
   quantity: number;
   released: boolean;

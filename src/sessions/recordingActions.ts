@@ -19,7 +19,7 @@ import { flushTrackPoints } from "@/sync/tracks";
 
 type Session = Row<"sessions">;
 
-export interface StartOptions {
+interface StartOptions {
   /** The planned session to start. It keeps its own spot and mode. */
   planId?: string;
   mode?: TravelMode;

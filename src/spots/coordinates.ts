@@ -1,6 +1,6 @@
 import type { Position } from "@/map/camera";
 
-export type CoordinatesError = "format" | "range";
+type CoordinatesError = "format" | "range";
 
 const NUMBER_PATTERN = /[+-]?\d+(\.\d+)?/g;
 const MAX_DEGREES = { lat: 90, lon: 180 };

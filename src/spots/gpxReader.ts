@@ -5,8 +5,8 @@ import { formatCoordinates, isValidPosition } from "@/spots/coordinates";
 import { MAX_NAME_LENGTH } from "@/spots/markLimits";
 import { parseDecimal } from "@/units/parseDecimal";
 
-export type Waypoint = Position & { name: string };
-export type GpxErrorCode =
+type Waypoint = Position & { name: string };
+type GpxErrorCode =
   "tooLarge" | "tooManyWaypoints" | "encoding" | "notGpx" | "damaged" | "onlyRoutes" | "empty";
 
 export const MAX_FILE_SIZE_MB = 10;

@@ -1,13 +1,14 @@
 import { computeBackoffMs } from "@/sync/backoff";
 
 /** The server's messages by `type`. A feature adds its own here. */
-export interface LiveUpdates {
+interface LiveUpdates {
   /** The socket is authenticated. Messages sent while it was closed are lost, so refetch. */
   ready: object;
   recordsChanged: { revision: number };
   /** A null `groupId` is the public feed. */
   feedChanged: { groupId: string | null };
   groupsChanged: object;
+  alertsChanged: object;
   trophyEarned: object;
 }
 

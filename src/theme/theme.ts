@@ -4,7 +4,7 @@ import { createPersistedState } from "@/state/persistedState";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { type Palette, PALETTES, type ThemeName } from "@/theme/palettes";
 
-export type ThemeChoice = ThemeName | "system";
+type ThemeChoice = ThemeName | "system";
 
 export const themeState = createPersistedState<{ choice: ThemeChoice }>("theme", "device", {
   choice: "system",

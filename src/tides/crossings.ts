@@ -6,12 +6,12 @@ import type { TimeRange } from "@/tides/curveGeometry";
 import { createHeightInterpolator } from "@/tides/tableLookup";
 import type { HeightMarker } from "@/tides/tables";
 
-export interface Crossing {
+interface Crossing {
   time: number;
   type: "cover" | "uncover";
 }
 
-export interface Departure {
+interface Departure {
   deadline: number;
   coverTime: number;
 }

@@ -15,7 +15,7 @@ export interface WidgetSize {
 }
 
 /** The curve lies between these distances from the top. */
-export interface CurveBand {
+interface CurveBand {
   top: number;
   bottom: number;
 }

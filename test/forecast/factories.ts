@@ -64,10 +64,7 @@ export function buildVerdictList(overrides: Partial<VerdictList> = {}, today = b
   return { ...CONTEXT, verdicts: [today, buildVerdict(1), ...lockedDays], ...overrides };
 }
 
-export function buildConditionHour(
-  index = 0,
-  overrides: Partial<ConditionHour> = {},
-): ConditionHour {
+function buildConditionHour(index = 0, overrides: Partial<ConditionHour> = {}): ConditionHour {
   return {
     time: formatInstant(index),
     utcOffsetMinutes: 60,

@@ -3,7 +3,7 @@ import { Linking } from "react-native";
 
 import { useUser } from "@/account/accountState";
 import { updateProfile } from "@/account/profile";
-import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
+import { useNotificationPermission } from "@/state/useNotificationPermission";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { SwitchRow } from "@/ui/SwitchRow";

@@ -3,14 +3,8 @@ import { useEffect } from "react";
 import { useUser } from "@/account/accountState";
 import { showLocalAlerts } from "@/alerts/localAlerts";
 import { registerForPush } from "@/alerts/pushRegistration";
+import { useNotificationPermission } from "@/state/useNotificationPermission";
 import { liveUpdates } from "@/sync/accountSync";
-import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
-
-declare module "@/sync/LiveUpdateSocket" {
-  interface LiveUpdates {
-    alertsChanged: object;
-  }
-}
 
 function refreshAlerts(): void {
   void registerForPush();

@@ -28,13 +28,13 @@ export interface RigPart {
   marker?: Point;
 }
 
-export interface RigLine {
+interface RigLine {
   type: LineType;
   path: string;
   marker?: Point;
 }
 
-export interface RigLayout {
+interface RigLayout {
   lines: RigLine[];
   parts: RigPart[];
 }

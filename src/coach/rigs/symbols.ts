@@ -3,7 +3,7 @@
 import type { PartType } from "@/coach/rigs/layouts";
 import type { ColorName } from "@/theme/palettes";
 
-export interface Shape {
+interface Shape {
   path: string;
   fill?: ColorName;
   stroke?: ColorName;

@@ -3,8 +3,8 @@ import { Linking } from "react-native";
 
 import { useLockSummary } from "@/guidance/hooks/useLockSummary";
 import { lockState } from "@/guidance/positionLock";
+import { useNotificationPermission } from "@/state/useNotificationPermission";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
-import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
 import { Notice } from "@/ui/Notice";
 
 export function LockStatus() {

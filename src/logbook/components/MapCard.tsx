@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { useCatchPins } from "@/catches/components/catchPins";
+import { useCatchPins } from "@/catches/hooks/useCatchPins";
 import type { Position } from "@/map/camera";
 import { Chart } from "@/map/components/Chart";
 import type { Row } from "@/sync/syncedTables";

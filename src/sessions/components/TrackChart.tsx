@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useHomeArea } from "@/account/accountState";
 import { getPosition } from "@/catches/areas";
-import { useCatchPins } from "@/catches/components/catchPins";
+import { useCatchPins } from "@/catches/hooks/useCatchPins";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { useCurrentFix } from "@/location/useLocationFeed";
 import type { Position } from "@/map/camera";

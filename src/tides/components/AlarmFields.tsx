@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { useNotificationPermission } from "@/state/useNotificationPermission";
 import { SPACING } from "@/theme/metrics";
 import { ExactAlarmRow } from "@/tides/components/ExactAlarmRow";
 import { NotificationsBlockedNotice } from "@/tides/components/NotificationsBlockedNotice";
-import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
 import { MARGIN_CHOICES_MINUTES } from "@/tides/markerInput";
 import type { HeightMarker } from "@/tides/tables";
 import { ListSection } from "@/ui/ListSection";

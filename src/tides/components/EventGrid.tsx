@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "@/theme/metrics";
 import { Text } from "@/ui/Text";
 
-export interface GridEvent {
+interface GridEvent {
   key: string;
   time: string;
   caption: string;

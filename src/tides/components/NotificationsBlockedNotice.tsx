@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
-import { useNotificationPermission } from "@/tides/hooks/useNotificationPermission";
+import { useNotificationPermission } from "@/state/useNotificationPermission";
 import { Notice } from "@/ui/Notice";
 
 /** Says that a leave-by alarm cannot sound. Renders nothing once notifications are allowed. */

@@ -29,7 +29,7 @@ import type { EntryCurve, EntryPoint, TimelineEntry } from "@/widgets/timelineEn
 import { getWidgetColors, type WidgetColors } from "@/widgets/widgetColors";
 
 /** The props are empty for the placeholder that iOS draws before the first timeline. */
-export interface IosWidgetProps {
+interface IosWidgetProps {
   entry?: TimelineEntry;
   schemes?: Record<"light" | "dark", WidgetColors>;
 }
