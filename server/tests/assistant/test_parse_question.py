@@ -134,6 +134,42 @@ def test_town_is_found_by_its_short_name(area):
     )
 
 
+def test_start_of_a_longer_name_is_not_a_town(area):
+    AreaFactory(name="Vila Nova de Gaia")
+
+    parsed = parse_question("robalo em Vila Nova de Famalicão", Context("pt", area, SATURDAY))
+
+    assert parsed.refusal == "unknown_place"
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_time_of_day"),
+    [
+        ("bass after work", "evening"),
+        ("bass after work, in the afternoon", "afternoon"),
+        ("lubina al salir del trabajo a las 15:00", "afternoon"),
+    ],
+)
+def test_explicit_time_overrides_working_hours(area, question, expected_time_of_day):
+    intent = parse_question(question, Context("en", area, SATURDAY)).intent
+
+    assert intent.time_of_day == expected_time_of_day
+
+
+@pytest.mark.parametrize(
+    ("language", "question"),
+    [("es", "lubina de noxe"), ("fr", "bar en bato"), ("it", "pesco con le eske")],
+)
+def test_phonetic_spelling_is_known(area, language, question):
+    assert parse_question(question, Context(language, area, SATURDAY)).unknown_words == []
+
+
+def test_ordinary_word_is_not_corrected_to_a_short_foreign_name(area):
+    intent = parse_question("sarò in spiaggia", Context("it", area, SATURDAY)).intent
+
+    assert intent.species == ()
+
+
 WORDS = st.sampled_from(["not", "in", "days", "km", "may", "0", "99", "31/2", "9:99", "٣", "pm"])
 
 

@@ -165,11 +165,15 @@ def read_clock_time(term: Term, following: Term) -> TimeOfDay | None:
 
 
 def read_time_of_day(terms: list[Term]) -> str | None:
-    """Dawn or "early" narrows "morning", and evening narrows "afternoon" or "tonight"."""
+    """Dawn or "early" narrows "morning", and evening narrows "afternoon" or "tonight".
+
+    A `default_time` such as "after work" applies only when no other term names a time.
+    """
     names = [term.tags["time"] for term in terms if term.has_tag("time")]
     for index, term in enumerate(terms):
         if not names and (name := read_clock_time(term, get_term(terms, index + 1))):
             names.append(name)
+    names = names or [term.tags["default_time"] for term in terms if term.has_tag("default_time")]
     if set(names) <= {TimeOfDay.MORNING} and any(term.has_tag("early") for term in terms):
         return TimeOfDay.DAWN
     narrow_names = [name for name in names if name in (TimeOfDay.DAWN, TimeOfDay.EVENING)]

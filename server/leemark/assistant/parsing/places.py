@@ -22,7 +22,9 @@ MAX_TOWN_LOOKUP_COUNT = 3
 REGIONAL_DISTANCE_KM = 400
 MIN_CITY_POPULATION = 100_000
 ARTICLES = {"the", "le", "la", "les", "l", "el", "los", "las", "il", "lo", "o", "a", "my"}
-CONNECTIVES = {"on", "upon", "by", "sur", "en", "de", "del", "della", "di", "da", "do"}
+# Unlike "on" in "Poole on Saturday", these rarely join a town to another slot.
+NAME_CONNECTIVES = {"upon", "sur", "de", "del", "della", "di", "da", "das", "do", "dos"}
+CONNECTIVES = NAME_CONNECTIVES | {"on", "by", "en"}
 MIN_SHORT_NAME_LENGTH = 5
 
 
@@ -76,10 +78,18 @@ def clear_town_index(**kwargs: Any) -> None:
     get_town_index.cache_clear()
 
 
+def is_name_suffix(terms: list[Term], index: int) -> bool:
+    """True for a connective before an unknown, capitalized word: "(Vila Nova) de Milfontes"."""
+    is_connective = get_term(terms, index).text.lower() in NAME_CONNECTIVES
+    return is_connective and get_term(terms, index + 1).is_unknown_name
+
+
 def list_spans(terms: list[Term]) -> Iterator[Span]:
-    """Yield each run of terms, longest first."""
+    """Yield each run of terms, longest first, except the start of a longer name."""
     for length in range(MAX_NAME_TERM_COUNT, 0, -1):
         for start in range(len(terms) - length + 1):
+            if is_name_suffix(terms, start + length):
+                continue
             run = terms[start : start + length]
             tokens = [token for term in run for token in term.tokens]
             yield Span(
@@ -121,7 +131,10 @@ def find_exact_place(terms: list[Term], marks: list[Place], home: Area) -> Place
         if span.key in mark_index and (span.has_unknown_word or is_marked_as_name or is_compound):
             place = mark_index[span.key]
         elif span.key in town_index and (span.has_unknown_word or is_marked_as_name):
-            allows_distant_town = span.follows_preposition or span.is_capitalized
+            is_whole_name = not get_term(terms, span.stop).is_unknown_name
+            allows_distant_town = is_whole_name and (
+                span.follows_preposition or span.is_capitalized
+            )
             place = select_town(town_index[span.key], home, allows_distant_town=allows_distant_town)
         if place:
             return PlaceMatch(place, span.start, span.stop)

@@ -16,7 +16,10 @@ CLOSER_DISTANCE_FACTOR = 0.9
 MAX_NEGATION_GAP = 4
 MAX_QUANTIFIER_GAP = 2
 DECIMAL_PATTERN = re.compile(r"\d+([.,]\d+)?")
-NEGATABLE_TAGS = ("species", "style", "bait_kind", "bait", "technique", "day", "weekday", "time")
+NEGATABLE_TAGS = (
+    *("species", "style", "bait_kind", "bait", "technique"),
+    *("day", "weekday", "time", "default_time"),
+)
 FUNCTION_TAGS = ("filler", "at", "on", "with", "until")
 BAIT_TECHNIQUES = {"surfcasting", "bottom-fishing", "float-fishing", "live-baiting"}
 STYLES_BY_TECHNIQUE = {
@@ -90,15 +93,20 @@ def resolve_bait_species(terms: list[Term]) -> list[Term]:
     return [resolve_term(index, term) for index, term in enumerate(terms)]
 
 
-def read_species(terms: list[Term], region_code: str) -> tuple[str, ...]:
-    """A shared name means the first species that lives in the region and has a profile."""
+def select_species(term: Term, region_code: str) -> str:
+    """Prefer a species of the region, then one with exactly this name, then one with a profile."""
 
-    def get_precedence(species_id: str) -> tuple[bool, bool]:
+    def get_precedence(species_id: str) -> tuple[bool, bool, bool]:
         occurrence = find_occurrence(get_species_catalogue()[species_id], region_code)
-        return occurrence is not None, species_id in get_angling_profiles()
+        is_primary = species_id == term.tags.get("primary_species")
+        return occurrence is not None, is_primary, species_id in get_angling_profiles()
 
-    names = (term.tags["species"].split() for term in terms if term.has_tag("species"))
-    return tuple(dict.fromkeys(max(species_ids, key=get_precedence) for species_ids in names))
+    return max(term.tags["species"].split(), key=get_precedence)
+
+
+def read_species(terms: list[Term], region_code: str) -> tuple[str, ...]:
+    species_ids = (select_species(term, region_code) for term in terms if term.has_tag("species"))
+    return tuple(dict.fromkeys(species_ids))
 
 
 def find_tag(terms: list[Term], name: str) -> str | None:

@@ -43,6 +43,10 @@ class Term:
     def is_corrected(self) -> bool:
         return any(token.word != normalize_word(token.text) for token in self.tokens)
 
+    @property
+    def is_unknown_name(self) -> bool:
+        return not self.tags and self.text.istitle()
+
     def has_tag(self, *names: str) -> bool:
         return not self.tags.keys().isdisjoint(names)
 
@@ -99,9 +103,15 @@ def match_terms(tokens: list[Token], lexicon: Lexicon) -> list[Term]:
 
 
 def is_unknown_place_name(terms: list[Term], index: int) -> bool:
-    """True for an unknown, capitalized word after a preposition of place."""
-    term = terms[index]
-    return not term.tags and term.text.istitle() and get_term(terms, index - 1).has_tag("at")
+    """True for an unknown, capitalized word after a preposition of place.
+
+    The name can start with capitalized filler words, as in "en La Roda".
+    """
+    start = index
+    while (before := get_term(terms, start - 1)).has_tag("filler") and not before.has_tag("at"):
+        start -= 1
+    is_name_start = terms[start].text.istitle() and before.has_tag("at")
+    return terms[index].is_unknown_name and is_name_start
 
 
 def detect_lexicon(tokens: list[Token], preferred_language: str) -> Lexicon:
