@@ -8,14 +8,14 @@ import { createCatch } from "@/test/sync/factories";
 
 const RECORD = { recordType: "catch", recordId: "catch" } as const;
 const CHANGE = { ...RECORD, groupIds: ["group"], isPublic: false, hideLocation: false };
-const RETRY_DELAY_MS = 10_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 let sessionId: string;
 let stopQueue: () => void;
 
 const listSentBodies = () => api.listRequests("PUT /shares").map(({ body }) => body);
 const emptyOutbox = () => writeDatabase(async (transaction) => transaction.delete(outbox));
-const waitForRetry = () => jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+const waitForRetry = () => jest.advanceTimersByTimeAsync(MAX_RETRY_DELAY_MS);
 
 beforeEach(async () => {
   await signIn();
