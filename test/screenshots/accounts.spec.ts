@@ -25,6 +25,7 @@ test("onboarding", async ({ app }) => {
   await captureScreen(app, "onboarding-4-area");
 
   await press("account:area.pickOnMap");
+  await app.page.getByTestId("chart").getByText("London").waitFor();
   await captureScreen(app, "onboarding-4-map");
   await app.getButton(app.translate("common:actions.back")).click();
   await app.moveTo(-33.9, 151.2);

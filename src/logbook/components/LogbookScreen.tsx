@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { describeError } from "@/api/errors";
 import { useLiveQuery } from "@/database/useLiveQuery";
@@ -49,15 +48,14 @@ export function LogbookScreen() {
       </Screen>
     );
   }
+  // The first trip mounts the list under another screen, where FlashList stops after two rows.
   return (
     <Screen {...header} isScrollable={false}>
-      <FlashList
+      <FlatList
         data={data.items}
         keyExtractor={(item) => item.id}
-        getItemType={(item) => item.kind}
         renderItem={({ item }) => <LogbookItem item={item} />}
         contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => data.hasMore && !isLoading && setLimit(limit + PAGE_SIZE)}
         onEndReachedThreshold={2}
         refreshing={refresh.isPending}

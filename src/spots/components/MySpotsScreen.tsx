@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import { describeError } from "@/api/errors";
 import { useLiveQuery } from "@/database/useLiveQuery";
@@ -36,12 +35,11 @@ function RankedList({ spots }: { spots: MySpot[] }) {
   const rankedSpots = rankSpots(spots, data?.windows ?? [], currentTime);
   const firstWindow = rankedSpots[0].window;
   return (
-    <FlashList
+    <FlatList
       data={rankedSpots}
       keyExtractor={({ spot }) => spot.id}
       renderItem={({ item }) => <MySpotRow {...item} currentTime={currentTime} />}
       contentContainerStyle={styles.margins}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         firstWindow && (
           <View style={styles.header}>
