@@ -50,7 +50,7 @@ test("an export has the names and positions that were imported", async () => {
 
 const DATASET_DIR = process.env.DATASET_DIR;
 
-(DATASET_DIR ? describe : describe.skip)("files from plotters and apps", () => {
+(DATASET_DIR ? describe : describe.skip)("files from plotters and apps (need DATASET_DIR)", () => {
   const readSample = (name: string) =>
     buildFile(readFileSync(`${DATASET_DIR}/gpx/${name}.gpx`, "utf8"));
 
