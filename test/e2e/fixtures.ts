@@ -1,18 +1,23 @@
 import { expect, test as baseTest } from "@playwright/test";
 
 import { AppDriver } from "./AppDriver";
+import { emulateTextScale } from "./textScale";
 
 export interface AppOptions {
   language: string;
   theme: string;
+  /** The system text size as a multiple of the default. It needs `isMobile`. */
+  textScale: number;
 }
 
 /** `app` and `secondApp` are separate, freshly installed phones. An uncaught error fails the test. */
 export const test = baseTest.extend<AppOptions & { app: AppDriver; secondApp: AppDriver }>({
   language: ["en", { option: true }],
   theme: ["light", { option: true }],
+  textScale: [1, { option: true }],
 
-  app: async ({ page, language, theme }, use) => {
+  app: async ({ page, language, theme, textScale }, use) => {
+    if (textScale !== 1) await page.addInitScript(emulateTextScale, textScale);
     const app = new AppDriver(page, { language, theme });
     await app.launch();
     await use(app);

@@ -12,6 +12,7 @@ const TOWNS: Record<string, { lat: number; lon: number }> = {
   "small-light-es": { lat: 43.46, lon: -3.8 },
   "large-dark-it": { lat: 40.84, lon: 14.25 },
   "small-light-us": { lat: 42.61, lon: -70.66 },
+  "small-large-text-fr": { lat: 46.16, lon: -1.15 },
 };
 
 async function showWeather(app: AppDriver, weather: object) {
