@@ -6,6 +6,9 @@ export const SIZE = { touchTarget: 44, button: 52, buttonLarge: 60, activityCard
 
 export const FLOATING_SHADOW = "0 4px 16px rgba(7, 21, 31, 0.18)";
 
+/** The limit of the system text size in bars that do not scroll away. */
+export const MAX_BAR_FONT_SCALE = 1.2;
+
 export const TEXT_VARIANTS = {
   verdict: { fontSize: 60, lineHeight: 66, fontWeight: "800", letterSpacing: -1.5 },
   title: { fontSize: 32, lineHeight: 38, fontWeight: "700", letterSpacing: -0.6 },

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SIZE, SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SIZE, SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { createThemedStyles } from "@/theme/theme";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -18,6 +18,8 @@ interface Props {
   onPress: () => void;
 }
 
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+
 /** A running activity, above the tab bar. */
 export function ActivityBar({ icon, color, label, value, action, onPress }: Props) {
   const styles = useStyles();
@@ -26,10 +28,10 @@ export function ActivityBar({ icon, color, label, value, action, onPress }: Prop
       <Touchable style={styles.summary} onPress={onPress}>
         <Icon name={icon} color={color} />
         <View style={styles.texts}>
-          <Text variant="label" color="textMuted" numberOfLines={1}>
+          <Text variant="label" color="textMuted" {...TEXT_PROPS}>
             {label}
           </Text>
-          <Text variant="strong" numberOfLines={1}>
+          <Text variant="strong" {...TEXT_PROPS}>
             {value}
           </Text>
         </View>

@@ -25,18 +25,20 @@ export function ListRow(props: ListRowProps) {
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? "danger" : "primary"} />}
       <View style={styles.titles}>
-        <Text color={isDestructive ? "danger" : "text"}>{title}</Text>
+        <View style={styles.heading}>
+          <Text color={isDestructive ? "danger" : "text"}>{title}</Text>
+          {!!value && (
+            <Text variant="secondary" color="textMuted">
+              {value}
+            </Text>
+          )}
+        </View>
         {!!subtitle && (
           <Text variant="secondary" color="textMuted">
             {subtitle}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text variant="secondary" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
     </>
@@ -61,5 +63,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   titles: { flex: 1 },
-  value: { maxWidth: "45%" },
+  // The value moves under the title when the two do not fit on one line.
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+  },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SIZE, SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SIZE, SPACING } from "@/theme/metrics";
 import { IconButton } from "@/ui/IconButton";
 import { closeScreen } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
@@ -21,7 +21,11 @@ export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, subtitle, kind = "stack", actions, onClose = closeScreen } = props;
   const { t } = useTranslation();
   const isTab = kind === "tab";
-  const align = isTab ? "left" : "center";
+  const textProps = {
+    align: isTab ? "left" : "center",
+    numberOfLines: 2,
+    maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+  } as const;
   return (
     <View style={styles.header}>
       {kind === "stack" && (
@@ -29,11 +33,11 @@ export function ScreenHeader(props: ScreenHeaderProps) {
       )}
       {kind === "modal" && <IconButton icon="close" label={t("actions.close")} onPress={onClose} />}
       <View style={styles.titles}>
-        <Text role="heading" variant={isTab ? "title" : "strong"} align={align} numberOfLines={2}>
+        <Text role="heading" variant={isTab ? "title" : "strong"} {...textProps}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="secondary" color="textMuted" align={align} numberOfLines={2}>
+          <Text variant="secondary" color="textMuted" {...textProps}>
             {subtitle}
           </Text>
         )}

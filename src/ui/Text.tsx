@@ -10,12 +10,18 @@ interface Props extends TextProps {
   align?: TextStyle["textAlign"];
 }
 
+/** Larger variants grow less with the system text size, and stay larger than the body text. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= TEXT_VARIANTS.value.fontSize) return 1.2;
+  return fontSize >= TEXT_VARIANTS.section.fontSize ? 1.4 : 1.6;
+}
+
 export function Text({ variant = "body", color = "text", align, style, ...props }: Props) {
   const colors = useColors();
   const typography = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={typography.fontSize >= TEXT_VARIANTS.value.fontSize ? 1.2 : 1.6}
+      maxFontSizeMultiplier={getMaxFontScale(typography.fontSize)}
       style={[styles.text, typography, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
