@@ -16,7 +16,8 @@ import {
 } from "@/forecast/verdictDays";
 import { describeHeadline, type Formatters, formatWindow } from "@/forecast/verdictText";
 import { capitalizeText } from "@/i18n/timeFormatter";
-import { findDayAt, getDayRange, getUtcOffsetAt, selectEventsInRange } from "@/tides/tableLookup";
+import { selectPrincipalExtremes } from "@/tides/principalExtremes";
+import { findDayAt, getDayRange, getUtcOffsetAt } from "@/tides/tableLookup";
 import { createCurveBuilder, type CurveBuilder } from "@/widgets/entryCurve";
 import type { EntryTide, EntryTone, TimelineEntry } from "@/widgets/timelineEntry";
 
@@ -67,7 +68,7 @@ function describeCaveat(verdict: Verdict, { t, widgetT }: TimelineFormatters) {
 
 function listNextTides(table: TideTable, time: number, formatters: TimelineFormatters) {
   const searchRange = { start: time + 1, end: time + 2 * millisecondsInDay };
-  const extremes = selectEventsInRange(table.extremes, searchRange);
+  const extremes = selectPrincipalExtremes(table.extremes, searchRange);
   return extremes
     .filter((extreme) => extreme === extremes.find(({ type }) => type === extreme.type))
     .map(({ type, time: instant, heightM }): EntryTide => ({
@@ -126,7 +127,7 @@ function describeInstant(
 }
 
 function createEntry(time: number, content: EntryContent): TimelineEntry {
-  const { heading, title, detail, caveat, wind, tides } = content;
+  const { heading, title, detail, caveat, age, wind, tides } = content;
   const phrases = [
     heading,
     title,
@@ -134,6 +135,7 @@ function createEntry(time: number, content: EntryContent): TimelineEntry {
     caveat,
     ...tides.map((tide) => `${tide.label} ${tide.time}, ${tide.height}`),
     wind && `${wind.label} ${wind.value}`,
+    age,
   ];
   return { ...content, time, accessibilityLabel: phrases.filter(Boolean).join(". ") };
 }
@@ -143,7 +145,7 @@ function listEntryTimes({ verdictList, table }: TimelineSource, start: number, e
   const runTime = verdictList?.weatherRunTime;
   const instants = [
     ...(verdictList?.verdicts ?? []).flatMap(({ bestEnd, dayEnd }) => [bestEnd ?? dayEnd, dayEnd]),
-    ...selectEventsInRange(table?.extremes ?? [], { start, end }).map(({ time }) => time),
+    ...selectPrincipalExtremes(table?.extremes ?? [], { start, end }).map(({ time }) => time),
   ];
   const changeTimes = [
     ...range(start - (start % millisecondsInHour), end, millisecondsInHour),

@@ -113,6 +113,16 @@ export function buildForecast(overrides: Partial<ConditionHour> = {}): Forecast 
   return { ...CONTEXT, hours, solunarPeriods: [] };
 }
 
+/** Alternating extremes at the local `hours`, starting with a low water. */
+export function buildExtremes(hours: number[], heightsM: number[]): TideTable["extremes"] {
+  return hours.map((hour, index) => ({
+    time: formatInstant(hour),
+    type: index % 2 ? "high" : "low",
+    heightM: heightsM[index],
+    coefficient: 78,
+  }));
+}
+
 /** One day with low water at 03:00 and 15:00, and high water at 09:00 and 21:00. */
 export function buildOneDayTable(day: Partial<TideTable["days"][number]> = {}): TideTable {
   return {
@@ -134,12 +144,7 @@ export function buildOneDayTable(day: Partial<TideTable["days"][number]> = {}): 
         ...day,
       },
     ],
-    extremes: [3, 9, 15, 21].map((hour, index) => ({
-      time: formatInstant(hour),
-      type: index % 2 ? "high" : "low",
-      heightM: index % 2 ? 4.5 : 0.5,
-      coefficient: 78,
-    })),
+    extremes: buildExtremes([3, 9, 15, 21], [0.5, 4.5, 0.5, 4.5]),
     stages: [{ start: formatInstant(0), stage: "flood" }],
     heightStepMinutes: 30,
     heights: Array.from({ length: 49 }, (_, index) => 2.5 - 2 * Math.sin((index * Math.PI) / 12)),

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { services } from "@/test/environment";
 import {
+  buildExtremes,
   buildOneDayTable,
   DAY_MS,
   DAY_START,
@@ -41,6 +42,17 @@ test("high and low water are labelled in the area's time", () => {
 
   expect(screen.getByLabelText("High water 09:00, 4.5\u00A0m")).toBeOnTheScreen();
   expect(screen.getByLabelText("Low water 15:00, 0.5\u00A0m")).toBeOnTheScreen();
+});
+
+test("a double high water has one label", () => {
+  const extremes = buildExtremes([3, 8, 10, 12, 15], [0.5, 4.2, 3.9, 4.5, 0.5]);
+  renderCurve({ table: { ...buildOneDayTable(), extremes } });
+
+  expect(screen.getAllByText(/^\d\d:\d\d$/).map(({ props }) => props.children)).toEqual([
+    "03:00",
+    "12:00",
+    "15:00",
+  ]);
 });
 
 test("a drag reads out the time, the height and the stage", async () => {

@@ -2,6 +2,7 @@ import "@/test/environment";
 
 import { setLanguage } from "@/i18n/language";
 import {
+  buildExtremes,
   buildForecast,
   buildNoVerdict,
   buildVerdict,
@@ -30,6 +31,10 @@ test("the first entry has today's verdict, window, wind, age and link", () => {
   });
 });
 
+test("the screen reader's label ends with the forecast's age", () => {
+  expect(buildEntry().accessibilityLabel).toMatch(/Forecast · 3 hours ago$/);
+});
+
 test("the window lies on the curve at its own times", () => {
   const { points, windowPoints, currentPoint } = buildEntry().curve;
   expect([points[0][0], points.at(-1)[0]]).toEqual([0, 100]);
@@ -47,6 +52,12 @@ test("the next tides advance at the time of each high and low water", () => {
   const listTides = (hour) => findEntry(timeline, hour).tides.map((tide) => tide.label + tide.time);
   expect(listTides(6.2)).toEqual(["Low06:15", "High12:30"]);
   expect(listTides(6.25)).toEqual(["High12:30", "Low18:45"]);
+});
+
+test("the dip of a double high water is not the next low water", () => {
+  const extremes = buildExtremes([0, 5, 7.5, 9, 12, 17.5], [0.7, 1.8, 1.4, 1.5, 0.6, 1.9]);
+  const { tides } = buildEntry({ table: { ...buildTideTable(), extremes } });
+  expect(tides.map((tide) => tide.label + tide.time)).toEqual(["Low12:00", "High17:30"]);
 });
 
 test("tomorrow's verdict replaces today's when the window ends", () => {

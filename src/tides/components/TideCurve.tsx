@@ -21,7 +21,8 @@ import {
   type TimeRange,
 } from "@/tides/curveGeometry";
 import { useTableTime } from "@/tides/hooks/useTableTime";
-import { getHeightAt, getStageAt, selectEventsInRange } from "@/tides/tableLookup";
+import { selectPrincipalExtremes } from "@/tides/principalExtremes";
+import { getHeightAt, getStageAt } from "@/tides/tableLookup";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
 interface Props {
@@ -56,7 +57,7 @@ export function TideCurve(props: Props) {
   const frame = { width, height: TIDE_CURVE_HEIGHT, padding: EXTREME_LABEL_HEIGHT };
   const geometry = createCurveGeometry(points, range, frame);
   const { getX, getY } = geometry;
-  const extremes = selectEventsInRange(table.extremes, range);
+  const extremes = selectPrincipalExtremes(table.extremes, range);
   const extremeTimes = extremes.map(({ time }) => Date.parse(time));
   const visibleMarkers = markers.filter(
     ({ heightM }) => getY(heightM) > 0 && getY(heightM) < TIDE_CURVE_HEIGHT - 20,

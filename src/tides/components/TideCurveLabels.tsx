@@ -38,7 +38,7 @@ export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatT
     const top = geometry.getY(heightM) - (type === "high" ? EXTREME_LABEL_HEIGHT : 0);
     return { type, left, top, time: formatTime(Date.parse(time)), heightM };
   });
-  // Of a double high or low water, only the first has room for a label.
+  // Where two labels would overlap, as in a range of several days, the earlier one stays.
   const visibleLabels = labels.filter(
     (label, index) =>
       !labels
@@ -52,7 +52,7 @@ export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatT
           key={left + type}
           accessible
           aria-label={`${t(`tideStages.${type}`)} ${time}, ${formatQuantity("height", heightM).text}`}
-          style={[styles.extreme, { left, top }]}
+          style={[styles.extreme, styles[type], { left, top }]}
         >
           <Text
             variant="secondaryStrong"
@@ -93,6 +93,9 @@ const styles = StyleSheet.create({
     width: LABEL_WIDTH,
     height: EXTREME_LABEL_HEIGHT,
   },
+  // Leaves room for the dot of the current time.
+  high: { paddingBottom: SPACING.xs },
+  low: { paddingTop: SPACING.xs },
   marker: {
     position: "absolute",
     right: SPACING.xs,
