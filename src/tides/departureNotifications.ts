@@ -1,7 +1,8 @@
-/** Keeps the phone's scheduled leave-by notifications in step with the markers. Needs no signal. */
+/** Keeps the phone's scheduled leave-by notifications consistent with the markers. Needs no signal. */
 import { Mutex } from "async-mutex";
 import i18next from "i18next";
 
+import { accountState } from "@/account/accountState";
 import type { TideTable } from "@/api/generated";
 import { queryClient } from "@/api/queryClient";
 import { readDatabase } from "@/database/accountStorage";
@@ -64,6 +65,8 @@ async function replaceNotifications(markers: HeightMarker[]): Promise<void> {
     if (id.startsWith(ID_PREFIX) && !isKept) await notifications.cancel(id);
   }
   for (const notification of planned) {
+    // A sign-out during this run has already cancelled every notification.
+    if (!accountState.user) return;
     if (notification.time > clock.getTime()) await notifications.schedule(notification);
   }
 }

@@ -1,5 +1,5 @@
 /** Downloads a year of tides for an area and station, and keeps it in SQLite. */
-import { and, desc, eq, ne, notInArray, or } from "drizzle-orm";
+import { and, desc, eq, ne, notExists, notInArray, or } from "drizzle-orm";
 
 import { accountState } from "@/account/accountState";
 import { getTides, type TideTable } from "@/api/generated";
@@ -7,7 +7,7 @@ import { readDatabase, writeDatabase } from "@/database/accountStorage";
 import type { Transaction } from "@/database/Database";
 import { getLocalDate } from "@/i18n/localTime";
 import { getServices } from "@/services/services";
-import { tideTables } from "@/tides/tables";
+import { heightMarkers, tideTables } from "@/tides/tables";
 
 const DAY_COUNT = 366;
 export const AWAY_TABLE_LIMIT = 10;
@@ -54,14 +54,28 @@ export async function downloadTable(areaId: string, stationId?: string): Promise
   return body;
 }
 
-/** Keeps the home area's tables, and the newest `AWAY_TABLE_LIMIT` of the others. */
+/** Keeps the tables of the home area and of markers, and the newest `AWAY_TABLE_LIMIT` others. */
 async function evictAwayTables(transaction: Transaction): Promise<void> {
-  const isAway = ne(tideTables.areaId, accountState.homeArea?.id ?? "");
+  const tableMarkers = transaction
+    .select()
+    .from(heightMarkers)
+    .where(
+      and(
+        eq(heightMarkers.areaId, tideTables.areaId),
+        eq(heightMarkers.stationId, tideTables.stationId),
+      ),
+    );
+  const isEvictable = and(
+    ne(tideTables.areaId, accountState.homeArea?.id ?? ""),
+    notExists(tableMarkers),
+  );
   const newestIds = transaction
     .select({ id: tideTables.id })
     .from(tideTables)
-    .where(isAway)
+    .where(isEvictable)
     .orderBy(desc(tideTables.id))
     .limit(AWAY_TABLE_LIMIT);
-  await transaction.delete(tideTables).where(and(isAway, notInArray(tideTables.id, newestIds)));
+  await transaction
+    .delete(tideTables)
+    .where(and(isEvictable, notInArray(tideTables.id, newestIds)));
 }

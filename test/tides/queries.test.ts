@@ -2,9 +2,11 @@ import { waitFor } from "@testing-library/react-native";
 
 import { accountState } from "@/account/accountState";
 import { queryClient } from "@/api/queryClient";
+import { writeDatabase } from "@/database/accountStorage";
+import { createRecord } from "@/sync/records";
 import { buildArea, buildUser } from "@/test/account/factories";
 import { api, services } from "@/test/environment";
-import { buildStation, buildTideTable } from "@/test/tides/factories";
+import { buildMarker, buildStation, buildTideTable } from "@/test/tides/factories";
 import { createTideTableQuery } from "@/tides/queries";
 import { chooseStation, getChosenStationId } from "@/tides/stationChoice";
 import { AWAY_TABLE_LIMIT, findStoredTable } from "@/tides/storedTables";
@@ -83,4 +85,16 @@ test("evicts the oldest table of another area, and never the home area's", async
   expect(await findStoredTable("away-0")).toBeNull();
   expect(await findStoredTable("away-1")).not.toBeNull();
   expect(await findStoredTable(AREA_ID)).not.toBeNull();
+});
+
+test("never evicts the table of a marker", async () => {
+  await writeDatabase((transaction) =>
+    createRecord(transaction, "heightMarkers", buildMarker({ areaId: "away-0" })),
+  );
+
+  for (let index = 0; index <= AWAY_TABLE_LIMIT + 1; index++)
+    await loadTable(undefined, `away-${index}`);
+
+  expect(await findStoredTable("away-0")).not.toBeNull();
+  expect(await findStoredTable("away-1")).toBeNull();
 });
