@@ -1,5 +1,5 @@
 import { useUser } from "@/account/accountState";
-import type { ForecastStyle, User } from "@/api/generated";
+import type { ForecastStyle, TravelMode, User } from "@/api/generated";
 import { createPersistedState } from "@/state/persistedState";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 
@@ -21,6 +21,10 @@ export function getForecastStyle(
   chosenStyle = styleChoiceState.style,
 ): ForecastStyle {
   return user.style === "both" ? chosenStyle : user.style;
+}
+
+export function getDefaultTravelMode(style: ForecastStyle): TravelMode {
+  return style === "boat" ? "boat" : "foot";
 }
 
 export function useForecastStyle(): ForecastStyle {

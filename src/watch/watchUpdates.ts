@@ -4,7 +4,7 @@ import { snapshot, subscribe } from "valtio";
 
 import { accountState, isProAt } from "@/account/accountState";
 import { readDatabase } from "@/database/accountStorage";
-import { getForecastStyle } from "@/forecast/styleChoice";
+import { getDefaultTravelMode, getForecastStyle } from "@/forecast/styleChoice";
 import { navigationState } from "@/guidance/navigationState";
 import { lockState } from "@/guidance/positionLock";
 import { findCurrentFix, fixHistory } from "@/location/locationFeed";
@@ -28,7 +28,7 @@ function findNavigation(): ActivitySource["navigation"] {
   const { user } = accountState;
   const { destination, mode } = snapshot(navigationState);
   if (!user || !destination || !isProAt(user, getServices().clock.getTime())) return null;
-  const defaultMode = getForecastStyle(user) === "boat" ? "boat" : "foot";
+  const defaultMode = getDefaultTravelMode(getForecastStyle(user));
   return { destination, mode: mode ?? defaultMode, fix: findCurrentFix() };
 }
 
