@@ -3,9 +3,9 @@ import i18next from "i18next";
 
 import type { TravelMode } from "@/api/generated";
 import { countFish } from "@/catches/fishCount";
-import { computeCourse, formatBearing } from "@/guidance/course";
+import { computeCourse, formatThreeFigureBearing } from "@/guidance/course";
 import { GPS_LOST_MS, type PositionLock } from "@/guidance/drift";
-import type { Destination } from "@/guidance/navigationState";
+import type { Destination } from "@/guidance/guidanceState";
 import { MAX_FIX_AGE_MS } from "@/location/locationFeed";
 import type { LocationFix } from "@/services/location";
 import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
@@ -64,7 +64,7 @@ function describeNavigation({ destination, mode, fix }: NonNullable<ActivitySour
       hasArrived,
       heading: hasArrived
         ? i18next.t("guidance:arrived")
-        : `${formatBearing(bearingDeg)} ${compassPoint}`,
+        : `${formatThreeFigureBearing(bearingDeg)} ${compassPoint}`,
       distance: formatMeters(distanceM).text,
       expiryTime: fix.time + MAX_FIX_AGE_MS,
     },

@@ -5,7 +5,7 @@ import { snapshot, subscribe } from "valtio";
 import { accountState, isProAt } from "@/account/accountState";
 import { readDatabase } from "@/database/accountStorage";
 import { getDefaultTravelMode, getForecastStyle } from "@/forecast/styleChoice";
-import { navigationState } from "@/guidance/navigationState";
+import { guidanceState } from "@/guidance/guidanceState";
 import { lockState } from "@/guidance/positionLock";
 import { findCurrentFix, fixHistory } from "@/location/locationFeed";
 import { getServices } from "@/services/services";
@@ -26,7 +26,7 @@ let sentContextKey: string | undefined;
 
 function findNavigation(): ActivitySource["navigation"] {
   const { user } = accountState;
-  const { destination, mode } = snapshot(navigationState);
+  const { destination, mode } = snapshot(guidanceState);
   if (!user || !destination || !isProAt(user, getServices().clock.getTime())) return null;
   const defaultMode = getDefaultTravelMode(getForecastStyle(user));
   return { destination, mode: mode ?? defaultMode, fix: findCurrentFix() };
@@ -84,8 +84,8 @@ export function followWatch(): () => void {
     getServices().watch.subscribe({ onPayload: receivePayload, onConnect: handleConnection }),
     subscribe(recordingState, publishActivity),
     subscribe(lockState, publishActivity),
-    subscribe(navigationState, handleConnection),
-    subscribe(fixHistory, () => navigationState.destination && publishActivity()),
+    subscribe(guidanceState, handleConnection),
+    subscribe(fixHistory, () => guidanceState.destination && publishActivity()),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

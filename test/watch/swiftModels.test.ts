@@ -1,7 +1,7 @@
 /** Checks the phone's JSON against the declarations in Models.swift, which CI cannot compile. */
 import { readFileSync } from "node:fs";
 
-import { startNavigation } from "@/guidance/navigationState";
+import { setDestination } from "@/guidance/guidanceState";
 import { lockPosition } from "@/guidance/positionLock";
 import { deliverFixes } from "@/location/locationFeed";
 import { startRecording } from "@/sessions/recordingActions";
@@ -35,7 +35,7 @@ test("the timeline matches ForecastEntry", () => {
 
 test("an activity with a session, a course and a lock matches PhoneActivity", async () => {
   await startRecording();
-  startNavigation({ ...getPositionEast(300), name: "" });
+  setDestination({ ...getPositionEast(300), name: "" });
   await deliverFixes([buildFix(-1), buildFix(0)]);
   await lockPosition();
   const activity = await readActivity();

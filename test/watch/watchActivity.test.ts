@@ -1,5 +1,5 @@
 import { accountState } from "@/account/accountState";
-import { startNavigation } from "@/guidance/navigationState";
+import { setDestination } from "@/guidance/guidanceState";
 import { lockPosition } from "@/guidance/positionLock";
 import { deliverFixes, feedState } from "@/location/locationFeed";
 import { pauseRecording, resumeRecording, startRecording } from "@/sessions/recordingActions";
@@ -9,7 +9,7 @@ import { deliverInRealTime, flushEffects, setElapsedSeconds } from "@/test/sessi
 import { readActivity } from "@/test/watch/watchRunner";
 
 async function navigateEast(): Promise<void> {
-  startNavigation({ ...getPositionEast(300), name: "The Gully" });
+  setDestination({ ...getPositionEast(300), name: "The Gully" });
   await deliverFixes([buildFix(-1), buildFix(0)]);
   await flushEffects();
 }
