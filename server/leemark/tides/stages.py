@@ -1,4 +1,4 @@
-"""Tide stage and relative current strength, from the rate of change of the height curve."""
+"""The tide stage, from the rate of change of the height curve."""
 
 from dataclasses import dataclass
 
@@ -40,6 +40,20 @@ def find_stages(curve: Curve, extremes: Extremes) -> Stages:
 
     ranges = np.pad(np.abs(np.diff(extremes.heights)), 1)
     is_tide = ranges[1:-1] >= STAND_RANGE_RATIO * np.maximum(ranges[:-2], ranges[2:])
-    is_falling = extremes.is_high[:-1, np.newaxis]
-    names = np.where(is_falling, ["ebb", "low"], ["flood", "high"])
-    return Stages(np.column_stack([run_starts, run_ends])[is_tide].ravel(), names[is_tide].ravel())
+    return Stages(
+        start_times=np.column_stack([run_starts, run_ends])[is_tide].ravel(),
+        names=name_stages(extremes.heights[:-1][is_tide], extremes.heights[1:][is_tide]),
+    )
+
+
+def name_stages(start_heights: Floats, end_heights: Floats) -> NDArray[np.str_]:
+    """Return the name of each rise or fall, and after each the name of the slack that follows it.
+
+    A stand between two rises or two falls is high if it is in the upper half of their joint range.
+    """
+    is_rising = end_heights > start_heights
+    is_stand = is_rising[:-1] == is_rising[1:]
+    is_upper_half = end_heights[:-1] + start_heights[1:] > start_heights[:-1] + end_heights[1:]
+    is_high = np.append(np.where(is_stand, is_upper_half, is_rising[:-1]), is_rising[-1])
+    names = [np.where(is_rising, "flood", "ebb"), np.where(is_high, "high", "low")]
+    return np.column_stack(names).ravel()

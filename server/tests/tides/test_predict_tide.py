@@ -5,7 +5,8 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from leemark.tides.prediction import get_spring_range, predict_tide
+from leemark.tides.coefficients import get_spring_range
+from leemark.tides.prediction import predict_tide
 from leemark.tides.stations import get_station, list_stations
 from tests.tides import station_ids
 from tests.unix_time import DAY_S, HOUR_S, parse_unix_time
@@ -92,6 +93,12 @@ def test_stand_during_the_rise_remains_flood():
     stages = tide.compute_stages(np.arange(low_water + HOUR_S, high_water - 1.5 * HOUR_S, 600))
 
     assert set(stages) == {"flood"}
+
+
+def test_second_high_water_partway_through_the_fall_is_not_a_low_stage():
+    tide = predict_days(station_ids.SWANAGE, "2027-05-19")
+
+    assert list_stage_sequence(tide)[2:8] == ["flood", "high", "ebb", "high", "ebb", "low"]
 
 
 def test_brest_coefficient_is_within_one_of_the_published_91():
