@@ -2,8 +2,9 @@
 
 from leemark.accounts.models import FishingStyle
 from leemark.forecasts.condition_hours import LightBand
-from leemark.forecasts.reasons import ScoreCause, TideTrend
+from leemark.forecasts.reasons import ScoreCause
 from leemark.forecasts.score_limits import LimitCause
+from leemark.forecasts.tide_trends import TideTrend
 from leemark.forecasts.verdicts import WeatherCoverage
 from leemark.forecasts.windows import VerdictResult
 

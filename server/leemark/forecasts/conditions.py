@@ -6,8 +6,9 @@ from datetime import date
 import numpy as np
 from numpy.typing import NDArray
 
+from leemark.forecasts.tide_trends import TideTrend
 from leemark.spots.shelter import BoolArray, FloatArray, SeaState
-from leemark.tides.prediction import NEGLIGIBLE_SPRING_RANGE_M
+from leemark.tides.coefficients import NEGLIGIBLE_SPRING_RANGE_M
 from leemark.weather.series import WeatherSeries
 
 HOUR_S = 3600
@@ -41,13 +42,14 @@ class Samples:
 
 @dataclass(frozen=True)
 class Tide:
-    """Hourly values, except `stages`, which has the shape of `Samples`."""
+    """The arrays are hourly, except `stages`, which has the shape of `Samples`."""
 
     spring_range_m: float
     stages: StringArray
     coefficients: IntArray
     heights_m: FloatArray
     current_strengths: StringArray
+    trends: dict[date, TideTrend]
 
     @property
     def is_negligible(self) -> bool:

@@ -5,13 +5,11 @@ from enum import StrEnum
 
 import numpy as np
 
-from leemark.forecasts.conditions import LOOKAHEAD_HOURS, Conditions, LocalDay, Tide
+from leemark.forecasts.conditions import LOOKAHEAD_HOURS, Conditions, LocalDay
 from leemark.forecasts.score_limits import LimitCause
 from leemark.forecasts.scoring import Scores
 from leemark.forecasts.windows import VerdictResult, Window
 from leemark.spots.shelter import FloatArray
-
-SPRING_COEFFICIENT = 95
 
 
 class ScoreCause(StrEnum):
@@ -25,13 +23,6 @@ class ScoreCause(StrEnum):
     SLACK_WATER = "slack_water"
     POOR_LIGHT = "poor_light"
     PRESSURE = "pressure"
-
-
-class TideTrend(StrEnum):
-    SPRINGS = "springs"
-    BUILDING = "building"
-    EASING = "easing"
-    NEGLIGIBLE = "negligible"
 
 
 CAUSES_BY_TERM = {
@@ -54,8 +45,9 @@ class Reason:
 def find_main_cause(scores: Scores, window: Window) -> LimitCause | ScoreCause:
     """Return the limit on the best hours, or else the term that lost the most points."""
     limit = scores.limits.table[int(scores.limits.indices[0, window.best_hours].max())]
-    is_lost_anyway = limit.cause == LimitCause.NO_WAVE_DATA and window.result == VerdictResult.NO
-    if limit.cause and not is_lost_anyway:
+    # Missing wave data limits a score to Marginal, so it cannot be the cause of a No.
+    is_irrelevant = limit.cause == LimitCause.NO_WAVE_DATA and window.result == VerdictResult.NO
+    if limit.cause and not is_irrelevant:
         return limit.cause
     if window.result == VerdictResult.GO:
         return ScoreCause.GOOD_CONDITIONS
@@ -64,15 +56,6 @@ def find_main_cause(scores: Scores, window: Window) -> LimitCause | ScoreCause:
         for term, cause in CAUSES_BY_TERM.items()
     }
     return max(losses, key=losses.__getitem__)
-
-
-def classify_tide_trend(tide: Tide, day: LocalDay) -> TideTrend:
-    coefficients = tide.coefficients[day.hours]
-    if tide.is_negligible:
-        return TideTrend.NEGLIGIBLE
-    if coefficients.max() >= SPRING_COEFFICIENT:
-        return TideTrend.SPRINGS
-    return TideTrend.BUILDING if coefficients[-1] > coefficients[0] else TideTrend.EASING
 
 
 def explain_window(conditions: Conditions, scores: Scores, day: LocalDay, window: Window) -> Reason:
@@ -97,5 +80,5 @@ def explain_window(conditions: Conditions, scores: Scores, day: LocalDay, window
     }
     if conditions.tide:
         params["coefficient"] = int(conditions.tide.coefficients[first_hour])
-        params["tideTrend"] = classify_tide_trend(conditions.tide, day)
+        params["tideTrend"] = conditions.tide.trends[day.date]
     return Reason(cause, params)

@@ -60,7 +60,7 @@ def list_hazards(
     is_swell_near_arc = is_shore & aspect.contains(sea.swell_dir_deg, margin_deg=20)
     # An unknown period counts as long.
     is_period_long = ~(conditions.weather.swell_period_s < 12)
-    at_most_marginal = {
+    marginal_hazards = {
         LimitCause.LONG_PERIOD_SWELL: is_swell_onshore & is_period_long & (swell_m >= 1.5),
         LimitCause.HEAVY_SWELL: is_swell_onshore & (swell_m >= 2),
         LimitCause.STRONG_WIND: is_shore & (wind_kn >= 28),
@@ -68,7 +68,7 @@ def list_hazards(
         LimitCause.BOAT_WAVES: is_boat & (swell_m >= 1.5),
         LimitCause.BOAT_WIND: is_boat & (wind_kn >= 16),
     }
-    always_no = {
+    no_go_hazards = {
         LimitCause.STRONG_GUSTS: gust_kn >= np.where(is_boat, 28, 41),
         LimitCause.HEAVY_SWELL: is_swell_near_arc & (swell_m >= 3),
         LimitCause.BOAT_WAVES: is_boat & (swell_m >= 2),
@@ -78,8 +78,8 @@ def list_hazards(
     return [
         (ScoreLimit(cause, max_score), is_reached)
         for max_score, hazards in (
-            (MAX_MARGINAL_SCORE, at_most_marginal),
-            (MAX_NO_SCORE, always_no),
+            (MAX_MARGINAL_SCORE, marginal_hazards),
+            (MAX_NO_SCORE, no_go_hazards),
         )
         for cause, is_reached in hazards.items()
     ]

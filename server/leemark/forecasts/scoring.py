@@ -14,7 +14,7 @@ from leemark.spots.shelter import (
     Shelter,
     compute_shelter,
 )
-from leemark.tides.prediction import NEGLIGIBLE_SPRING_RANGE_M
+from leemark.tides.coefficients import NEGLIGIBLE_SPRING_RANGE_M
 
 # The weights are a heuristic, not fitted to catches. A curve maps its input to a factor or to a
 # penalty: linear between the listed points and constant beyond them.

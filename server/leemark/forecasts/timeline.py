@@ -1,13 +1,12 @@
 """Assembles tides, sun, moon and weather on one time axis."""
 
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from itertools import pairwise
 
 import numpy as np
 
 from leemark.areas.models import Area
-from leemark.astronomy.sky import compute_sky
-from leemark.core.local_days import get_day_start
+from leemark.astronomy.sky import compute_sky, is_within_period
 from leemark.forecasts.conditions import (
     HOUR_S,
     LOOKAHEAD_HOURS,
@@ -20,30 +19,28 @@ from leemark.forecasts.conditions import (
     Tide,
 )
 from leemark.forecasts.scoring import LIGHT_PERIOD_S, Position
-from leemark.spots.shelter import BoolArray, FloatArray
-from leemark.tides.prediction import get_spring_range, predict_tide
+from leemark.forecasts.tide_trends import compute_tide_trends
+from leemark.spots.shelter import FloatArray
+from leemark.tide_tables.days import LocalDays, build_local_days
+from leemark.tide_tables.spring_neap import SPRING_NEAP_MARGIN_S
+from leemark.tides.coefficients import get_spring_range
+from leemark.tides.prediction import predict_tide
 from leemark.tides.stations import TideStation
 from leemark.weather.selectors import get_weather_at_positions
 
 
-def split_into_days(time_zone: str, first_date: date, day_count: int) -> list[LocalDay]:
-    dates = [first_date + timedelta(days=index) for index in range(day_count + 1)]
-    starts = [get_day_start(local_date, time_zone) for local_date in dates]
-    indices = [
-        PRESSURE_CHANGE_HOURS + (start - starts[0]) // timedelta(hours=1) for start in starts
-    ]
+def index_days(days: LocalDays, start: float) -> list[LocalDay]:
+    """Locate each day on an hour axis that begins at the Unix time `start`."""
+    indices = ((days.bounds - start) // HOUR_S).astype(int).tolist()
     return [
         LocalDay(local_date, slice(*bounds))
-        for local_date, bounds in zip(dates, pairwise(indices), strict=False)
+        for local_date, bounds in zip(days.dates, pairwise(indices), strict=True)
     ]
 
 
-def is_near_any(times: FloatArray, event_times: FloatArray, distance_s: float) -> BoolArray:
-    return np.asarray((np.abs(times[:, None] - event_times) <= distance_s).any(axis=1))
-
-
-def sample_tide(station: TideStation, times: FloatArray) -> Tide:
-    prediction = predict_tide(station, times[0], times[-1])
+def sample_tide(station: TideStation, days: LocalDays, times: FloatArray) -> Tide:
+    margin_s = SPRING_NEAP_MARGIN_S
+    prediction = predict_tide(station, days.bounds[0] - margin_s, days.bounds[-1] + margin_s)
     hour_times = times[::SAMPLES_PER_HOUR]
     return Tide(
         spring_range_m=get_spring_range(station),
@@ -51,6 +48,7 @@ def sample_tide(station: TideStation, times: FloatArray) -> Tide:
         coefficients=prediction.compute_coefficients(hour_times),
         heights_m=prediction.compute_heights(hour_times),
         current_strengths=prediction.compute_current_strengths(hour_times),
+        trends=compute_tide_trends(prediction, days),
     )
 
 
@@ -63,23 +61,25 @@ def load_conditions(
     day_count: int,
 ) -> Conditions:
     """Tides and light are the area's. Weather is read at each position."""
-    days = split_into_days(area.time_zone, first_date, day_count)
+    local_days = build_local_days(first_date, day_count, area.time_zone)
+    start = float(local_days.bounds[0]) - PRESSURE_CHANGE_HOURS * HOUR_S
+    days = index_days(local_days, start)
     hour_count = days[-1].hours.stop + LOOKAHEAD_HOURS
-    start = get_day_start(first_date, area.time_zone).timestamp() - PRESSURE_CHANGE_HOURS * HOUR_S
     end = start + hour_count * HOUR_S
     times = np.arange(start, end, SAMPLE_S)
     shape = (hour_count, SAMPLES_PER_HOUR)
     sky = compute_sky(area.lat, area.lon, start, end)
-    sun_events = np.concatenate([sky.sunrises, sky.sunsets])
+    sun_events = np.union1d(sky.sunrises, sky.sunsets)
+    is_near_sun_event = is_within_period(times, sun_events, 2 * LIGHT_PERIOD_S)
     return Conditions(
         days=days,
         samples=Samples(
             times=times.reshape(shape),
             solunar_periods=sky.compute_solunar_periods(times).reshape(shape),
             sun_altitudes_deg=sky.compute_sun_altitudes(times).reshape(shape),
-            is_near_sunrise_or_sunset=is_near_any(times, sun_events, LIGHT_PERIOD_S).reshape(shape),
+            is_near_sunrise_or_sunset=is_near_sun_event.reshape(shape),
         ),
-        tide=sample_tide(station, times) if station else None,
+        tide=sample_tide(station, local_days, times) if station else None,
         weather=get_weather_at_positions(
             [position.lat for position in positions],
             [position.lon for position in positions],

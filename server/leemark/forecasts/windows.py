@@ -58,18 +58,20 @@ def find_eligible_samples(conditions: Conditions, *, fishes_at_night: bool) -> B
     return is_eligible
 
 
-def get_pair_minimums(values: np.ndarray) -> np.ndarray:
+def compute_pair_minimums(values: np.ndarray) -> np.ndarray:
     """Return the smaller value of each two consecutive hours."""
     return np.asarray(np.minimum(values[..., :-1], values[..., 1:]))
 
 
-def find_run_edges(is_good: BoolArray, first_samples: IntArray) -> tuple[IntArray, IntArray]:
-    """Extend each row's best two hours over the adjoining good samples. The end is exclusive."""
-    indices = np.arange(is_good.shape[1])
+def find_run_edges(
+    is_above_threshold: BoolArray, first_samples: IntArray
+) -> tuple[IntArray, IntArray]:
+    """Extend each row's best two hours over the adjacent flagged samples. Ends are exclusive."""
+    indices = np.arange(is_above_threshold.shape[1])
     is_before = indices < first_samples[:, None]
     is_after = indices > first_samples[:, None] + SAMPLES_PER_HOUR
-    starts = np.where(~is_good & is_before, indices, -1).max(axis=1) + 1
-    ends = np.where(~is_good & is_after, indices, len(indices)).min(axis=1)
+    starts = np.where(~is_above_threshold & is_before, indices, -1).max(axis=1) + 1
+    ends = np.where(~is_above_threshold & is_after, indices, len(indices)).min(axis=1)
     return starts, np.maximum(ends, starts + MIN_WINDOW_HOURS * SAMPLES_PER_HOUR)
 
 
@@ -81,10 +83,10 @@ def find_best_windows(
     `is_eligible` broadcasts to the shape of `scores.samples`.
     """
     samples = np.where(is_eligible[..., day.hours, :], scores.samples[:, day.hours], -1)
-    pair_scores = get_pair_minimums(samples[..., 0])
+    pair_scores = compute_pair_minimums(samples[..., 0])
     is_dawn_or_dusk = conditions.is_dawn_or_dusk[day.hours]
     sort_keys = np.broadcast_arrays(
-        -get_pair_minimums(scores.unlimited[:, day.hours]),
+        -compute_pair_minimums(scores.unlimited[:, day.hours]),
         ~(is_dawn_or_dusk[:-1] | is_dawn_or_dusk[1:]),
         -pair_scores,
     )
@@ -92,8 +94,8 @@ def find_best_windows(
     day_scores = pair_scores.max(axis=1)
     result_floors = np.where(day_scores >= MIN_GO_SCORE, MIN_GO_SCORE, MIN_MARGINAL_SCORE)
     thresholds = np.maximum(result_floors, day_scores - WINDOW_SCORE_TOLERANCE)
-    is_good = samples.reshape(len(samples), -1) >= thresholds[:, None]
-    starts, ends = find_run_edges(is_good, first_hours * SAMPLES_PER_HOUR)
+    is_above_threshold = samples.reshape(len(samples), -1) >= thresholds[:, None]
+    starts, ends = find_run_edges(is_above_threshold, first_hours * SAMPLES_PER_HOUR)
     day_start = conditions.times[day.hours.start]
     return [
         Window(

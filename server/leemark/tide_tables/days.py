@@ -6,19 +6,16 @@ from itertools import pairwise
 from typing import Any
 
 import numpy as np
-from numpy.lib.stride_tricks import sliding_window_view
 
 from leemark.astronomy.moon_phase import compute_moon_phases
 from leemark.astronomy.sky import compute_sky
 from leemark.core.local_days import get_day_start, get_utc_offset_minutes
 from leemark.core.time_series import Floats
-from leemark.tide_tables.choices import MoonQuarter, SpringNeap
+from leemark.tide_tables.choices import MoonQuarter
 from leemark.tide_tables.formatting import format_instants
+from leemark.tide_tables.spring_neap import find_springs_and_neaps
 from leemark.tides.equilibrium import SECONDS_PER_DAY
-from leemark.tides.prediction import NEGLIGIBLE_SPRING_RANGE_M, TidePrediction, get_spring_range
-
-# A day is a spring or a neap if its coefficient is the extreme of this many days on both sides.
-SPRING_NEAP_RADIUS_DAYS = 5
+from leemark.tides.prediction import TidePrediction
 
 
 @dataclass(frozen=True)
@@ -26,6 +23,10 @@ class LocalDays:
     dates: list[date]
     # The Unix time at which each day starts, then the time at which the last one ends.
     bounds: Floats
+
+    @property
+    def middays(self) -> Floats:
+        return (self.bounds[:-1] + self.bounds[1:]) / 2
 
 
 def build_local_days(first_date: date, day_count: int, time_zone: str) -> LocalDays:
@@ -36,10 +37,9 @@ def build_local_days(first_date: date, day_count: int, time_zone: str) -> LocalD
 def build_days(
     days: LocalDays, lat: float, lon: float, tide: TidePrediction | None
 ) -> list[dict[str, Any]]:
-    """`tide` must extend `SPRING_NEAP_RADIUS_DAYS` beyond both ends of `days`."""
-    bounds = days.bounds
+    """`tide` must extend `SPRING_NEAP_MARGIN_S` beyond both ends of `days`."""
+    bounds, middays = days.bounds, days.middays
     sky = compute_sky(lat, lon, bounds[0], bounds[-1])
-    middays = (bounds[:-1] + bounds[1:]) / 2
     columns: dict[str, Any] = {
         "date": days.dates,
         "start": format_instants(bounds[:-1]),
@@ -70,22 +70,6 @@ def find_moon_quarters(bounds: Floats) -> list[str | None]:
     names = MoonQuarter.values
     return [
         names[at_end] if at_end != at_start else None for at_start, at_end in pairwise(quarters)
-    ]
-
-
-def find_springs_and_neaps(tide: TidePrediction | None, middays: Floats) -> list[str | None]:
-    if tide is None or get_spring_range(tide.station) < NEGLIGIBLE_SPRING_RANGE_M:
-        return [None] * middays.size
-    radius = SPRING_NEAP_RADIUS_DAYS
-    times = middays[0] + np.arange(-radius, middays.size + radius) * SECONDS_PER_DAY
-    # The mean of a day's two tides. `argmax` and `argmin` give a tie to the earliest day.
-    coefficients = tide.compute_coefficients(np.add.outer(times, [-6 * 3600, 6 * 3600])).mean(
-        axis=1
-    )
-    windows = sliding_window_view(coefficients, 2 * radius + 1)
-    return [
-        SpringNeap.SPRING if highest == radius else SpringNeap.NEAP if lowest == radius else None
-        for highest, lowest in zip(windows.argmax(axis=1), windows.argmin(axis=1), strict=True)
     ]
 
 

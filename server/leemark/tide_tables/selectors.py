@@ -4,7 +4,7 @@ from typing import Any
 
 from leemark.areas.models import Area
 from leemark.tide_tables.errors import UnknownStationChoiceError
-from leemark.tides.prediction import NEGLIGIBLE_SPRING_RANGE_M, get_spring_range
+from leemark.tides.coefficients import get_spring_range, is_tide_negligible
 from leemark.tides.stations import TideStation, get_station
 
 MAX_EXACT_DISTANCE_KM = 25
@@ -23,7 +23,10 @@ def resolve_station(area: Area, station_id: str | None) -> TideStation | None:
 
 def list_station_descriptions(area: Area) -> list[dict[str, Any]]:
     """Return the area's default station first, then its alternatives."""
-    return [describe_station(area, get_station(id_)) for id_ in get_station_distances(area)]
+    return [
+        describe_station(area, get_station(station_id))
+        for station_id in get_station_distances(area)
+    ]
 
 
 def describe_station(area: Area, station: TideStation) -> dict[str, Any]:
@@ -39,7 +42,7 @@ def describe_station(area: Area, station: TideStation) -> dict[str, Any]:
         "datum": station.datum,
         "source": station.source,
         "springRangeM": round(get_spring_range(station), 2),
-        "isTideNegligible": get_spring_range(station) < NEGLIGIBLE_SPRING_RANGE_M,
+        "isTideNegligible": is_tide_negligible(station),
     }
 
 

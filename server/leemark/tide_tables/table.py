@@ -7,15 +7,14 @@ import numpy as np
 
 from leemark.areas.models import Area
 from leemark.tide_tables.days import (
-    SPRING_NEAP_RADIUS_DAYS,
     build_days,
     build_local_days,
     list_utc_offsets,
 )
 from leemark.tide_tables.formatting import format_instants
 from leemark.tide_tables.selectors import describe_station
+from leemark.tide_tables.spring_neap import SPRING_NEAP_MARGIN_S
 from leemark.tides.currents import find_current_station, predict_current
-from leemark.tides.equilibrium import SECONDS_PER_DAY
 from leemark.tides.prediction import TidePrediction, predict_tide
 from leemark.tides.stations import TideStation
 
@@ -27,7 +26,7 @@ def build_tide_table(
 ) -> dict[str, Any]:
     days = build_local_days(first_date, day_count, area.time_zone)
     start, end = days.bounds[0], days.bounds[-1]
-    margin_s = SPRING_NEAP_RADIUS_DAYS * SECONDS_PER_DAY
+    margin_s = SPRING_NEAP_MARGIN_S
     tide = predict_tide(station, start - margin_s, end + margin_s) if station else None
     height_times = np.arange(start, end + 1, HEIGHT_STEP_MINUTES * 60)
     return {

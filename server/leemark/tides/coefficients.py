@@ -19,6 +19,7 @@ MEAN_BREST_LAG_S = 3 * 3600
 MEAN_SPRING_COEFFICIENT = 95
 MIN_COEFFICIENT = 20
 MAX_COEFFICIENT = 120
+NEGLIGIBLE_SPRING_RANGE_M = 0.3
 
 LUNAR_DAY_OFFSETS_S = np.linspace(-12.5 * 3600, 12.5 * 3600, 51)
 SPRING_CYCLE_S = 14.765 * 86_400
@@ -35,14 +36,14 @@ def compute_brest_coefficients(high_water_times: Floats) -> NDArray[np.int64]:
     times = brest_times[find_nearest_indices(brest_times, high_water_times - MEAN_BREST_LAG_S)]
     species = load_constituents().doodson_numbers[brest.harmonics.constituent_indices, 0]
     amplitudes = np.abs(compute_phasors(brest.harmonics, times)[:, species == 2].sum(axis=1))
-    return limit_coefficients(100 * amplitudes / BREST_UNIT_HEIGHT_M)
+    return clamp_coefficients(100 * amplitudes / BREST_UNIT_HEIGHT_M)
 
 
 def compute_local_coefficients(
     station: TideStation, curve: Curve, high_water_times: Floats
 ) -> NDArray[np.int64]:
     ratios = compute_daily_ranges(curve, high_water_times) / get_spring_range(station)
-    return limit_coefficients(MEAN_SPRING_COEFFICIENT * ratios)
+    return clamp_coefficients(MEAN_SPRING_COEFFICIENT * ratios)
 
 
 @cache
@@ -55,10 +56,14 @@ def get_spring_range(station: TideStation) -> float:
     return float(ranges.max(axis=1).mean())
 
 
+def is_tide_negligible(station: TideStation) -> bool:
+    return get_spring_range(station) < NEGLIGIBLE_SPRING_RANGE_M
+
+
 def compute_daily_ranges(curve: Curve, times: Floats) -> Floats:
     """Return the range over the lunar day around each time, which also suits diurnal tides."""
     return np.asarray(np.ptp(curve.interpolate(times[:, np.newaxis] + LUNAR_DAY_OFFSETS_S), axis=1))
 
 
-def limit_coefficients(values: Floats) -> NDArray[np.int64]:
+def clamp_coefficients(values: Floats) -> NDArray[np.int64]:
     return np.clip(np.floor(values), MIN_COEFFICIENT, MAX_COEFFICIENT).astype(np.int64)

@@ -12,14 +12,13 @@ from leemark.tides.coefficients import (
     compute_brest_coefficients,
     compute_local_coefficients,
     get_spring_range,
+    is_tide_negligible,
 )
 from leemark.tides.extremes import Extremes
 from leemark.tides.harmonics import STEP_S
 from leemark.tides.stages import Stages, find_stages
 from leemark.tides.stations import TideStation
 from leemark.tides.water_levels import WaterLevels, compute_water_levels
-
-__all__ = ["TidePrediction", "get_spring_range", "predict_tide"]
 
 # The dates that callers may request. Constants from recent records do not describe other centuries.
 FIRST_DATE = date(1970, 1, 1)
@@ -28,7 +27,6 @@ LAST_DATE = date(2099, 12, 31)
 SEMI_DIURNAL_SPEED_RAD_S = 2 * np.pi / (12.42 * 3600)
 # A current is strong above this fraction of the peak rate of a mean spring tide.
 STRONG_RATE_RATIO = 0.7
-NEGLIGIBLE_SPRING_RANGE_M = 0.3
 
 
 @dataclass(frozen=True)
@@ -72,11 +70,10 @@ class TidePrediction:
     def compute_current_strengths(self, times: ArrayLike) -> NDArray[np.str_]:
         """Classify the rate of rise or fall. It is no measure of the current's speed in knots."""
         changes = self.compute_heights(np.add(times, STEP_S)) - self.compute_heights(times)
-        spring_range = get_spring_range(self.station)
-        spring_change = spring_range / 2 * SEMI_DIURNAL_SPEED_RAD_S * STEP_S
+        spring_change = get_spring_range(self.station) / 2 * SEMI_DIURNAL_SPEED_RAD_S * STEP_S
         is_strong = np.abs(changes) >= STRONG_RATE_RATIO * spring_change
         is_slack = np.isin(self.compute_stages(times), ["high", "low"])
-        is_slack |= spring_range < NEGLIGIBLE_SPRING_RANGE_M
+        is_slack |= is_tide_negligible(self.station)
         return np.where(is_slack, "slack", np.where(is_strong, "strong", "moderate"))
 
 

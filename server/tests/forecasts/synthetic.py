@@ -6,8 +6,10 @@ import numpy as np
 
 from leemark.forecasts.conditions import Conditions, LocalDay, Samples, Tide
 from leemark.forecasts.scoring import Position, compute_scores
+from leemark.forecasts.tide_trends import TideTrend
 from leemark.weather.series import create_series
 
+DATE = date(1970, 1, 1)
 HOUR_COUNT = 24
 SHORE = Position(lat=0, lon=0, bearing_deg=270, arc_deg=120, is_boat=False)
 ENCLOSED = Position(lat=0, lon=0, bearing_deg=0, arc_deg=0, is_boat=False)
@@ -48,7 +50,7 @@ def create_conditions(
     shape = (1, HOUR_COUNT)
     values = {name: np.broadcast_to(value, shape) for name, value in (CALM | weather).items()}
     return Conditions(
-        days=[LocalDay(date(1970, 1, 1), slice(0, HOUR_COUNT))],
+        days=[LocalDay(DATE, slice(0, HOUR_COUNT))],
         samples=Samples(
             times=np.arange(HOUR_COUNT * 6).reshape(-1, 6) * 600.0,
             solunar_periods=expand_to_samples(solunar),
@@ -61,6 +63,7 @@ def create_conditions(
             coefficients=np.broadcast_to(coefficient, HOUR_COUNT),
             heights_m=np.zeros(HOUR_COUNT),
             current_strengths=np.full(HOUR_COUNT, "slack"),
+            trends={DATE: TideTrend.SPRINGS},
         ),
         weather=create_series(values, shape, run_time=None, is_sample=False),
     )
