@@ -1,5 +1,6 @@
 """Scores positions of one area over a run of local days."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 
@@ -53,15 +54,17 @@ class Forecast:
 
     def find_windows(self, *, is_sheltered_only: bool = False) -> list[list[Window | None]]:
         """Return the best window of each day (outer list) at each position (inner list)."""
+        return list(self.iterate_windows(is_sheltered_only=is_sheltered_only))
+
+    def iterate_windows(self, *, is_sheltered_only: bool = False) -> Iterator[list[Window | None]]:
+        """Yield the items of `find_windows`, computing each day on demand."""
         is_available = self.is_available
         if is_sheltered_only:
             is_available = (
                 is_available & (self.scores.shelter.level == ShelterLevel.GREEN)[..., None]
             )
-        return [
-            find_best_windows(self.conditions, self.scores, day, is_available)
-            for day in self.conditions.days
-        ]
+        for day in self.conditions.days:
+            yield find_best_windows(self.conditions, self.scores, day, is_available)
 
     def get_tide_stage(self, window: Window) -> str | None:
         """Return the stage in the middle of `window`."""

@@ -1,7 +1,6 @@
 """Windows at individual spots, within the days that the user's tier shows."""
 
 from collections import defaultdict
-from typing import cast
 from uuid import UUID
 
 from leemark.accounts.models import FishingStyle, User
@@ -52,23 +51,33 @@ def describe_window(forecast: Forecast, position_index: int, window: Window) -> 
     }
 
 
+def find_first_windows(forecast: Forecast) -> dict[int, Window]:
+    """Return the first Go or Marginal window of each position that has one, by position index."""
+    first_windows: dict[int, Window] = {}
+    for windows in forecast.iterate_windows():
+        for index, window in enumerate(windows):
+            if window and window.result != VerdictResult.NO:
+                first_windows.setdefault(index, window)
+        if len(first_windows) == len(windows):
+            break
+    return first_windows
+
+
 def list_next_windows(*, user: User, spot_ids: list[UUID], style: str | None) -> list[JsonObject]:
     """Return each spot's first Go or Marginal window, in the order of `spot_ids`.
 
     The window is None for a spot that the user cannot see or that is outside the covered regions.
     """
-    spots_by_area: dict[Area, list[Spot]] = defaultdict(list)
-    visible_spots = list_visible_spots(user).filter(id__in=spot_ids, area__isnull=False)
-    for spot in visible_spots.select_related("area"):
-        spots_by_area[cast(Area, spot.area)].append(spot)
-    next_windows: dict[UUID, JsonObject] = {}
-    for area, spots in spots_by_area.items():
+    spots_by_area_id: dict[UUID | None, list[Spot]] = defaultdict(list)
+    for spot in list_visible_spots(user).filter(id__in=spot_ids):
+        spots_by_area_id[spot.area_id].append(spot)
+    windows: dict[UUID, JsonObject] = {}
+    for area in Area.objects.filter(id__in=spots_by_area_id):
+        spots = spots_by_area_id[area.id]
         forecast = compute_spot_forecast(user, area, spots, get_preferences(user, style))
-        for windows in forecast.find_windows():
-            for index, (spot, window) in enumerate(zip(spots, windows, strict=True)):
-                if window and window.result != VerdictResult.NO and spot.id not in next_windows:
-                    next_windows[spot.id] = describe_window(forecast, index, window)
-    return [{"spot_id": spot_id, "window": next_windows.get(spot_id)} for spot_id in spot_ids]
+        for index, window in find_first_windows(forecast).items():
+            windows[spots[index].id] = describe_window(forecast, index, window)
+    return [{"spot_id": spot_id, "window": windows.get(spot_id)} for spot_id in spot_ids]
 
 
 def list_sheltered_spots(
@@ -78,17 +87,14 @@ def list_sheltered_spots(
 
     Spots with a Go come first, then those with a Marginal window.
     """
-    nearby_spots = [
-        nearby
-        for nearby in list_nearby_spots(
-            user,
-            area.lat,
-            area.lon,
-            radius_km=SUGGESTION_RADIUS_KM,
-            limit=SUGGESTION_CANDIDATE_COUNT,
-        )
-        if nearby.spot.type in (SpotType.SHORE, SpotType.MARK)
-    ]
+    nearby_spots = list_nearby_spots(
+        user,
+        area.lat,
+        area.lon,
+        radius_km=SUGGESTION_RADIUS_KM,
+        limit=SUGGESTION_CANDIDATE_COUNT,
+        spot_types=(SpotType.SHORE, SpotType.MARK),
+    )
     if not nearby_spots:
         return []
     preferences = get_preferences(user, FishingStyle.SHORE, fishes_at_night)

@@ -7,7 +7,6 @@ from django.db.models import Q, QuerySet
 
 from leemark.accounts.access import require_pro
 from leemark.accounts.models import User
-from leemark.areas.models import Area
 from leemark.core.geometry import compute_distance_km
 from leemark.spots.bounding_box import BoundingBox
 from leemark.spots.errors import SpotNotFoundError
@@ -58,9 +57,5 @@ def list_nearby_spots(
     ids, lats, lons = zip(*rows, strict=True)
     distances_km = compute_distance_km(lat, lon, lats, lons)
     indices = [i for i in np.argsort(distances_km)[:limit] if distances_km[i] <= radius_km]
-    spots = Spot.objects.select_related("area").in_bulk([ids[index] for index in indices])
+    spots = Spot.objects.prefetch_related("area").in_bulk([ids[index] for index in indices])
     return [NearbySpot(spots[ids[index]], float(distances_km[index])) for index in indices]
-
-
-def list_free_spots(area: Area) -> QuerySet[Spot]:
-    return area.spots.filter(owner=None, free_tier=True)

@@ -5,7 +5,8 @@ import pytest
 from django.utils import timezone
 
 from leemark.forecasts.forecast import Preferences
-from leemark.forecasts.selectors import list_condition_hours, list_day_verdicts
+from leemark.forecasts.selectors import list_condition_hours
+from tests.forecasts.verdicts import list_day_verdicts
 from tests.weather.factories import CALM_WEATHER, store_weather
 
 

@@ -62,6 +62,15 @@ def test_only_shore_spots_out_of_the_wind_are_suggested(pro_user, area):
     assert get_suggested_names(pro_user, area) == ["North side"]
 
 
+def test_nearer_wrecks_do_not_displace_the_shore_spots(pro_user, area, monkeypatch):
+    monkeypatch.setattr("leemark.forecasts.spot_windows.SUGGESTION_CANDIDATE_COUNT", 1)
+    store_southerly(25)
+    SpotFactory(area=area, lat=area.lat, type="wreck")
+    SpotFactory(area=area, name="North side", seaward_bearing_deg=0)
+
+    assert get_suggested_names(pro_user, area) == ["North side"]
+
+
 def test_free_user_is_suggested_free_spots_and_own_marks(user, area):
     store_southerly(25)
     SpotFactory(area=area, name="Pro", seaward_bearing_deg=0)
