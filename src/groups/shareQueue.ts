@@ -1,7 +1,7 @@
 /** Audience changes wait here until the server has them. The queue survives a restart. */
 import { onlineManager } from "@tanstack/react-query";
 import i18next from "i18next";
-import { snapshot, subscribe } from "valtio";
+import { type Snapshot, snapshot, subscribe } from "valtio";
 
 import { hasPendingProfileChanges, synchronizeProfile } from "@/account/profile";
 import { getErrorStatus } from "@/api/errors";
@@ -14,12 +14,14 @@ import { updateRecord } from "@/sync/records";
 import { RetryingTask } from "@/sync/RetryingTask";
 import { showToast } from "@/ui/Toast";
 
-const REFUSAL_STATUSES = [400, 404, 409];
+const REJECTION_STATUSES = [400, 404, 409];
 
 /** The latest change of each record, by record id. */
 export const shareQueueState = createPersistedState<{
   changes: Record<string, AudienceChangeRequest>;
 }>("shareQueue", "account", { changes: {} });
+
+let sendTask: RetryingTask | undefined;
 
 export function isShared(audience: Pick<Audience, "isPublic"> & { groupIds: readonly string[] }) {
   return audience.isPublic || audience.groupIds.length > 0;
@@ -39,43 +41,47 @@ export function queueUnshare(record: SharedRecord): void {
   shareQueueState.changes[record.recordId] = change;
 }
 
-async function sendChange(recordId: string, signal: AbortSignal): Promise<void> {
-  const change = snapshot(shareQueueState).changes[recordId];
+async function sendChange(change: Snapshot<AudienceChangeRequest>, signal: AbortSignal) {
+  // A newer change of the record replaces the object, and the next run sends it.
+  const isLatest = () => snapshot(shareQueueState).changes[change.recordId] === change;
+  if (!isLatest()) return;
   try {
     await setAudience({ body: { ...change, groupIds: [...change.groupIds] }, signal });
   } catch (error) {
-    if (!REFUSAL_STATUSES.includes(getErrorStatus(error) ?? 0)) throw error;
+    if (!REJECTION_STATUSES.includes(getErrorStatus(error) ?? 0)) throw error;
     if (isShared(change)) showToast(i18next.t("groups:share.refused"), "danger");
   }
   await invalidateAllGroups();
-  // A change that was queued during the request replaced the object, and the next run sends it.
-  if (snapshot(shareQueueState).changes[recordId] === change) {
-    delete shareQueueState.changes[recordId];
-  }
+  if (isLatest()) delete shareQueueState.changes[change.recordId];
 }
 
 async function sendQueuedChanges(signal: AbortSignal): Promise<void> {
   if (!onlineManager.isOnline()) return;
   const changes = Object.values(snapshot(shareQueueState).changes);
-  for (const { recordId } of changes.filter((change) => !isShared(change))) {
-    await sendChange(recordId, signal);
-  }
+  const unshares = changes.filter((change) => !isShared(change));
+  for (const change of unshares) await sendChange(change, signal);
   const shares = changes.filter(isShared);
   if (shares.length === 0) return;
   if (hasPendingProfileChanges()) await synchronizeProfile();
   await flushOutbox();
-  for (const { recordId } of shares) await sendChange(recordId, signal);
+  for (const change of shares) await sendChange(change, signal);
 }
 
 /** Sends queued changes now, after each new one and on reconnect. Returns the stop function. */
 export function startShareQueue(): () => void {
   const controller = new AbortController();
-  const task = new RetryingTask(() => sendQueuedChanges(controller.signal), controller.signal);
-  const runTask = () => void task.runNow();
+  sendTask = new RetryingTask(() => sendQueuedChanges(controller.signal), controller.signal);
+  const runTask = () => void sendTask?.runNow();
   const cleanups = [subscribe(shareQueueState, runTask), onlineManager.subscribe(runTask)];
   runTask();
   return () => {
     controller.abort();
     cleanups.forEach((cleanUp) => cleanUp());
   };
+}
+
+/** Tries to send the queue without waiting for a retry, then reports whether changes remain. */
+export async function checkForUnsentShares(): Promise<boolean> {
+  await sendTask?.runNow();
+  return Object.keys(shareQueueState.changes).length > 0;
 }

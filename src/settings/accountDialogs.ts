@@ -1,10 +1,11 @@
 import i18next from "i18next";
 
 import { checkForUnsyncedData, deleteAccount, signOutOfAccount } from "@/account/accountRemoval";
+import { checkForUnsentShares } from "@/groups/shareQueue";
 import { getServices } from "@/services/services";
 import { showToast } from "@/ui/Toast";
 
-function confirmLoss(title: string, message: string, confirmLabel: string): Promise<boolean> {
+function confirmDataLoss(title: string, message: string, confirmLabel: string): Promise<boolean> {
   return getServices().dialogs.requestConfirmation({
     title,
     message,
@@ -22,7 +23,12 @@ async function describeSignOut(email: string | null): Promise<string> {
 
 export async function requestSignOut(email: string | null): Promise<void> {
   const t = i18next.getFixedT(null, "settings");
-  if (await confirmLoss(t("signOut.title"), await describeSignOut(email), t("signOut.action"))) {
+  const [consequence, hasUnsentShares] = await Promise.all([
+    describeSignOut(email),
+    checkForUnsentShares(),
+  ]);
+  const message = consequence + (hasUnsentShares ? `\n\n${t("signOut.unsentShares")}` : "");
+  if (await confirmDataLoss(t("signOut.title"), message, t("signOut.action"))) {
     await signOutOfAccount();
   }
 }
@@ -30,7 +36,7 @@ export async function requestSignOut(email: string | null): Promise<void> {
 export async function requestAccountDeletion(isPro: boolean): Promise<void> {
   const t = i18next.getFixedT(null, "settings");
   const message = t("deletion.message") + (isPro ? ` ${t("deletion.subscription")}` : "");
-  if (await confirmLoss(t("deletion.title"), message, t("deletion.confirm"))) {
+  if (await confirmDataLoss(t("deletion.title"), message, t("deletion.confirm"))) {
     await deleteAccount();
     showToast(t("deletion.done"));
   }

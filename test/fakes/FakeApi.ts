@@ -8,7 +8,8 @@ interface FakeRequest {
   authorization: unknown;
 }
 
-type Responder = (request: FakeRequest) => { status?: number; data?: unknown };
+type FakeResponse = { status?: number; data?: unknown };
+type Responder = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
 /** An axios adapter. A route without a responder fails as an unreachable server does. */
 export class FakeApi {
@@ -27,6 +28,16 @@ export class FakeApi {
     this.setResponder(route, () => ({ status, data: { code, detail: code } }));
   }
 
+  /** Requests to `route` stay pending until the returned function is called. */
+  deferResponse(route: string, data: unknown): () => void {
+    let sendResponse: () => void;
+    const response = new Promise<FakeResponse>(
+      (resolve) => (sendResponse = () => resolve({ data })),
+    );
+    this.setResponder(route, () => response);
+    return () => sendResponse();
+  }
+
   listRequests(route: string): FakeRequest[] {
     return this.requests.filter((request) => request.route === route);
   }
@@ -42,7 +53,7 @@ export class FakeApi {
     this.requests.push(request);
     const responder = this.responders.get(request.route);
     if (!responder) throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
-    const { status = 200, data } = responder(request);
+    const { status = 200, data } = await responder(request);
     const response = { status, statusText: "", data, headers: {}, config };
     if (status >= 400) throw new AxiosError(`Status ${status}`, undefined, config, null, response);
     return response;

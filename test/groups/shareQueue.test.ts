@@ -51,6 +51,19 @@ test("unsharing replaces a queued share and does not wait for the outbox", async
   expect(listSentBodies()).toEqual([{ ...CHANGE, groupIds: [] }]);
 });
 
+test("a share that replaces an unshare during a run waits for the outbox", async () => {
+  const sendResponse = api.deferResponse("PUT /shares", null);
+  queueUnshare({ ...RECORD, recordId: "other-catch" });
+  queueUnshare(RECORD);
+  await jest.advanceTimersByTimeAsync(0);
+
+  await queueShare(CHANGE, sessionId);
+  sendResponse();
+  await waitForRetry();
+
+  expect(listSentBodies()).toMatchObject([{ recordId: "other-catch" }]);
+});
+
 test("hiding the location is stored on the session", async () => {
   await queueShare({ ...CHANGE, hideLocation: true }, sessionId);
 

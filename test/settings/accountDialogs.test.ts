@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { accountState } from "@/account/accountState";
 import { getAlertChannel } from "@/alerts/channel";
 import { getAccountStorage } from "@/database/accountStorage";
+import { checkForUnsentShares, queueUnshare, startShareQueue } from "@/groups/shareQueue";
 import { MAP_DIRECTORY } from "@/map/storedResponses";
 import { requestAccountDeletion, requestSignOut } from "@/settings/accountDialogs";
 import { buildUser } from "@/test/account/factories";
@@ -22,6 +23,26 @@ describe("sign-out", () => {
     await requestSignOut(EMAIL);
 
     expect(services.dialogs.confirmations[0].message).toMatch(/haven’t synced/);
+  });
+
+  test("warns that an unsent unshare leaves the post visible", async () => {
+    queueUnshare({ recordType: "catch", recordId: "catch" });
+
+    await requestSignOut(EMAIL);
+
+    expect(services.dialogs.confirmations[0].message).toMatch(/posts you removed stay visible/);
+  });
+
+  test("sends queued sharing changes instead of warning of them", async () => {
+    queueUnshare({ recordType: "catch", recordId: "catch" });
+    const stopQueue = startShareQueue();
+    await checkForUnsentShares();
+    api.setResponse("PUT /shares", null);
+
+    await requestSignOut(EMAIL);
+    stopQueue();
+
+    expect(services.dialogs.confirmations[0].message).not.toMatch(/sharing changes/);
   });
 
   test("warns that an account without email is lost", async () => {
