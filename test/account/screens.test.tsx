@@ -73,6 +73,16 @@ describe("email sign-in", () => {
   });
 });
 
+test("Settings refuses an email address as the display name", async () => {
+  await signIn();
+  await renderApp("/settings/name");
+
+  fireEvent.changeText(screen.getByLabelText("Display name"), "angler@example.com");
+
+  expect(screen.getByText(/without @/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
 describe("subscription", () => {
   test("the Paywall says that purchases are unavailable without a store", async () => {
     services.billing.getPlans = unavailableBilling.getPlans;

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { MAX_DISPLAY_NAME_LENGTH } from "@/account/displayName";
 import type { DisplayNameInput } from "@/groups/hooks/useDisplayNameInput";
 import { SPACING } from "@/theme/metrics";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
-
-const MAX_NAME_LENGTH = 40;
 
 export function DisplayNameField({ input }: { input: DisplayNameInput }) {
   const { t } = useTranslation("groups");
@@ -19,7 +18,7 @@ export function DisplayNameField({ input }: { input: DisplayNameInput }) {
         error={input.error}
         autoCapitalize="words"
         autoComplete="nickname"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
         onChangeText={input.setText}
       />
       <Text variant="caption" color="textMuted" style={styles.hint}>

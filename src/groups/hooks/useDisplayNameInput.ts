@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useUser } from "@/account/accountState";
+import { validateDisplayName } from "@/account/displayName";
 import { updateProfile } from "@/account/profile";
 
 /** Asks for a display name inside another form, when the account has none yet. */
@@ -23,10 +24,10 @@ export function useDisplayNameInput() {
     saveName(): boolean {
       if (!isNeeded) return true;
       const name = value.trim();
-      const isValid = name !== "" && !name.includes("@");
-      if (isValid) updateProfile({ displayName: name });
-      else setError(t(name ? "displayName.noEmail" : "displayName.required"));
-      return isValid;
+      const nameError = name === "" ? t("displayName.required") : validateDisplayName(name);
+      setError(nameError);
+      if (!nameError) updateProfile({ displayName: name });
+      return !nameError;
     },
   };
 }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useUser } from "@/account/accountState";
+import { MAX_DISPLAY_NAME_LENGTH, validateDisplayName } from "@/account/displayName";
 import { updateProfile } from "@/account/profile";
 import { Button } from "@/ui/Button";
 import { Screen } from "@/ui/Screen";
@@ -9,15 +10,15 @@ import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { useDiscardConfirmation } from "@/ui/useDiscardConfirmation";
 
-const MAX_NAME_LENGTH = 40;
-
 export function DisplayNameScreen() {
   const { t } = useTranslation(["settings", "common"]);
   const { displayName } = useUser();
   const [nameInput, setNameInput] = useState(displayName);
   const closeForm = useDiscardConfirmation(nameInput.trim() !== displayName);
+  const error = validateDisplayName(nameInput);
 
   function saveName() {
+    if (error) return;
     updateProfile({ displayName: nameInput.trim() });
     closeForm();
   }
@@ -25,17 +26,18 @@ export function DisplayNameScreen() {
   return (
     <Screen
       title={t("account.displayName")}
-      footer={<Button label={t("common:actions.save")} onPress={saveName} />}
+      footer={<Button label={t("common:actions.save")} disabled={!!error} onPress={saveName} />}
     >
       <Text color="textMuted">{t("account.displayNameHint")}</Text>
       <TextField
         label={t("account.displayName")}
         value={nameInput}
+        error={error}
         autoFocus
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
         onChangeText={setNameInput}
         onSubmitEditing={saveName}
       />
