@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 
 import { synchronizeProfile } from "@/account/profile";
 import type { GroupDetails } from "@/api/generated";
@@ -9,6 +9,7 @@ import { getServices } from "@/services/services";
 
 /** Creates or joins a group with `sendRequest`, and then opens the group's feed. */
 export function useGroupEntry(sendRequest: (text: string) => Promise<{ data: GroupDetails }>) {
+  const navigation = useNavigation();
   return useMutation({
     async mutationFn(text: string) {
       // The other members must see a display name that was just entered.
@@ -20,7 +21,7 @@ export function useGroupEntry(sendRequest: (text: string) => Promise<{ data: Gro
     onSuccess(group) {
       getServices().haptics.play("success");
       selectFeed(group.id);
-      router.dismissTo("/groups");
+      if (navigation.isFocused()) router.dismissTo("/groups");
     },
   });
 }
