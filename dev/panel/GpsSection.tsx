@@ -2,7 +2,7 @@ import { computeDestinationPoint } from "geolib";
 import { useState } from "react";
 
 import { accountState } from "@/account/accountState";
-import { navigationState } from "@/guidance/navigationState";
+import { guidanceState } from "@/guidance/guidanceState";
 import { fixHistory } from "@/location/locationFeed";
 import type { Position } from "@/map/camera";
 import type { FakeLocation } from "@/test/fakes/FakeLocation";
@@ -54,7 +54,7 @@ export function GpsSection({ location }: { location: FakeLocation }) {
       />
       <ListRow
         title="Jump to the navigation's destination"
-        onPress={() => jumpToPosition(location, navigationState.destination)}
+        onPress={() => jumpToPosition(location, guidanceState.destination)}
       />
       <SwitchRow
         title="Weak signal"

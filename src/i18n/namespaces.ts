@@ -18,7 +18,6 @@ import * as settings from "@/settings/locales";
 import * as species from "@/species/locales";
 import * as spots from "@/spots/locales";
 import * as subscription from "@/subscription/locales";
-import * as sync from "@/sync/locales";
 import * as tides from "@/tides/locales";
 import * as tour from "@/tour/locales";
 import * as trophies from "@/trophies/locales";
@@ -46,7 +45,6 @@ export const NAMESPACES = {
   species,
   spots,
   subscription,
-  sync,
   tides,
   tour,
   trophies,
