@@ -17,7 +17,7 @@ export function isNetworkError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
 }
 
-/** The message for a failure that the calling screen has no words of its own for. */
+/** The generic message, for an error that the caller has no specific text for. */
 export function describeError(error: unknown): string {
   if (isNetworkError(error)) return i18next.t("errors.offline");
   return i18next.t(getErrorStatus(error) === 429 ? "errors.throttled" : "errors.unexpected");

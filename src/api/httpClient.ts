@@ -11,7 +11,7 @@ declare module "axios" {
 
 export const httpClient = axios.create({ timeout: 20_000 });
 
-// A phone with a wrong clock can send a token that it takes for unexpired.
+// With clock skew, an expired token can pass the check in `getAccessToken`.
 httpClient.interceptors.response.use(undefined, async (error: unknown) => {
   const config = isAxiosError(error) && error.response?.status === 401 ? error.config : undefined;
   if (!config?.headers.Authorization || config.hasRenewedToken) throw error;

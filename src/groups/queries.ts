@@ -17,7 +17,7 @@ import { flushOutbox } from "@/groups/flushOutbox";
 
 export type SharedRecord = Pick<Audience, "recordType" | "recordId">;
 
-/** Every query of this feature is under it. */
+/** The prefix of every query key of this feature. */
 const ROOT_KEY = "groups";
 const GROUPS_QUERY_KEY = [ROOT_KEY, "list"];
 

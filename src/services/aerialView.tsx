@@ -3,7 +3,7 @@ import type { ComponentType } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, { Marker } from "react-native-maps";
 
-export interface ImageryProps {
+interface ImageryProps {
   lat: number;
   lon: number;
 }

@@ -2,7 +2,7 @@ import { Asset } from "expo-asset";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { Image } from "expo-image";
 
-export type ByteRangeReader = (offset: number, length: number) => Uint8Array;
+type ByteRangeReader = (offset: number, length: number) => Uint8Array;
 
 /** Paths are relative, because the document directory changes between installs. */
 export interface FileService {

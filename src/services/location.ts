@@ -44,7 +44,7 @@ export interface LocationService {
   /** Receives the fixes of `startUpdates`. Call it at module scope of the entry point. */
   setUpdateHandler(handler: FixHandler): void;
   /**
-   * Starts continuous updates in place of earlier ones. With `backgroundNotice` they continue in
+   * Starts continuous updates that replace earlier ones. With `backgroundNotice` they continue in
    * the background. Rejects when location services are off.
    */
   startUpdates(backgroundNotice: BackgroundNotice | null): Promise<void>;

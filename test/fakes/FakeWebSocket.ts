@@ -1,4 +1,4 @@
-/** Replaces the global `WebSocket`. It opens no connection: a test plays the server. */
+/** Replaces the global `WebSocket`. It opens no connection: a test triggers its events. */
 export class FakeWebSocket {
   static readonly OPEN = 1;
   static instances: FakeWebSocket[] = [];

@@ -10,6 +10,7 @@ import type { Position } from "@/map/camera";
 import { PositionPicker } from "@/map/components/PositionPicker";
 import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 
 interface Props {
@@ -33,11 +34,7 @@ export function AreaMapPicker({ initialPosition, onSelect }: Props) {
       isScrollable={false}
       footer={
         <Button
-          label={
-            area
-              ? t("area.choose", { name: area.name })
-              : t(position ? "area.confirmPosition" : "area.moveMap")
-          }
+          label={area ? t("area.choose", { name: area.name }) : t("area.confirmPosition")}
           disabled={!position}
           isLoading={lookup.isFetching}
           onPress={() => (area ? onSelect(area) : lookup.refetch())}
@@ -49,6 +46,7 @@ export function AreaMapPicker({ initialPosition, onSelect }: Props) {
         onChange={(center) => setPosition(roundPosition(center))}
       />
       <View style={styles.notice}>
+        {!position && <Notice tone="info" icon="gesture-swipe" message={t("area.moveMap")} />}
         <AreaLookupNotice nearestArea={area} error={lookup.error} />
       </View>
     </Screen>

@@ -10,7 +10,6 @@ import { clearConversation, conversationState, type Exchange } from "@/assistant
 import { useQuestionMutation } from "@/assistant/hooks/useQuestionMutation";
 import { getServices } from "@/services/services";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
-import { Chip } from "@/ui/Chip";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 
@@ -48,7 +47,11 @@ export function AssistantScreen() {
       {exchanges.length > 0 && (
         <IconButton icon="trash-can-outline" label={t("clear.action")} onPress={confirmClearing} />
       )}
-      <Chip icon="school-outline" label={t("coach:title")} onPress={() => router.push("/coach")} />
+      <IconButton
+        icon="school-outline"
+        label={t("coach:title")}
+        onPress={() => router.push("/coach")}
+      />
     </>
   );
 

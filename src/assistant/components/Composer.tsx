@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "@/api/queryClient";
 import { useFreeUsage } from "@/assistant/hooks/useFreeUsage";
-import { SIZE, SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SIZE, SPACING } from "@/theme/metrics";
 import { useThemeName } from "@/theme/theme";
 import { IconButton } from "@/ui/IconButton";
 import { Text } from "@/ui/Text";
@@ -31,7 +31,13 @@ export function Composer({ value, isBusy, onChange, onSubmit }: Props) {
   return (
     <View style={styles.composer}>
       {!!status && (
-        <Text role="status" variant="caption" color="textMuted" align="center">
+        <Text
+          role="status"
+          variant="caption"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {status}
         </Text>
       )}

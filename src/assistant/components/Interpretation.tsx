@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Answer } from "@/api/generated";
 import { isUnderstood } from "@/assistant/conversation";
 import { useIntentLabels } from "@/assistant/hooks/useIntentLabels";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
@@ -34,7 +35,7 @@ export function Interpretation({ answer }: { answer: Answer }) {
       {isUnderstood(answer) && (
         <Text variant="caption" color="textMuted">
           {t("understood.label")}{" "}
-          <Text variant="label">{labels.join(" · ") || t("understood.anything")}</Text>
+          <Text variant="label">{joinTexts(labels) || t("understood.anything")}</Text>
         </Text>
       )}
       {caveats.length > 0 && (

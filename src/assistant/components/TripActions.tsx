@@ -48,6 +48,6 @@ export function TripActions({ card }: { card: TripCard }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
-  plan: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  plan: { flexGrow: 1 },
 });

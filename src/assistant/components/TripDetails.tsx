@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import type { TripCard } from "@/api/generated";
 import { useMethodText } from "@/assistant/hooks/useMethodText";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { formatSpotName } from "@/spots/spotName";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -32,7 +33,7 @@ function DetailRow({ icon, label, title, details }: RowProps) {
         </Text>
         <Text variant="strong">{title}</Text>
         <Text variant="secondary" color="textMuted">
-          {details.filter(Boolean).join(" · ")}
+          {joinTexts(details)}
         </Text>
       </View>
     </View>

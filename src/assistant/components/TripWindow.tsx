@@ -6,6 +6,7 @@ import type { TripCard } from "@/api/generated";
 import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { getVerdictTone, isOutOfDate } from "@/forecast/verdictDays";
 import { describeReason } from "@/forecast/verdictText";
+import { joinTexts } from "@/i18n/joinTexts";
 import { getLocalDate } from "@/i18n/localTime";
 import { capitalizeText } from "@/i18n/timeFormatter";
 import { useCurrentTime } from "@/state/useCurrentTime";
@@ -44,11 +45,11 @@ export function TripWindow({ card, label }: Props) {
   const hasPassed = Date.parse(window.end) <= currentTime;
   const isStale = isOutOfDate(window, currentTime);
   const day = formatDate(getLocalDate(window.start, utcOffsetMinutes), "full");
-  const status = [
+  const status = joinTexts([
     window.isSample && t("forecast:status.sample"),
     window.weatherCoverage !== "complete" && t(`forecast:status.${window.weatherCoverage}`),
     weatherRunTime && t("forecast:status.age", { age: formatAge(weatherRunTime, currentTime) }),
-  ].filter(Boolean);
+  ]);
 
   return (
     <>
@@ -79,7 +80,7 @@ export function TripWindow({ card, label }: Props) {
       <View>
         {!isNo && <WindowCurve card={card} />}
         <Text variant="caption" color="textMuted">
-          {status.join(" · ")}
+          {status}
         </Text>
       </View>
       {!hasPassed && isStale && <Notice tone="warning" message={t("forecast:notices.outOfDate")} />}

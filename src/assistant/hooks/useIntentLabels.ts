@@ -31,6 +31,7 @@ export function useIntentLabels(intent: Intent): string[] {
     intent.place?.name,
     intent.isOwnSpot && t("slots.ownSpots"),
     intent.isWreck && t("slots.wreck"),
+    intent.isReef && t("slots.reef"),
     maxDistanceKm !== null && t("slots.within", { distance: formatDistance(maxDistanceKm).text }),
     intent.isSheltered && t("slots.sheltered"),
   ].flatMap((label) => (label ? [capitalizeText(label)] : []));

@@ -22,7 +22,8 @@ export function FactRows({ facts }: { facts: [label: string, value: string][] })
 
 const styles = StyleSheet.create({
   rows: { gap: SPACING.sm },
-  row: { flexDirection: "row", gap: SPACING.sm },
-  label: { flex: 1 },
-  value: { flex: 2 },
+  // The value moves under a label that is wider than its column.
+  row: { flexDirection: "row", flexWrap: "wrap" },
+  label: { minWidth: "36%", paddingRight: SPACING.sm },
+  value: { flexGrow: 1, flexBasis: "63%" },
 });

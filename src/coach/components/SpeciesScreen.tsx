@@ -17,6 +17,7 @@ import {
   type ProfileMethod,
   sortMethods,
 } from "@/coach/profiles";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useRegulations } from "@/regulations/hooks/useRegulations";
 import { useRuleContext } from "@/regulations/hooks/useRuleContext";
 import { selectRules } from "@/regulations/limits";
@@ -42,10 +43,10 @@ function SpeciesGuide({ species, profile }: { species: Species; profile: Angling
   const text = useProfileText(profile);
 
   const describeMethod = (method: ProfileMethod) =>
-    [
+    joinTexts([
       ...method.styles.map((name) => t(`forecast:style.${name}`)),
       t(`account:levels.${getMethodLevel(method)}.label`),
-    ].join(" · ");
+    ]);
 
   return (
     <Screen

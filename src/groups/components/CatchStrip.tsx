@@ -1,8 +1,9 @@
 import { ScrollView } from "react-native";
 
 import type { SharedCatch } from "@/api/generated";
-import { joinTexts, useCatchText } from "@/catches/hooks/useCatchText";
+import { useCatchText } from "@/catches/hooks/useCatchText";
 import { SharedPhoto } from "@/groups/components/SharedPhoto";
+import { joinTexts } from "@/i18n/joinTexts";
 import { FishSilhouette } from "@/species/components/FishSilhouette";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";

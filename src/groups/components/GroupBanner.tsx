@@ -17,7 +17,7 @@ import { Text } from "@/ui/Text";
 
 const AVATAR_COUNT = 3;
 
-/** Leads from a feed to its group. A group of one also shows its invitation. */
+/** Links a feed to its group. A group with one member also shows its invite code. */
 export function GroupBanner({ group }: { group: GroupSummary }) {
   const { t } = useTranslation("groups");
   const styles = useStyles();
@@ -39,7 +39,7 @@ export function GroupBanner({ group }: { group: GroupSummary }) {
         </View>
         <View style={styles.titles}>
           <Text variant="strong">{t("memberCount", { count: group.memberCount })}</Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          <Text variant="secondary" color="textMuted" numberOfLines={2}>
             {leaders.length === 1
               ? t("leaderboard.leader", { name: getAnglerName(leaders[0].member) })
               : t("leaderboard.open")}

@@ -36,11 +36,16 @@ function StandingRow({ standing: { member, rank, score }, ranking, topScore }: R
       </Text>
       <Avatar angler={member} />
       <View style={styles.details}>
-        <View style={styles.name}>
-          <Text variant="strong" numberOfLines={1}>
-            {getAnglerName(member)}
+        <View style={styles.heading}>
+          <View style={styles.name}>
+            <Text variant="strong" numberOfLines={2}>
+              {getAnglerName(member)}
+            </Text>
+            {rank === 1 && <Icon name="crown" size={18} color="primary" />}
+          </View>
+          <Text variant="section">
+            {longestCatch ? formatQuantity("length", score).text : score}
           </Text>
-          {rank === 1 && <Icon name="crown" size={18} color="primary" />}
         </View>
         {longestCatch && (
           <Text variant="caption" color="textMuted">
@@ -49,9 +54,6 @@ function StandingRow({ standing: { member, rank, score }, ranking, topScore }: R
         )}
         <View style={[styles.bar, { backgroundColor, width: `${(100 * score) / topScore}%` }]} />
       </View>
-      <Text variant="section" align="right" style={{ minWidth: longestCatch ? 72 : 28 }}>
-        {longestCatch ? formatQuantity("length", score).text : score}
-      </Text>
     </View>
   );
 }
@@ -92,6 +94,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   rank: { minWidth: 16 },
   details: { flex: 1 },
-  name: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  name: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, maxWidth: "100%" },
   bar: { height: 6, marginTop: SPACING.xs, borderRadius: RADIUS.pill },
 });

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 
 import { useUser } from "@/account/accountState";
 import { type GroupDetails, type GroupMember, removeGroupMember } from "@/api/generated";
-import { joinTexts } from "@/catches/hooks/useCatchText";
 import { Avatar } from "@/groups/components/Avatar";
 import { useAnglerName } from "@/groups/hooks/useAnglerName";
 import { useGroupAction } from "@/groups/hooks/useGroupAction";
+import { joinTexts } from "@/i18n/joinTexts";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { ListSection } from "@/ui/ListSection";

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Post } from "@/api/generated";
-import { joinTexts } from "@/catches/hooks/useCatchText";
 import { Avatar } from "@/groups/components/Avatar";
 import { CatchStrip } from "@/groups/components/CatchStrip";
 import { CatchFacts, ConditionFacts } from "@/groups/components/PostFacts";
 import { PostHero } from "@/groups/components/PostHero";
 import { PostLocation } from "@/groups/components/PostLocation";
 import { useAnglerName } from "@/groups/hooks/useAnglerName";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";

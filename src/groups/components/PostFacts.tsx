@@ -10,7 +10,7 @@ import { useUnitFormatter } from "@/units/unitFormatter";
 
 interface Fact {
   icon: IconName;
-  /** A fact without it is left out. */
+  /** A fact without `text` is omitted. */
   text: string | false | null;
   /** Names a bare number for screen readers. */
   label?: string;

@@ -20,13 +20,14 @@ interface Props {
 
 export function StepScreen({ step, illustration, footer, children }: Props) {
   const { t } = useTranslation("onboarding");
-  const hasRoom = useWindowDimensions().height >= ILLUSTRATED_MIN_HEIGHT || step === "account";
+  const hasIllustration =
+    useWindowDimensions().height >= ILLUSTRATED_MIN_HEIGHT || step === "account";
   return (
     <Screen
       title={t("progress", { step: STEPS.indexOf(step) + 1, stepCount: STEPS.length })}
       footer={footer}
     >
-      {hasRoom && illustration}
+      {hasIllustration && illustration}
       <View style={styles.heading}>
         <Text role="heading" variant="title">
           {t(`${step}.title`)}

@@ -48,5 +48,5 @@ export function WelcomeScreen() {
 
 const styles = StyleSheet.create({
   languages: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  language: { flexGrow: 1, flexBasis: "30%" },
+  language: { flexGrow: 1, minWidth: "30%" },
 });

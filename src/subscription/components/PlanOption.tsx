@@ -30,19 +30,21 @@ export function PlanOption({ plan, isSelected, onSelect }: Props) {
         name={isSelected ? "check-circle" : "circle-outline"}
         color={isSelected ? "primary" : "textMuted"}
       />
-      <View style={styles.titles}>
-        <Text variant="strong">{t(`plans.${plan.id}.name`)}</Text>
-        <Text variant="secondary" color="textMuted">
-          {formatPlanPrice(plan, i18n.language)}
-        </Text>
+      <View style={styles.details}>
+        <View style={styles.titles}>
+          <Text variant="strong">{t(`plans.${plan.id}.name`)}</Text>
+          <Text variant="secondary" color="textMuted">
+            {formatPlanPrice(plan, i18n.language)}
+          </Text>
+        </View>
+        {plan.trialDayCount > 0 && (
+          <StatusBadge
+            tone="info"
+            icon={null}
+            label={t("trialBadge", { dayCount: plan.trialDayCount })}
+          />
+        )}
       </View>
-      {plan.trialDayCount > 0 && (
-        <StatusBadge
-          tone="info"
-          icon={null}
-          label={t("trialBadge", { dayCount: plan.trialDayCount })}
-        />
-      )}
     </Touchable>
   );
 }
@@ -60,5 +62,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary },
-  titles: { flex: 1 },
+  details: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+  },
+  titles: { maxWidth: "100%" },
 }));

@@ -10,7 +10,7 @@ interface Props {
   size: number;
 }
 
-interface Inks {
+interface BadgeColors {
   field: string;
   figure: string;
   accent: string;
@@ -36,7 +36,10 @@ function Fish({ fill, transform }: { fill: string; transform: string }) {
 const LINE = { fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
 
 /** Drawn in a box from -60 to 60. */
-const BADGES: Record<TrophyKind, { outline: string; drawEmblem: (inks: Inks) => ReactNode }> = {
+const BADGES: Record<
+  TrophyKind,
+  { outline: string; drawEmblem: (badgeColors: BadgeColors) => ReactNode }
+> = {
   firstCatch: {
     outline: "M0-53a53 53 0 1 0 .01 0Z",
     drawEmblem: ({ figure, accent }) => (
@@ -98,19 +101,19 @@ const BADGES: Record<TrophyKind, { outline: string; drawEmblem: (inks: Inks) => 
 export function TrophyBadge({ kind, isEarned, size }: Props) {
   const colors = useColors();
   const { outline, drawEmblem } = BADGES[kind];
-  const inks: Inks = isEarned
+  const badgeColors: BadgeColors = isEarned
     ? { field: colors.heroTop, figure: colors.onHero, accent: colors.sun }
     : { field: colors.background, figure: colors.textMuted, accent: colors.textMuted };
   return (
     <Svg width={size} height={size} viewBox="-60 -60 120 120" aria-hidden>
       <Path
         d={outline}
-        fill={inks.field}
+        fill={badgeColors.field}
         stroke={isEarned ? colors.sun : colors.border}
         strokeWidth={6}
         strokeLinejoin="round"
       />
-      <G opacity={isEarned ? 1 : 0.45}>{drawEmblem(inks)}</G>
+      <G opacity={isEarned ? 1 : 0.45}>{drawEmblem(badgeColors)}</G>
     </Svg>
   );
 }

@@ -19,17 +19,17 @@ import { TrophyBadge } from "@/trophies/components/TrophyBadge";
 import { useNewTrophy } from "@/trophies/hooks/useNewTrophy";
 import { Text } from "@/ui/Text";
 
-const SPARK_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
-/** Leaves room for the header and for a toast, such as the one that confirms the catch. */
+const PARTICLE_ANGLES_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
+/** Clears the header and for a toast, such as the one that confirms the catch. */
 const TOP_OFFSET = 72;
 
-function Spark({ angleDeg, progress }: { angleDeg: number; progress: SharedValue<number> }) {
+function Particle({ angleDeg, progress }: { angleDeg: number; progress: SharedValue<number> }) {
   const styles = useStyles();
   const style = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 3,
-    transform: [{ rotate: `${angleDeg}deg` }, { translateY: -20 - 44 * progress.get() }],
+    transform: [{ rotate: `${angleDeg}deg` }, { translateY: -20 - 24 * progress.get() }],
   }));
-  return <Animated.View style={[styles.spark, style]} />;
+  return <Animated.View style={[styles.particle, style]} />;
 }
 
 /** Reanimated skips both animations when the user reduces motion. */
@@ -51,8 +51,8 @@ function Banner({ kind }: { kind: TrophyKind }) {
   return (
     <View testID="trophy-celebration" style={styles.banner}>
       <View style={styles.badge}>
-        {SPARK_ANGLES_DEG.map((angleDeg) => (
-          <Spark key={angleDeg} angleDeg={angleDeg} progress={burstProgress} />
+        {PARTICLE_ANGLES_DEG.map((angleDeg) => (
+          <Particle key={angleDeg} angleDeg={angleDeg} progress={burstProgress} />
         ))}
         <Animated.View style={badgeStyle}>
           <TrophyBadge kind={kind} isEarned size={68} />
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: FLOATING_SHADOW,
   },
   badge: { alignItems: "center", justifyContent: "center" },
-  spark: {
+  particle: {
     position: "absolute",
     width: 4,
     height: 12,
