@@ -12,7 +12,7 @@ from shapely.geometry.base import BaseGeometry
 from leemark.core.json_codec import encode_json
 from leemark.maps.depth_layer import build_depth_layer, merge_polygons
 from leemark.maps.models import FeatureKind
-from leemark.maps.selectors import get_chart_revision, list_grid_chunks, list_tile_features
+from leemark.maps.selectors import get_chart_revision, list_tile_features
 from leemark.maps.tile_geometry import TILE_EXTENT, Geometries, Tile, extract_parts
 
 MIN_TILE_ZOOM, MAX_TILE_ZOOM = 6, 12
@@ -43,8 +43,8 @@ def encode_lines(geometries: list[BaseGeometry]) -> list[list[int]]:
 def encode_samples(geometries: list[BaseGeometry]) -> list[int]:
     """Return one sample per cell of `SEABED_SAMPLE_SPACING`."""
     points = shapely.get_coordinates(extract_parts(geometries, dimension=0)).round().astype(int)
-    _, indexes = np.unique(points // SEABED_SAMPLE_SPACING, axis=0, return_index=True)
-    return list(points[indexes].ravel().tolist())
+    _, indices = np.unique(points // SEABED_SAMPLE_SPACING, axis=0, return_index=True)
+    return list(points[indices].ravel().tolist())
 
 
 def build_seabed(tile: Tile) -> list[dict[str, Any]]:
@@ -60,7 +60,7 @@ def build_seabed(tile: Tile) -> list[dict[str, Any]]:
 def build_chart_tile(tile: Tile) -> dict[str, Any]:
     depth_kinds = [FeatureKind.CONTOUR, FeatureKind.DEPTH_AREA]
     features = list_tile_features(tile, depth_kinds) if tile.zoom >= MIN_CHART_ZOOM else []
-    depth = build_depth_layer(tile, features, list_grid_chunks(tile))
+    depth = build_depth_layer(tile, features)
     seabed = build_seabed(tile) if tile.zoom >= MIN_SEABED_ZOOM else []
     return {
         "hasDepth": depth.has_data,

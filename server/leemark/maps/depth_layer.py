@@ -11,8 +11,8 @@ from shapely.geometry.base import BaseGeometry
 
 from leemark.maps.grid_chunks import sample_depths_m
 from leemark.maps.isobaths import IsobathTracer
-from leemark.maps.models import DepthGridChunk, FeatureKind
-from leemark.maps.selectors import TileFeature
+from leemark.maps.models import FeatureKind
+from leemark.maps.selectors import TileFeature, iterate_grid_chunks
 from leemark.maps.tile_geometry import TILE_BUFFER, Tile, extract_parts, unproject_coordinates
 
 BAND_DEPTHS_M = (2, 5, 10, 20, 50, 100, 200, 1000)
@@ -47,10 +47,11 @@ class DepthLayer:
                 self.contours[key].append(feature.geometry.difference(self.charted_area))
         self.charted_area = merge_polygons([self.charted_area, *(area.geometry for area in areas)])
 
-    def add_grids(self, chunks: list[DepthGridChunk], tile: Tile) -> None:
+    def add_grids(self, tile: Tile) -> None:
         fractions = np.arange(-1, SAMPLES_PER_TILE + 2) / SAMPLES_PER_TILE
         axes = (fractions[:, np.newaxis] + (tile.x, tile.y)) * tile.width
-        depths_m = sample_depths_m(chunks, *unproject_coordinates(axes).T)
+        lons, lats = unproject_coordinates(axes).T
+        depths_m = sample_depths_m(iterate_grid_chunks(lons, lats), lons, lats)
         if np.isnan(depths_m).all():
             return
         self.has_data = True
@@ -69,11 +70,9 @@ def merge_polygons(geometries: list[BaseGeometry]) -> BaseGeometry:
     return shapely.union_all(extract_parts(geometries, dimension=2))
 
 
-def build_depth_layer(
-    tile: Tile, features: list[TileFeature], chunks: list[DepthGridChunk]
-) -> DepthLayer:
+def build_depth_layer(tile: Tile, features: list[TileFeature]) -> DepthLayer:
     layer = DepthLayer()
     for _, source_features in groupby(features, key=lambda feature: feature.source_id):
         layer.add_chart(list(source_features))
-    layer.add_grids(chunks, tile)
+    layer.add_grids(tile)
     return layer

@@ -53,9 +53,9 @@ def sample_chunk(
     """Return the depths at positions inside `chunk`. `lons` and `lats` have the same shape."""
     rows = (chunk.north - lats) / (chunk.north - chunk.south) * chunk.row_count
     columns = (lons - chunk.west) / (chunk.east - chunk.west) * chunk.column_count
-    indexes = np.array([rows, columns]) + CHUNK_MARGIN - 0.5
+    indices = np.array([rows, columns]) + CHUNK_MARGIN - 0.5
     # An unfiltered quadratic B-spline is smooth and never overshoots the measured depths.
-    samples = ndimage.map_coordinates(decode_depths_m(chunk), indexes, order=2, prefilter=False)
+    samples = ndimage.map_coordinates(decode_depths_m(chunk), indices, order=2, prefilter=False)
     return np.asarray(samples)
 
 

@@ -1,11 +1,15 @@
+from collections.abc import Iterator
 from typing import NamedTuple
 
 import shapely
 from django.db.models import Count, Max
 from shapely.geometry.base import BaseGeometry
 
+from leemark.core.time_series import Floats
 from leemark.maps.models import ChartFeature, ChartSource, DepthGridChunk, FeatureKind
 from leemark.maps.tile_geometry import Tile
+
+CHUNK_BATCH_SIZE = 200
 
 
 class TileFeature(NamedTuple):
@@ -26,10 +30,22 @@ def get_chart_revision() -> str:
     )
 
 
-def list_grid_chunks(tile: Tile) -> list[DepthGridChunk]:
-    """Return the chunks that overlap `tile`, those of the finest grid first."""
-    overlap = DepthGridChunk.build_overlap_filter(tile.get_geographic_bounds())
-    return list(DepthGridChunk.objects.filter(overlap).order_by("source__footprint", "id"))
+def iterate_grid_chunks(lons: Floats, lats: Floats) -> Iterator[DepthGridChunk]:
+    """Yield the chunks that contain a point of the grid `lons` by `lats`, the finest first.
+
+    A tile can overlap thousands of chunks of a fine grid, most of them between its sample points.
+    """
+    overlap = DepthGridChunk.build_overlap_filter((lons.min(), lats.min(), lons.max(), lats.max()))
+    rows = DepthGridChunk.objects.filter(overlap).values_list(
+        "id", "west", "south", "east", "north"
+    )
+    ids = [
+        chunk_id
+        for chunk_id, west, south, east, north in rows
+        if ((lons >= west) & (lons <= east)).any() and ((lats >= south) & (lats <= north)).any()
+    ]
+    chunks = DepthGridChunk.objects.filter(id__in=ids).order_by("source__footprint", "id")
+    return chunks.iterator(chunk_size=CHUNK_BATCH_SIZE)
 
 
 def list_tile_features(tile: Tile, kinds: list[FeatureKind]) -> list[TileFeature]:
