@@ -10,7 +10,7 @@ class Area(models.Model):
     name = models.CharField(max_length=200)
     # The spellings of the name, from `build_search_text`.
     search_text = models.TextField()
-    # The state, province or county. With `country_code` it tells namesakes apart.
+    # The state, province or county. With `country_code` it disambiguates equal names.
     subdivision = models.CharField(max_length=200, blank=True)
     country_code = models.CharField(max_length=2)
     population = models.PositiveIntegerField()

@@ -41,7 +41,7 @@ def describe_settlement(settlement: Settlement, shore: Shore, subdivision: str) 
     }
 
 
-def distinguish_namesakes(rows: list[Row], positions: Positions) -> None:
+def disambiguate_names(rows: list[Row], positions: Positions) -> None:
     """Where a subdivision has two areas of one name, prefix it with the nearest other area."""
     labels = list(map(get_label, rows))
     label_counts = Counter(labels)
@@ -53,7 +53,7 @@ def distinguish_namesakes(rows: list[Row], positions: Positions) -> None:
 
 
 def remove_duplicates(rows: list[Row]) -> list[Row]:
-    """Keep the most populous of the records that `distinguish_namesakes` cannot tell apart."""
+    """Keep the most populous of the records that `disambiguate_names` cannot tell apart."""
     by_population = sorted(rows, key=itemgetter("population", "geonames_id"))
     kept_ids = {get_label(row): row["geonames_id"] for row in by_population}
     return [row for row in rows if kept_ids[get_label(row)] == row["geonames_id"]]
@@ -66,7 +66,7 @@ def build_area_rows(natural_earth_directory: Path) -> list[Row]:
     country_codes = [settlement.country_code for settlement in settlements]
     subdivisions = find_subdivision_names(natural_earth_directory, positions, country_codes)
     rows = list(map(describe_settlement, settlements, shores, subdivisions))
-    distinguish_namesakes(rows, positions)
+    disambiguate_names(rows, positions)
     rows = remove_duplicates(rows)
     rankings = rank_tide_stations(np.array([(row["shore_lat"], row["shore_lon"]) for row in rows]))
     for row, stations in zip(rows, rankings, strict=True):
