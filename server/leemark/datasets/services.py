@@ -1,6 +1,7 @@
 """Stores the records of one file, in place of those of its previous version."""
 
-from collections.abc import Collection
+from collections.abc import Set
+from pathlib import Path
 
 from django.db import transaction
 from django.db.models import QuerySet
@@ -17,13 +18,12 @@ def delete_files(files: QuerySet[ImportedFile]) -> None:
     files.delete()
 
 
-def prune_files(*, retained_paths: Collection[str]) -> list[str]:
+def prune_files(*, retained_paths: Set[Path]) -> list[str]:
     """Delete the other files, except members of a retained archive, and return their paths."""
-    prefixes = tuple(f"{path}/" for path in retained_paths)
     paths = [
         path
         for path in ImportedFile.objects.order_by("path").values_list("path", flat=True)
-        if not f"{path}/".startswith(prefixes)
+        if retained_paths.isdisjoint([Path(path), *Path(path).parents])
     ]
     delete_files(ImportedFile.objects.filter(path__in=paths))
     return paths

@@ -1,3 +1,5 @@
+import zipfile
+
 import pytest
 from django.core.management import CommandError, call_command
 
@@ -15,6 +17,12 @@ from tests.datasets.factories import (
     write_grid,
 )
 from tests.spots.test_load_spots import SPOT_ROW
+
+
+def write_archive(path, files):
+    with zipfile.ZipFile(path, "w") as archive:
+        for name, text in files.items():
+            archive.writestr(name, text)
 
 
 def test_unchanged_rerun_writes_nothing(run_import):
@@ -39,6 +47,28 @@ def test_data_of_a_deleted_file_stays_without_pruning(run_import, directory):
     (directory / "a.csv").unlink()
 
     run_import()
+
+    assert list_spot_values("name") == ["Camswan"]
+
+
+def test_pruning_removes_a_member_that_the_archive_no_longer_has(run_import, directory):
+    retained_files = {"sites/b.csv": format_site_csv("Luis", lat=50.5311)}
+    write_archive(directory / "a.zip", {"a.csv": format_site_csv(), **retained_files})
+    run_import()
+    write_archive(directory / "a.zip", retained_files)
+
+    report = run_import(prune=True)
+
+    assert list_spot_values("name") == ["Luis"]
+    assert "Files: 1 unchanged" in report
+
+
+def test_pruning_keeps_the_members_of_a_damaged_archive(run_import, directory):
+    write_archive(directory / "a.zip", {"a.csv": format_site_csv()})
+    run_import()
+
+    with pytest.raises(CommandError, match="unreadable"):
+        run_import({"a.zip": "PK\x03\x04 truncated"}, prune=True)
 
     assert list_spot_values("name") == ["Camswan"]
 

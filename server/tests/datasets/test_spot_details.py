@@ -85,7 +85,18 @@ def test_only_a_nearby_sample_gives_the_seabed(run_import, shore_spot, lat, expe
     assert list_spot_values("seabed") == [expected]
 
 
-@pytest.mark.parametrize(("scale", "expected"), [(25_000, "sand"), (1_000_000, None)])
+@pytest.mark.parametrize(
+    ("scale", "expected"),
+    [
+        (25_000, "sand"),
+        (25_000.0, "sand"),
+        ("1:25,000", "sand"),
+        (1_000_000, None),
+        ("1:250 000", None),
+        ("250,000", None),
+        (10**12, None),
+    ],
+)
 def test_only_a_detailed_polygon_gives_the_seabed(run_import, scale, expected):
     polygon = shapely.Point(LON, LAT).buffer(0.1)
     seabed = format_geojson(polygon, folk_5cl_txt="2. Sand", scale=scale)

@@ -8,7 +8,7 @@ from leemark.datasets.readers import sites
 from leemark.datasets.readers.protected_sites import parse_protected_row
 from leemark.datasets.readers.rows import Row
 from leemark.datasets.readers.seabed import parse_seabed_row
-from leemark.datasets.readers.values import parse_number
+from leemark.datasets.readers.values import parse_scale
 from leemark.datasets.records import Dataset, Record, SkipReason
 
 POSITION_COLUMNS = {"latitude", "longitude"}
@@ -57,8 +57,8 @@ def add_rows(dataset: Dataset, layout: Layout, rows: Iterable[Row]) -> None:
             record = SkipReason.INVALID
             errors.append(f"{row.location}: {error}")
         dataset.add_record(record)
-        if (scale := row.cells.get("scale")) and scale.replace(".", "", 1).isdecimal():
-            dataset.scale = max(dataset.scale or 0, round(parse_number(scale, "scale")))
+        if scale := parse_scale(row.get_text("scale")):
+            dataset.scale = max(dataset.scale or 0, scale)
     if row_count == 0:
         raise DatasetError("the table has no rows")
     if len(errors) > row_count / 2:

@@ -14,6 +14,7 @@ METRES_PER_UNIT = (
 )
 MAX_DEPTH_M = 11_000
 MAX_NAME_LENGTH = 60
+MAX_SCALE = 10**9
 # Five decimals of a degree round a whole minute by up to 0.0003 minutes.
 WHOLE_MINUTE_TOLERANCE = 0.0005
 
@@ -23,6 +24,7 @@ AMBIGUOUS_COMMA_PATTERN = re.compile(r"[1-9]\d{0,2},\d{3}(?!\d)")
 SEXAGESIMAL_PATTERN = re.compile(
     rf"([-+NSEW]?) ?({NUMBER})(?: ({NUMBER}))?(?: ({NUMBER}))? ?([NSEW]?)"
 )
+SCALE_PATTERN = re.compile(r"(?:1 ?[:/] ?)?(\d{1,3}(?:[ .]\d{3})+|\d{1,20})(?:\.\d*)?")
 CONTROL_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 PLACEHOLDER_NAME_PATTERN = re.compile(
     r"(unknown|unnamed|unidentified)\b.*|wrecks?|obstruction|inconnue?|[ée]pave|\W*", re.IGNORECASE
@@ -90,6 +92,12 @@ def parse_depth_m(text: str, default_unit: str = "m") -> float | None:
     if depth_m > MAX_DEPTH_M:
         raise InvalidRowError(f"depth={text!r} exceeds {MAX_DEPTH_M} m")
     return depth_m if depth_m > 0 else None
+
+
+def parse_scale(text: str) -> int | None:
+    """Return the denominator of `250000` or `1:250,000`, or None if `text` is not a map scale."""
+    match = SCALE_PATTERN.fullmatch(normalize_number(text))
+    return min(int(re.sub(r"\D", "", match[1])), MAX_SCALE) if match else None
 
 
 def capitalize_word(match: re.Match[str]) -> str:

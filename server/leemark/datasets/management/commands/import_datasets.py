@@ -8,7 +8,7 @@ from tqdm import tqdm
 
 from leemark.areas.models import Area
 from leemark.datasets.catalogue.rebuilding import rebuild_catalogue
-from leemark.datasets.files import list_files
+from leemark.datasets.files import list_files, list_member_paths
 from leemark.datasets.importing import FileResult, Outcome, import_path
 from leemark.datasets.services import prune_files
 
@@ -54,7 +54,8 @@ class Command(BaseCommand):
         directory = directory.resolve()
         paths = list_files(directory)
         if prune:
-            for pruned_path in prune_files(retained_paths=[str(path) for path in paths]):
+            retained_paths = {member for path in paths for member in list_member_paths(path)}
+            for pruned_path in prune_files(retained_paths=retained_paths):
                 self.stdout.write(f"Removed {pruned_path}")
         show_progress = verbosity > 0
         results = self.import_files(paths, directory, show_progress=show_progress)
