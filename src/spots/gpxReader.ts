@@ -62,7 +62,7 @@ function readWaypoint(element: XmlElement): Waypoint[] {
 }
 
 /** `invalidCount` counts the waypoints without a valid position. Throws `GpxError`. */
-export function parseGpx(text: string): { waypoints: Waypoint[]; invalidCount: number } {
+export function readGpxWaypoints(text: string): { waypoints: Waypoint[]; invalidCount: number } {
   const root = parseRoot(text);
   const elements = (root.wpt ?? []) as XmlElement[];
   if (elements.length > MAX_WAYPOINT_COUNT) throw new GpxError("tooManyWaypoints");

@@ -1,12 +1,12 @@
 import { readDatabase, writeDatabase } from "@/database/accountStorage";
-import type { Position } from "@/map/camera";
 import { getServices } from "@/services/services";
 import type { IncomingFile } from "@/services/sharing";
-import { GpxError, MAX_FILE_SIZE_MB, parseGpx } from "@/spots/gpxReader";
+import { GpxError, MAX_FILE_SIZE_MB, readGpxWaypoints } from "@/spots/gpxReader";
 import { formatGpx, GPX_MIME_TYPE } from "@/spots/gpxWriter";
+import { selectNewPositions } from "@/spots/newPositions";
 import { selectMySpots } from "@/spots/queries";
 import { formatSpotName } from "@/spots/spotName";
-import { createRecord } from "@/sync/records";
+import { createRecords } from "@/sync/records";
 import { getUnitFormatter } from "@/units/unitFormatter";
 
 export interface ImportCounts {
@@ -15,29 +15,14 @@ export interface ImportCounts {
   invalidCount: number;
 }
 
-/** About 3 m, which absorbs a plotter's rounding to a thousandth of a minute. */
-const DUPLICATE_TOLERANCE_DEG = 0.00003;
-
-function isSamePosition(first: Position, second: Position): boolean {
-  return (
-    Math.abs(first.lat - second.lat) < DUPLICATE_TOLERANCE_DEG &&
-    Math.abs(first.lon - second.lon) < DUPLICATE_TOLERANCE_DEG
-  );
-}
-
 /** Adds the waypoints of `file` as private marks, in one transaction. Throws `GpxError`. */
 export async function importGpx(file: IncomingFile): Promise<ImportCounts> {
   if (file.byteCount > MAX_FILE_SIZE_MB * 1_000_000) throw new GpxError("tooLarge");
-  const { waypoints, invalidCount } = parseGpx(await file.readText());
+  const { waypoints, invalidCount } = readGpxWaypoints(await file.readText());
   return writeDatabase(async (transaction) => {
-    const positions: Position[] = await selectMySpots(transaction);
-    let addedCount = 0;
-    for (const waypoint of waypoints) {
-      if (positions.some((position) => isSamePosition(position, waypoint))) continue;
-      await createRecord(transaction, "marks", waypoint);
-      positions.push(waypoint);
-      addedCount++;
-    }
+    const newMarks = selectNewPositions(waypoints, await selectMySpots(transaction));
+    await createRecords(transaction, "marks", newMarks);
+    const addedCount = newMarks.length;
     return { addedCount, duplicateCount: waypoints.length - addedCount, invalidCount };
   });
 }

@@ -1,4 +1,4 @@
-import { MAX_WAYPOINT_COUNT, parseGpx } from "@/spots/gpxReader";
+import { MAX_WAYPOINT_COUNT, readGpxWaypoints } from "@/spots/gpxReader";
 import { buildGpxText } from "@/test/spots/factories";
 
 const wrapWaypoint = (content: string) =>
@@ -13,23 +13,25 @@ test.each([
   ["", "50°48.600'N 001°05.400'W"],
   [`<name>${"🐟".repeat(70)}</name>`, "🐟".repeat(60)],
 ])("names the waypoint %j", (content, expectedName) => {
-  expect(parseGpx(wrapWaypoint(content)).waypoints[0].name).toBe(expectedName);
+  expect(readGpxWaypoints(wrapWaypoint(content)).waypoints[0].name).toBe(expectedName);
 });
 
 test("reads a byte order mark, a namespace prefix and decimal commas", () => {
   const text = `\uFEFF\n<?xml version="1.0"?><g:gpx xmlns:g="urn:gpx"><g:wpt lat="50,81" lon="-1,09"/></g:gpx>`;
 
-  expect(parseGpx(text).waypoints).toMatchObject([{ lat: 50.81, lon: -1.09 }]);
+  expect(readGpxWaypoints(text).waypoints).toMatchObject([{ lat: 50.81, lon: -1.09 }]);
 });
 
 test("counts the waypoints without a valid position", () => {
   const text = `<gpx><wpt/><wpt lat="" lon="1"/><wpt lat="91" lon="1"/><wpt lat="1" lon="1"/></gpx>`;
 
-  expect(parseGpx(text)).toMatchObject({ waypoints: [{ lat: 1 }], invalidCount: 3 });
+  expect(readGpxWaypoints(text)).toMatchObject({ waypoints: [{ lat: 1 }], invalidCount: 3 });
 });
 
 test("reads a file with the maximum number of waypoints", () => {
-  expect(parseGpx(buildGpxText(MAX_WAYPOINT_COUNT)).waypoints).toHaveLength(MAX_WAYPOINT_COUNT);
+  expect(readGpxWaypoints(buildGpxText(MAX_WAYPOINT_COUNT)).waypoints).toHaveLength(
+    MAX_WAYPOINT_COUNT,
+  );
 });
 
 test.each([
@@ -45,5 +47,5 @@ test.each([
   ["encoding", Buffer.from(wrapWaypoint(""), "utf16le").toString()],
   ["tooManyWaypoints", buildGpxText(MAX_WAYPOINT_COUNT + 1)],
 ])("rejects a file with code %s (case %#)", (code, text) => {
-  expect(() => parseGpx(text)).toThrow(`code=${code}`);
+  expect(() => readGpxWaypoints(text)).toThrow(`code=${code}`);
 });

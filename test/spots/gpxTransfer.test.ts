@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { readDatabase } from "@/database/accountStorage";
-import { parseGpx } from "@/spots/gpxReader";
+import { readGpxWaypoints } from "@/spots/gpxReader";
 import { exportGpx, importGpx } from "@/spots/gpxTransfer";
 import { selectMarks } from "@/spots/queries";
 import { services } from "@/test/environment";
@@ -45,7 +45,7 @@ test("an export has the names and positions that were imported", async () => {
   await exportGpx();
 
   const exportedText = String(services.sharing.sharedFiles[0].content);
-  expect(parseGpx(exportedText)).toEqual(parseGpx(buildGpxText(2)));
+  expect(readGpxWaypoints(exportedText)).toEqual(readGpxWaypoints(buildGpxText(2)));
 });
 
 const DATASET_DIR = process.env.DATASET_DIR;
