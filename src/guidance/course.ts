@@ -51,6 +51,6 @@ export function unwrapAngle(currentDeg: number, targetDeg: number): number {
 }
 
 /** "007°". */
-export function formatBearing(bearingDeg: number): string {
+export function formatThreeFigureBearing(bearingDeg: number): string {
   return `${String(Math.round(bearingDeg) % 360).padStart(3, "0")}°`;
 }

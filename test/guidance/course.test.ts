@@ -1,4 +1,4 @@
-import { computeCourse, formatBearing, unwrapAngle } from "@/guidance/course";
+import { computeCourse, formatThreeFigureBearing, unwrapAngle } from "@/guidance/course";
 import { buildFix, getPositionEast } from "@/test/location/factories";
 
 test.each([
@@ -14,7 +14,7 @@ test.each([
   [359.6, "000°"],
   [7.2, "007°"],
 ])("a bearing of %f is written %s", (bearingDeg, expected) => {
-  expect(formatBearing(bearingDeg)).toBe(expected);
+  expect(formatThreeFigureBearing(bearingDeg)).toBe(expected);
 });
 
 test("at rest a nautical mile by boat takes six minutes at the stated 10 knots", () => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { TravelMode } from "@/api/generated";
-import { type Course, formatBearing } from "@/guidance/course";
+import { type Course, formatThreeFigureBearing } from "@/guidance/course";
 import { formatDurationReading } from "@/sessions/durationReading";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
@@ -26,7 +26,7 @@ export function CourseReadings({ course, mode }: { course: Course | null; mode: 
       <View style={styles.row}>
         <Reading
           label={t("readings.steer")}
-          value={remaining ? formatBearing(remaining.bearingDeg) : UNKNOWN_VALUE}
+          value={remaining ? formatThreeFigureBearing(remaining.bearingDeg) : UNKNOWN_VALUE}
         />
         <Reading label={t("readings.distance")} value={distance.value} unit={distance.unit} />
         <Reading label={t("readings.arrival")} {...duration} />

@@ -2,8 +2,8 @@ import Slider from "@react-native-community/slider";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DRIFT_RADIUS_M } from "@/guidance/drift";
 import { lockState, playTestSound, setDriftRadius } from "@/guidance/positionLock";
+import { getRadiusScale } from "@/guidance/radiusScale";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
@@ -14,32 +14,31 @@ import { Text } from "@/ui/Text";
 import { useLocalAction } from "@/ui/useLocalAction";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
-const STEP_M = 5;
-
 export function DriftRadiusCard() {
   const { t } = useTranslation("guidance");
   const colors = useColors();
   const { radiusM } = useStoreSnapshot(lockState);
-  const radius = useUnitFormatter().formatDistance(radiusM / 1000).text;
+  const units = useUnitFormatter();
+  const scale = getRadiusScale(radiusM, units);
   const soundTest = useLocalAction(playTestSound);
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <Text>{t("lock.radius")}</Text>
-        <Text variant="strong">{radius}</Text>
+        <Text variant="strong">{scale.text}</Text>
       </View>
       <Slider
         accessibilityLabel={t("lock.radius")}
-        aria-valuetext={radius}
+        aria-valuetext={scale.text}
         style={styles.slider}
-        minimumValue={DRIFT_RADIUS_M.min}
-        maximumValue={DRIFT_RADIUS_M.max}
-        step={STEP_M}
-        value={radiusM}
+        minimumValue={scale.min}
+        maximumValue={scale.max}
+        step={scale.step}
+        value={scale.value}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.border}
         thumbTintColor={colors.primary}
-        onValueChange={setDriftRadius}
+        onValueChange={(value) => setDriftRadius(units.convertForStorage("height", value))}
       />
       <Divider />
       <ListRow

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { useHomeArea } from "@/account/accountState";
-import type { Destination } from "@/guidance/navigationState";
+import type { Destination } from "@/guidance/guidanceState";
 import { lockState } from "@/guidance/positionLock";
-import { type ChartView, getMetresPerPoint, type Position } from "@/map/camera";
+import { type CameraTarget, getMetresPerPoint, type Position } from "@/map/camera";
 import { Chart } from "@/map/components/Chart";
 import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
@@ -17,7 +17,7 @@ function roundPosition({ lat, lon }: Position): Position {
   return { lat: Number(lat.toFixed(4)), lon: Number(lon.toFixed(4)) };
 }
 
-function frameCircle(center: Position, radiusM: number): ChartView {
+function createCircleTarget(center: Position, radiusM: number): CameraTarget {
   const zoom = Math.log2((getMetresPerPoint(center.lat, 0) * CIRCLE_RADIUS_POINTS) / radiusM);
   return { center, zoom };
 }
@@ -42,7 +42,7 @@ export function GuidanceChart({ position, destination }: Props) {
         isStatic
         view={
           center
-            ? frameCircle(roundPosition(center), Math.max(radiusM, lock?.distanceM ?? 0))
+            ? createCircleTarget(roundPosition(center), Math.max(radiusM, lock?.distanceM ?? 0))
             : { fit: ends.length > 0 ? ends : [homeArea] }
         }
         lines={

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 
 import { useIsPro } from "@/account/accountState";
 import { GuidanceScreen } from "@/guidance/components/GuidanceScreen";
-import { type Destination, startNavigation } from "@/guidance/navigationState";
+import { type Destination, setDestination } from "@/guidance/guidanceState";
 import { lockState } from "@/guidance/positionLock";
 import { parseRoutePosition } from "@/location/routePosition";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
@@ -11,7 +11,7 @@ import { Paywall } from "@/subscription/components/Paywall";
 import { NotFoundScreen } from "@/ui/NotFoundScreen";
 
 function Navigation({ lat, lon, name }: Destination) {
-  useEffect(() => startNavigation({ lat, lon, name }), [lat, lon, name]);
+  useEffect(() => setDestination({ lat, lon, name }), [lat, lon, name]);
   return <GuidanceScreen destination={{ lat, lon, name }} />;
 }
 

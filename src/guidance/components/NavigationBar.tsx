@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useIsPro } from "@/account/accountState";
-import { formatBearing } from "@/guidance/course";
+import { formatThreeFigureBearing } from "@/guidance/course";
+import { clearDestination, type Destination, guidanceState } from "@/guidance/guidanceState";
 import { useCourse } from "@/guidance/hooks/useCourse";
-import { type Destination, endNavigation, navigationState } from "@/guidance/navigationState";
 import { lockState } from "@/guidance/positionLock";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { ActivityBar } from "@/ui/ActivityBar";
@@ -19,7 +19,7 @@ function CourseBar({ destination }: { destination: Destination }) {
   function describeCourse(): string {
     if (!course) return t("gps.waiting");
     if (course.hasArrived) return t("arrived");
-    return `${formatBearing(course.bearingDeg)} · ${formatDistance(course.distanceM / 1000).text}`;
+    return `${formatThreeFigureBearing(course.bearingDeg)} · ${formatDistance(course.distanceM / 1000).text}`;
   }
 
   return (
@@ -30,7 +30,7 @@ function CourseBar({ destination }: { destination: Destination }) {
       value={describeCourse()}
       onPress={() => router.push({ pathname: "/navigate", params: { ...destination } })}
       action={
-        <IconButton icon="close" label={t("end")} fill="background" onPress={endNavigation} />
+        <IconButton icon="close" label={t("end")} fill="background" onPress={clearDestination} />
       }
     />
   );
@@ -38,7 +38,7 @@ function CourseBar({ destination }: { destination: Destination }) {
 
 /** Hidden while the position is locked, when the lock's bar says all that matters. */
 export function NavigationBar() {
-  const { destination } = useStoreSnapshot(navigationState);
+  const { destination } = useStoreSnapshot(guidanceState);
   const isPro = useIsPro();
   const { lock } = useStoreSnapshot(lockState);
   return destination && isPro && !lock ? <CourseBar destination={destination} /> : null;

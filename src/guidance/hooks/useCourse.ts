@@ -1,5 +1,5 @@
 import { computeCourse } from "@/guidance/course";
-import { type Destination, navigationState } from "@/guidance/navigationState";
+import { type Destination, guidanceState } from "@/guidance/guidanceState";
 import { useCurrentFix, useLocationFeed } from "@/location/useLocationFeed";
 import { useDefaultMode } from "@/sessions/hooks/useDefaultMode";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
@@ -9,6 +9,6 @@ export function useCourse(destination: Destination | null) {
   useLocationFeed();
   const fix = useCurrentFix();
   const defaultMode = useDefaultMode();
-  const mode = useStoreSnapshot(navigationState).mode ?? defaultMode;
+  const mode = useStoreSnapshot(guidanceState).mode ?? defaultMode;
   return { fix, mode, course: fix && destination && computeCourse(fix, destination, mode) };
 }

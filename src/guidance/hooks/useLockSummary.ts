@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { isGpsLost } from "@/guidance/drift";
 import { lockState } from "@/guidance/positionLock";
+import { getRadiusScale } from "@/guidance/radiusScale";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { useUnitFormatter } from "@/units/unitFormatter";
@@ -11,7 +12,7 @@ const REFRESH_INTERVAL_MS = 5000;
 /** The lock's state in words, or null while the position is not locked. */
 export function useLockSummary() {
   const { t } = useTranslation("guidance");
-  const { formatDistance } = useUnitFormatter();
+  const units = useUnitFormatter();
   const { lock, radiusM } = useStoreSnapshot(lockState);
   const currentTime = useCurrentTime(REFRESH_INTERVAL_MS);
   if (!lock) return null;
@@ -19,8 +20,10 @@ export function useLockSummary() {
     const [title, message] = [t("lost.title"), t("lost.message")];
     return { tone: "danger", icon: "crosshairs-off", title, message } as const;
   }
-  const [distance, radius] = [lock.distanceM, radiusM].map((m) => formatDistance(m / 1000).text);
-  const message = t("lock.offset", { distance, radius });
+  const message = t("lock.offset", {
+    distance: units.formatDistance(lock.distanceM / 1000).text,
+    radius: getRadiusScale(radiusM, units).text,
+  });
   return lock.distanceM > radiusM
     ? ({ tone: "warning", icon: "alert", title: t("lock.outside"), message } as const)
     : ({ tone: "info", icon: "anchor", title: t("lock.watching"), message } as const);

@@ -11,7 +11,7 @@ import { selectTideAreaId } from "@/sessions/tideArea";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import { SIZE, SPACING } from "@/theme/metrics";
 import { useTideTable } from "@/tides/hooks/useTideTable";
-import { selectEventsInRange } from "@/tides/tableLookup";
+import { selectPrincipalExtremes } from "@/tides/principalExtremes";
 import { FloatingSurface } from "@/ui/FloatingSurface";
 import { Icon } from "@/ui/Icon";
 import { Reading } from "@/ui/Reading";
@@ -22,7 +22,7 @@ function NextTideReading({ areaId, currentTime }: { areaId: string; currentTime:
   const { t } = useTranslation("sessions");
   const extremes = useTideTable(areaId).data?.extremes ?? [];
   const range = { start: currentTime, end: currentTime + millisecondsInDay };
-  const extreme = selectEventsInRange(extremes, range).at(0);
+  const extreme = selectPrincipalExtremes(extremes, range).at(0);
   if (!extreme) return null;
   return (
     <Reading
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: SIZE.activityCard,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

@@ -1,6 +1,6 @@
 import type { TravelMode } from "@/api/generated";
-import { useForecastStyle } from "@/forecast/styleChoice";
+import { getDefaultTravelMode, useForecastStyle } from "@/forecast/styleChoice";
 
 export function useDefaultMode(): TravelMode {
-  return useForecastStyle() === "boat" ? "boat" : "foot";
+  return getDefaultTravelMode(useForecastStyle());
 }

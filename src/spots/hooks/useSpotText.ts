@@ -1,6 +1,7 @@
 import { getDistance } from "geolib";
 import { useTranslation } from "react-i18next";
 
+import { formatThreeFigureBearing } from "@/guidance/course";
 import type { Position } from "@/map/camera";
 import type { SpotFields } from "@/spots/queries";
 import { formatSpotName } from "@/spots/spotName";
@@ -18,9 +19,8 @@ export function useSpotText(spot: SpotFields) {
     if (bearingDeg === null || arcDeg === null) return null;
     if (arcDeg >= MIN_OPEN_WATER_ARC_DEG) return t("sheet.openWater");
     if (arcDeg === 0) return t("sheet.enclosed");
-    const degrees = String(bearingDeg).padStart(3, "0");
     return t("sheet.faces", {
-      bearing: `${units.formatCompassPoint(bearingDeg)}\u00A0${degrees}°`,
+      bearing: `${units.formatCompassPoint(bearingDeg)}\u00A0${formatThreeFigureBearing(bearingDeg)}`,
     });
   }
 

@@ -6,20 +6,20 @@ export interface Destination extends Position {
   name: string;
 }
 
-export const navigationState = createPersistedState<{
+export const guidanceState = createPersistedState<{
   destination: Destination | null;
   /** Null follows the angler's fishing style. */
   mode: TravelMode | null;
 }>("navigation", "account", { destination: null, mode: null });
 
-export function startNavigation(destination: Destination): void {
-  navigationState.destination = destination;
+export function setDestination(destination: Destination): void {
+  guidanceState.destination = destination;
 }
 
-export function endNavigation(): void {
-  navigationState.destination = null;
+export function clearDestination(): void {
+  guidanceState.destination = null;
 }
 
 export function setTravelMode(mode: TravelMode): void {
-  navigationState.mode = mode;
+  guidanceState.mode = mode;
 }
