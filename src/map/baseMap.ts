@@ -10,7 +10,7 @@ import { getAncestorTile, getTileKey, listVisibleTiles, type TileAddress } from 
 
 export type DepthBand = { depthM: number; rings: Shape[] };
 /** `rank` is ten times the logarithm of the population. */
-export type Place = Point & { name: string; rank: number };
+type Place = Point & { name: string; rank: number };
 export type BaseTile = { address: TileAddress; land: Shape[]; bands: DepthBand[]; places: Place[] };
 type ReadBytes = (offset: number, length: number) => Promise<ArrayBuffer>;
 

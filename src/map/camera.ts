@@ -15,14 +15,14 @@ const MAX_FIT_ZOOM = 15;
 const FIT_PADDING = 36;
 const EQUATOR_LENGTH_M = 40_075_017;
 
-export function projectPosition({ lat, lon }: Position): Point {
+export function convertPositionToWorld({ lat, lon }: Position): Point {
   return {
     x: lon / 360 + 0.5,
     y: 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI),
   };
 }
 
-export function unprojectPoint({ x, y }: Point): Position {
+export function convertWorldToPosition({ x, y }: Point): Position {
   return {
     lat: (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI,
     lon: (x - 0.5) * 360,
@@ -48,7 +48,7 @@ export function convertWorldToScreen(point: Point, viewport: Viewport): Point {
 }
 
 export function convertPositionToScreen(position: Position, viewport: Viewport): Point {
-  return convertWorldToScreen(projectPosition(position), viewport);
+  return convertWorldToScreen(convertPositionToWorld(position), viewport);
 }
 
 export function convertScreenToWorld(point: Point, viewport: Viewport): Point {
@@ -85,18 +85,18 @@ export function getBoundingBox(points: Point[]): [number, number, number, number
   return [minX, minY, maxX, maxY];
 }
 
-export type ChartView = { center: Position; zoom: number } | { fit: Position[] };
+export type CameraTarget = { center: Position; zoom: number } | { fit: Position[] };
 
 /** The North Atlantic, which has all covered regions on its shores. */
 const OVERVIEW = { center: { lat: 48, lon: -25 }, zoom: MIN_ZOOM };
 
-export function createCamera(view: ChartView, size: Size, insets: Insets): Camera {
+export function createCamera(view: CameraTarget, size: Size, insets: Insets): Camera {
   const focusPoint = getFocusPoint(size, insets);
   if ("center" in view) {
-    return anchorCamera(projectPosition(view.center), focusPoint, view.zoom, size);
+    return anchorCamera(convertPositionToWorld(view.center), focusPoint, view.zoom, size);
   }
   if (view.fit.length === 0) return createCamera(OVERVIEW, size, insets);
-  const [minX, minY, maxX, maxY] = getBoundingBox(view.fit.map(projectPosition));
+  const [minX, minY, maxX, maxY] = getBoundingBox(view.fit.map(convertPositionToWorld));
   const freeHeight = size.height - (insets.top ?? 0) - (insets.bottom ?? 0);
   const worldSize = Math.min(
     Math.max(size.width - 2 * FIT_PADDING, 1) / (maxX - minX),

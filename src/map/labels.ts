@@ -5,14 +5,14 @@ import type { Contour, Frame } from "@/map/frame";
 import { type Box, doBoxesOverlap, isInsideRings, type ScreenLine } from "@/map/paths";
 import { getTileTransform } from "@/map/tiles";
 
-export type LabelKind = "city" | "town" | "depth";
+type LabelKind = "city" | "town" | "depth";
 export type Label = Point & { kind: LabelKind; text: string };
 
 export const LABEL_FONT_SIZES: Record<LabelKind, number> = { city: 14, town: 12, depth: 11 };
 const LABEL_LIMITS = { place: 18, depth: 12 };
 const CITY_RANK = 47;
 const CHARACTER_WIDTH_PER_FONT_SIZE = 0.58;
-const PIN_RADIUS = 15;
+const PIN_RADIUS = 18;
 const LABEL_GAP = 14;
 const PLACE_OFFSETS = [0, 32, -32].flatMap((x) => [0, -14, 14, -28, 28].map((y) => ({ x, y })));
 const MIN_LABELLED_CONTOUR_LENGTH = 120;

@@ -11,14 +11,14 @@ import {
   projectLines,
 } from "@/map/paths";
 
-export interface ChartLine {
+interface ChartLine {
   id: string;
   positions: readonly Position[];
   color: string;
   isDashed?: boolean;
 }
 
-export interface ChartCircle {
+interface ChartCircle {
   id: string;
   center: Position;
   radiusM: number;

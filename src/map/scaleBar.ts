@@ -1,11 +1,11 @@
-import { type Camera, getMetresPerPoint, unprojectPoint } from "@/map/camera";
+import { type Camera, convertWorldToPosition,getMetresPerPoint } from "@/map/camera";
 import type { UnitFormatter } from "@/units/unitFormatter";
 
 const MAX_WIDTH = 96;
 
 /** Returns the longest bar of 1, 2 or 5 times a power of ten, in the angler's units. */
 export function getScaleBar(camera: Camera, units: UnitFormatter): { width: number; text: string } {
-  const maxLengthM = MAX_WIDTH * getMetresPerPoint(unprojectPoint(camera).lat, camera.zoom);
+  const maxLengthM = MAX_WIDTH * getMetresPerPoint(convertWorldToPosition(camera).lat, camera.zoom);
   const longDistance = units.convertForDisplay("distance", maxLengthM / 1000);
   const isLong = longDistance >= 1;
   const maxValue = isLong ? longDistance : units.convertForDisplay("height", maxLengthM);

@@ -1,8 +1,11 @@
 /** Merges the spots and server-side counts that would overlap on screen. */
+import { cross, sort } from "d3-array";
 import Supercluster from "supercluster";
 
 import {
   convertPositionToScreen,
+  convertScreenToWorld,
+  convertWorldToPosition,
   isOnScreen,
   type Position,
   TILE_SIZE,
@@ -64,6 +67,29 @@ export function groupSpots(
     const mergedGroups = mergeGroups(groups, viewport, radius);
     if (mergedGroups.length <= GROUP_LIMIT) return mergedGroups;
   }
+}
+
+/** The distances between centres at which a locked count and a pin no longer touch. */
+const CLEARANCE = { x: 42, y: 32 };
+const OFFSET_STEPS = [0, 0.5, -0.5, 1.1, -1.1];
+/** Nearest first. */
+const OFFSETS = sort(
+  cross(OFFSET_STEPS, OFFSET_STEPS, (x, y) => ({ x: x * CLEARANCE.x, y: y * CLEARANCE.y })),
+  ({ x, y }) => Math.hypot(x, y),
+);
+
+/** Moves a locked count, which stands for a whole grid cell, to where no pin covers it. */
+export function moveClearOfPins(group: SpotGroup, pins: Position[], viewport: Viewport): SpotGroup {
+  const center = convertPositionToScreen(group, viewport);
+  const pinPoints = pins.map((pin) => convertPositionToScreen(pin, viewport));
+  const clearPoint = OFFSETS.map(({ x, y }) => ({ x: center.x + x, y: center.y + y })).find(
+    ({ x, y }) =>
+      pinPoints.every(
+        (pin) => Math.abs(pin.x - x) >= CLEARANCE.x || Math.abs(pin.y - y) >= CLEARANCE.y,
+      ),
+  );
+  if (!clearPoint) return group;
+  return { ...group, ...convertWorldToPosition(convertScreenToWorld(clearPoint, viewport)) };
 }
 
 export function createSingleGroup(reading: SpotReading): SpotGroup {

@@ -1,7 +1,7 @@
 /** Requests spots by map tile, so that a response can be stored and used again after a pan. */
 import { getSpots, type GetSpotsResponse } from "@/api/generated";
 import { getDeviceUtcOffsetMinutes, getLocalDate } from "@/i18n/localTime";
-import { unprojectPoint } from "@/map/camera";
+import { convertWorldToPosition } from "@/map/camera";
 import type { StoredRequest } from "@/map/storedResponses";
 import { getTileKey, type TileAddress } from "@/map/tiles";
 
@@ -18,8 +18,8 @@ export const MAX_SPOT_TILE_ZOOM = 10;
 const MAX_AGE_MS = 30 * 60_000;
 
 function formatBoundingBox({ zoom, x, y }: TileAddress): string {
-  const southWest = unprojectPoint({ x: x / 2 ** zoom, y: (y + 1) / 2 ** zoom });
-  const northEast = unprojectPoint({ x: (x + 1) / 2 ** zoom, y: y / 2 ** zoom });
+  const southWest = convertWorldToPosition({ x: x / 2 ** zoom, y: (y + 1) / 2 ** zoom });
+  const northEast = convertWorldToPosition({ x: (x + 1) / 2 ** zoom, y: y / 2 ** zoom });
   return [southWest.lon, southWest.lat, northEast.lon, northEast.lat]
     .map((degrees) => degrees.toFixed(7))
     .join(",");

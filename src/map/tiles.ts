@@ -1,11 +1,11 @@
 import { tile as createTileLayout } from "d3-tile";
 
 import {
+  convertPositionToWorld,
   convertWorldToScreen,
   getMetresPerPoint,
   getWorldSize,
   type Position,
-  projectPosition,
   type Viewport,
 } from "@/map/camera";
 
@@ -36,7 +36,10 @@ export function listVisibleTiles(viewport: Viewport, tileZoom: number): TileAddr
 
 export function listTilesAround(center: Position, radiusM: number, zoom: number): TileAddress[] {
   const side = (2 * radiusM) / getMetresPerPoint(center.lat, zoom);
-  return listVisibleTiles({ ...projectPosition(center), zoom, width: side, height: side }, zoom);
+  return listVisibleTiles(
+    { ...convertPositionToWorld(center), zoom, width: side, height: side },
+    zoom,
+  );
 }
 
 /** Returns the screen position of a tile's north-west corner, and the points per tile unit. */
@@ -49,7 +52,7 @@ export function getTileTransform({ zoom, x, y }: TileAddress, viewport: Viewport
 }
 
 export function getTileAt(position: Position, zoom: number): TileAddress {
-  const { x, y } = projectPosition(position);
+  const { x, y } = convertPositionToWorld(position);
   return { zoom, x: Math.floor(x * 2 ** zoom), y: Math.floor(y * 2 ** zoom) };
 }
 

@@ -7,7 +7,7 @@ import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { queryClient } from "@/api/queryClient";
-import { getWorldSize, projectPosition } from "@/map/camera";
+import { convertPositionToWorld,getWorldSize } from "@/map/camera";
 import { Chart } from "@/map/components/Chart";
 import { BERGEN } from "@/test/map/factories";
 
@@ -76,7 +76,7 @@ test("the end of a pan reports the moved viewport", async () => {
   });
   await waitUntilLoaded();
 
-  const expectedX = projectPosition(BERGEN).x - 100 / getWorldSize(ZOOM);
+  const expectedX = convertPositionToWorld(BERGEN).x - 100 / getWorldSize(ZOOM);
   expect(onViewportChange.mock.lastCall[0].x).toBeCloseTo(expectedX, 10);
 });
 

@@ -3,25 +3,25 @@ import fc from "fast-check";
 import {
   anchorCamera,
   convertPositionToScreen,
+  convertPositionToWorld,
+  convertWorldToPosition,
   createCamera,
   getMetresPerPoint,
   MAX_ZOOM,
-  projectPosition,
-  unprojectPoint,
 } from "@/map/camera";
 import { getTileAt, listVisibleTiles } from "@/map/tiles";
 import { BERGEN, buildViewport, SOLENT } from "@/test/map/factories";
 
 const SIZE = { width: 400, height: 800 };
 
-test("unprojectPoint inverts projectPosition", () => {
+test("convertWorldToPosition inverts convertPositionToWorld", () => {
   const positions = fc.record({
     lat: fc.double({ min: -85, max: 85, noNaN: true }),
     lon: fc.double({ min: -180, max: 180, noNaN: true }),
   });
   fc.assert(
     fc.property(positions, ({ lat, lon }) => {
-      expect(unprojectPoint(projectPosition({ lat, lon }))).toEqual({
+      expect(convertWorldToPosition(convertPositionToWorld({ lat, lon }))).toEqual({
         lat: expect.closeTo(lat, 8),
         lon: expect.closeTo(lon, 8),
       });
@@ -30,7 +30,12 @@ test("unprojectPoint inverts projectPosition", () => {
 });
 
 test("the anchor stays under the finger when the zoom is clamped", () => {
-  const camera = anchorCamera(projectPosition(SOLENT), { x: 50, y: 600 }, MAX_ZOOM + 3, SIZE);
+  const camera = anchorCamera(
+    convertPositionToWorld(SOLENT),
+    { x: 50, y: 600 },
+    MAX_ZOOM + 3,
+    SIZE,
+  );
 
   expect(convertPositionToScreen(SOLENT, { ...camera, ...SIZE })).toEqual({
     x: expect.closeTo(50),

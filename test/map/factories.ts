@@ -1,6 +1,6 @@
 import type { ChartTile } from "@/api/generated";
 import { BaseMap } from "@/map/baseMap";
-import { type Position, projectPosition, type Viewport } from "@/map/camera";
+import { convertPositionToWorld, type Position, type Viewport } from "@/map/camera";
 import type { MapSpot } from "@/map/spotReadings";
 import type { SpotTile } from "@/map/spotTiles";
 import { getTileAt } from "@/map/tiles";
@@ -13,7 +13,7 @@ export const HOUR_MS = 3_600_000;
 export const DAY_START = Date.parse("2027-05-17T00:00:00Z");
 
 export function buildViewport(center: Position, zoom: number): Viewport {
-  return { ...projectPosition(center), zoom, width: 430, height: 932 };
+  return { ...convertPositionToWorld(center), zoom, width: 430, height: 932 };
 }
 
 export async function openBundledBaseMap(): Promise<BaseMap> {

@@ -1,4 +1,5 @@
-import { GROUP_RADII, groupSpots } from "@/map/spotGroups";
+import { convertPositionToScreen } from "@/map/camera";
+import { GROUP_RADII, groupSpots, moveClearOfPins } from "@/map/spotGroups";
 import { buildViewport, SOLENT } from "@/test/map/factories";
 
 const buildGroup = (latOffset: number, lonOffset: number, spotCount = 1) => ({
@@ -28,4 +29,19 @@ test("a screen full of spots has at most 80 groups", () => {
   );
 
   expect(listCounts(groups, 10).length).toBeLessThanOrEqual(80);
+});
+
+function measureDisplacement(pin: typeof SOLENT): number {
+  const viewport = buildViewport(SOLENT, 10);
+  const group = moveClearOfPins(buildGroup(0, 0), [pin], viewport);
+  const { x, y } = convertPositionToScreen(group, viewport);
+  return Math.hypot(x - viewport.width / 2, y - viewport.height / 2);
+}
+
+test("a locked count moves out from under a pin", () => {
+  expect(measureDisplacement(SOLENT)).toBeGreaterThanOrEqual(32);
+});
+
+test("a locked count that no pin covers keeps its position", () => {
+  expect(measureDisplacement(buildGroup(0.1, 0))).toBeCloseTo(0);
 });

@@ -9,18 +9,23 @@ import { createThemedStyles } from "@/theme/theme";
 
 export type { ChartHandle } from "@/map/components/InteractiveChart";
 
+/** Fitted positions stay above the attribution. */
+const ATTRIBUTION_HEIGHT = 20;
+
 function StaticChart({
   view,
   size,
   insets = {},
   ...props
 }: InteractiveChartProps & { size: Size }) {
-  const viewport = { ...createCamera(view, size, insets), ...size };
+  const bottom = insets.bottom ?? 0;
+  const cameraInsets = "fit" in view ? { ...insets, bottom: bottom + ATTRIBUTION_HEIGHT } : insets;
+  const viewport = { ...createCamera(view, size, cameraInsets), ...size };
   const { lines, circles, pins, ownPosition, isBaseMapOnly } = props;
   return (
     <>
       <ChartContent {...{ viewport, lines, circles, pins, ownPosition, isBaseMapOnly }} />
-      <ChartFooter camera={viewport} bottom={insets.bottom ?? 0} />
+      <ChartFooter camera={viewport} bottom={bottom} />
     </>
   );
 }

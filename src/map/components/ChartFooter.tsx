@@ -3,24 +3,37 @@ import { Text, View } from "react-native";
 
 import type { Camera } from "@/map/camera";
 import { getScaleBar } from "@/map/scaleBar";
-import { SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
-export function ChartFooter({ camera, bottom }: { camera: Camera; bottom: number }) {
+interface Props {
+  camera: Camera;
+  /** The points to leave free at these edges of the chart. */
+  bottom: number;
+  right?: number;
+  notes?: string[];
+}
+
+export function ChartFooter({ camera, bottom, right = 0, notes = [] }: Props) {
   const { t } = useTranslation("map");
   const styles = useStyles();
   const scaleBar = getScaleBar(camera, useUnitFormatter());
   return (
-    <View style={[styles.footer, { bottom: bottom + SPACING.sm }]}>
-      <View style={[styles.scaleBar, { width: scaleBar.width }]}>
-        <Text allowFontScaling={false} numberOfLines={1} style={styles.scaleText}>
+    <View style={[styles.footer, { bottom: bottom + SPACING.sm, right: right + SPACING.xs }]}>
+      <View style={styles.label}>
+        <View style={[styles.scaleBar, { width: scaleBar.width }]} />
+        <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.scaleText}>
           {scaleBar.text}
         </Text>
       </View>
-      <Text maxFontSizeMultiplier={1.2} style={styles.attribution}>
-        {t("notForNavigation")} · © OpenStreetMap
-      </Text>
+      {[...notes, `${t("notForNavigation")} · © OpenStreetMap`].map((text) => (
+        <View key={text} style={styles.label}>
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.noteText}>
+            {text}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -29,28 +42,21 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     position: "absolute",
     left: SPACING.md,
-    right: SPACING.md,
     alignItems: "flex-start",
-    gap: SPACING.xs,
+    gap: 2,
     pointerEvents: "none",
   },
-  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
-  scaleText: {
-    position: "absolute",
-    bottom: 3,
-    left: 3,
-    width: 80,
-    fontSize: 11,
-    fontWeight: "600",
-    color: colors.text,
-  },
-  attribution: {
+  label: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
     paddingHorizontal: 6,
     paddingVertical: 1,
     borderRadius: 6,
-    overflow: "hidden",
-    fontSize: 11,
-    color: colors.textMuted,
     backgroundColor: `${colors.card}E0`,
   },
+  scaleBar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.text },
+  scaleText: { fontSize: 11, fontWeight: "600", color: colors.text },
+  noteText: { flexShrink: 1, fontSize: 11, color: colors.textMuted },
 }));

@@ -9,7 +9,7 @@ import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import type { MapTime } from "@/map/hooks/useMapTime";
 import { getServices } from "@/services/services";
 import { openPaywall } from "@/subscription/openPaywall";
-import { SIZE, SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SIZE, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { FloatingSurface } from "@/ui/FloatingSurface";
@@ -49,7 +49,7 @@ export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Pr
           disabled={mapTime.dayOffset === 0}
           onPress={() => mapTime.shiftDay(-1)}
         />
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {mapTime.dayOffset === 0 ? t("time.today") : capitalizeText(date)}
         </Text>
         <IconButton
@@ -91,7 +91,7 @@ export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Pr
 
 const styles = StyleSheet.create({
   card: { alignSelf: "stretch", padding: SPACING.xs },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   nowButton: { marginLeft: "auto", paddingHorizontal: SPACING.md },
   sliderRow: { gap: SPACING.md, paddingHorizontal: SPACING.md },
   slider: { flex: 1, height: SIZE.touchTarget },

@@ -4,15 +4,15 @@ import { GestureDetector } from "react-native-gesture-handler";
 
 import {
   anchorCamera,
-  type ChartView,
+  type CameraTarget,
   convertScreenToWorld,
+  convertWorldToPosition,
   createCamera,
   getFocusPoint,
   type Insets,
   type Point,
   type Position,
   type Size,
-  unprojectPoint,
   type Viewport,
 } from "@/map/camera";
 import { ChartBackdrop } from "@/map/components/ChartBackdrop";
@@ -20,6 +20,7 @@ import { ChartContent } from "@/map/components/ChartContent";
 import { ChartFooter } from "@/map/components/ChartFooter";
 import { useChartGestures } from "@/map/hooks/useChartGestures";
 import { type ChartOverlays, findPressedPin } from "@/map/overlays";
+import { SIZE, SPACING } from "@/theme/metrics";
 
 export interface ChartHandle {
   /** Centres `position` between the insets. The zoom stays unless `zoom` is given. */
@@ -29,11 +30,13 @@ export interface ChartHandle {
 
 export interface InteractiveChartProps extends ChartOverlays {
   /** The initial view. A static chart follows its changes. */
-  view: ChartView;
+  view: CameraTarget;
   /** The points that cards or a sheet cover. */
   insets?: Insets;
   /** Requests nothing from the server, for use before sign-in. */
   isBaseMapOnly?: boolean;
+  /** Shown above the attribution, such as why a layer is empty. */
+  notes?: string[];
   ref?: Ref<ChartHandle>;
   /** A tap that hits no pin. */
   onPress?: (position: Position) => void;
@@ -42,10 +45,14 @@ export interface InteractiveChartProps extends ChartOverlays {
   onViewportChange?: (viewport: Viewport) => void;
 }
 
+/** The column at the right edge in which screens put their round buttons. */
+const CONTROLS_WIDTH = SPACING.lg + SIZE.touchTarget;
+
 export function InteractiveChart({
   view,
   size,
   insets = {},
+  notes,
   ref,
   onPress,
   onLongPress,
@@ -56,7 +63,7 @@ export function InteractiveChart({
   const viewport = { ...settledCamera, ...size };
 
   const getPosition = (point: Point, liveViewport: Viewport) =>
-    unprojectPoint(convertScreenToWorld(point, liveViewport));
+    convertWorldToPosition(convertScreenToWorld(point, liveViewport));
 
   const { camera, gesture, moveCamera } = useChartGestures({
     initialCamera: settledCamera,
@@ -91,7 +98,12 @@ export function InteractiveChart({
           <ChartContent {...content} viewport={viewport} liveCamera={camera} />
         </View>
       </GestureDetector>
-      <ChartFooter camera={settledCamera} bottom={insets.bottom ?? 0} />
+      <ChartFooter
+        camera={settledCamera}
+        bottom={insets.bottom ?? 0}
+        right={CONTROLS_WIDTH}
+        notes={notes}
+      />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { formatPath } from "@/map/paths";
 import { createSeabedSymbol, SEABED_TYPES } from "@/map/seabedSymbols";
 import { SHELTERS } from "@/map/shelterStyles";
 import { useStoreSnapshot } from "@/state/useStoreSnapshot";
-import { SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SPACING } from "@/theme/metrics";
 import { Divider } from "@/ui/Divider";
 import { IconButton } from "@/ui/IconButton";
 import { SwitchRow } from "@/ui/SwitchRow";
@@ -39,7 +39,12 @@ function DepthLegend() {
         return (
           <View key={depthM} style={styles.depthStep}>
             <View style={[styles.swatch, { backgroundColor: palette.getDepthColor(depthM) }]} />
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {depthM === 0 ? text : value}
             </Text>
           </View>

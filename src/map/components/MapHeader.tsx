@@ -7,7 +7,6 @@ import { getDeviceUtcOffsetMinutes, getLocalDate } from "@/i18n/localTime";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import { HourScrubber } from "@/map/components/HourScrubber";
 import { MapMessage } from "@/map/components/MapMessage";
-import type { LayerMessages } from "@/map/hooks/useLayerMessages";
 import type { MapSpots } from "@/map/hooks/useMapSpots";
 import type { MapTime } from "@/map/hooks/useMapTime";
 import type { SpotStatus } from "@/map/mapStatus";
@@ -20,7 +19,6 @@ import { useUnitFormatter } from "@/units/unitFormatter";
 interface Props {
   mapTime: MapTime;
   spots: MapSpots;
-  layerMessages: LayerMessages;
   isFiltered: boolean;
   onFilterChange: (isFiltered: boolean) => void;
 }
@@ -48,7 +46,7 @@ function WeatherSource({ reading, currentTime }: { reading: SpotReading; current
   return <MapMessage isWarning={isOutOfDate} icon="clock-outline" text={text} />;
 }
 
-export function MapHeader({ mapTime, spots, layerMessages, isFiltered, onFilterChange }: Props) {
+export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props) {
   const { t } = useTranslation("map");
   const { formatDate, formatTime } = useTimeFormatter();
   const units = useUnitFormatter();
@@ -80,7 +78,7 @@ export function MapHeader({ mapTime, spots, layerMessages, isFiltered, onFilterC
           label={summary}
           aria-label={t("time.change", { summary })}
           aria-expanded={isScrubberOpen}
-          style={styles.timeChip}
+          style={styles.chip}
           onPress={() => setIsScrubberOpen(!isScrubberOpen)}
         />
         <Chip
@@ -100,10 +98,6 @@ export function MapHeader({ mapTime, spots, layerMessages, isFiltered, onFilterC
         {status && status !== "error" && (
           <MapMessage icon={STATUS_ICONS[status]} text={t(`status.${status}`)} />
         )}
-        {status !== "offline" &&
-          Object.values(layerMessages).map(
-            (text) => text && <MapMessage key={text} icon="layers-off-outline" text={text} />,
-          )}
       </View>
       {status === "error" && (
         <Chip isFloating icon="refresh" label={t("status.error")} onPress={spots.retry} />
@@ -121,8 +115,13 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
-  row: { flexDirection: "row", gap: SPACING.sm, maxWidth: "100%", pointerEvents: "box-none" },
-  messages: { flexWrap: "wrap", gap: 6 },
-  timeChip: { paddingHorizontal: SPACING.md },
-  chip: { flexShrink: 1, paddingHorizontal: SPACING.md },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+    maxWidth: "100%",
+    pointerEvents: "box-none",
+  },
+  messages: { gap: 6 },
+  chip: { paddingHorizontal: SPACING.md },
 });

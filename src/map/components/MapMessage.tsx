@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { FLOATING_SHADOW, RADIUS, SPACING } from "@/theme/metrics";
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { Icon, type IconName } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
@@ -17,7 +17,7 @@ export function MapMessage({ icon, text, isWarning = false }: Props) {
   return (
     <View role="status" style={[styles.message, isWarning && styles.warning]}>
       <Icon name={icon} size={15} color={color} />
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {text}
       </Text>
     </View>

@@ -95,6 +95,7 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
         ref={chartRef}
         view={{ center, zoom }}
         insets={{ top: headerHeight, bottom: hasSheet ? sheetHeight : 0 }}
+        notes={Object.values(layerMessages).filter((text) => text !== undefined)}
         pins={pins}
         ownPosition={ownPosition}
         onPress={closeSheet}
@@ -128,10 +129,7 @@ function SpotMap({ center, zoom, initialSelection }: Props) {
           onPress={() => void showOwnPosition()}
         />
       </MapControls>
-      <MapHeader
-        {...{ mapTime, spots, layerMessages, isFiltered }}
-        onFilterChange={setIsFiltered}
-      />
+      <MapHeader {...{ mapTime, spots, isFiltered }} onFilterChange={setIsFiltered} />
       {viewport && sheet === "layers" && (
         <MapSheet {...sheetProps}>
           <LayersPanel messages={layerMessages} onClose={closeSheet} />

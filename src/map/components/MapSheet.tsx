@@ -1,7 +1,19 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import BottomSheet, {
+  BottomSheetFooter,
+  type BottomSheetFooterProps,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, type RefObject, useCallback, useState } from "react";
-import { BackHandler, View } from "react-native";
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from "react";
+import { BackHandler, type LayoutChangeEvent, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,11 +31,27 @@ interface Props {
   children: ReactNode;
   /** Follows `children`, and shows when the sheet is expanded. */
   details?: ReactNode;
+  /** Stays at the bottom of the screen, however tall `children` are. */
+  footer?: ReactNode;
   onExpandedChange?: (isExpanded: boolean) => void;
 }
 
 const MAX_COLLAPSED_FRACTION = 0.66;
 const HANDLE_HEIGHT = 24;
+
+/** `footerComponent` takes no props, and a new function on each render would remount it. */
+const FooterContext = createContext<ReactNode>(null);
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
+function createLayoutHandler(setHeight: (height: number) => void) {
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A hidden screen can report an empty layout.
+    if (layout.height > 0) setHeight(layout.height);
+  };
+}
 
 export function MapSheet({
   ref,
@@ -33,20 +61,20 @@ export function MapSheet({
   onClose,
   children,
   details,
+  footer,
   onExpandedChange,
 }: Props) {
   const styles = useStyles();
   const maxCollapsedHeight = mapHeight * MAX_COLLAPSED_FRACTION;
   const expandedHeight = mapHeight - useSafeAreaInsets().top - SPACING.sm;
-  const [collapsedHeight, setCollapsedHeight] = useState(maxCollapsedHeight / 2);
+  const [contentHeight, setContentHeight] = useState(maxCollapsedHeight / 2);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const collapsedHeight = Math.min(
+    HANDLE_HEIGHT + contentHeight + footerHeight,
+    maxCollapsedHeight,
+  );
 
-  function updateCollapsedHeight(contentHeight: number): void {
-    // A hidden screen can report an empty layout.
-    if (contentHeight === 0) return;
-    const height = Math.min(contentHeight + HANDLE_HEIGHT, maxCollapsedHeight);
-    setCollapsedHeight(height);
-    onHeightChange(height);
-  }
+  useEffect(() => onHeightChange(collapsedHeight), [collapsedHeight, onHeightChange]);
 
   useFocusEffect(
     useCallback(() => {
@@ -58,29 +86,40 @@ export function MapSheet({
     }, [ref]),
   );
 
+  const footerView = footer ? (
+    <View style={styles.footer} onLayout={createLayoutHandler(setFooterHeight)}>
+      {footer}
+    </View>
+  ) : null;
+
   return (
-    <BottomSheet
-      ref={ref}
-      accessible={false}
-      enablePanDownToClose
-      enableDynamicSizing={false}
-      snapPoints={details ? [collapsedHeight, expandedHeight] : [collapsedHeight]}
-      animatedPosition={animatedTop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onChange={(index) => onExpandedChange?.(index > 0)}
-      onClose={onClose}
-    >
-      <BottomSheetScrollView contentContainerStyle={styles.scrollContent}>
-        <View
-          style={styles.content}
-          onLayout={(event) => updateCollapsedHeight(event.nativeEvent.layout.height)}
+    <FooterContext value={footerView}>
+      <BottomSheet
+        ref={ref}
+        accessible={false}
+        enablePanDownToClose
+        enableDynamicSizing={false}
+        snapPoints={details ? [collapsedHeight, expandedHeight] : [collapsedHeight]}
+        animatedPosition={animatedTop}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        footerComponent={SheetFooter}
+        onChange={(index) => onExpandedChange?.(index > 0)}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[styles.scrollContent, { paddingBottom: footerHeight }]}
         >
-          {children}
-        </View>
-        {details}
-      </BottomSheetScrollView>
-    </BottomSheet>
+          <View
+            style={[styles.content, !!footer && styles.contentAboveFooter]}
+            onLayout={createLayoutHandler(setContentHeight)}
+          >
+            {children}
+          </View>
+          {details}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
   );
 }
 
@@ -95,4 +134,11 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { width: 36, backgroundColor: colors.border },
   scrollContent: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  contentAboveFooter: { paddingBottom: 0 },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    backgroundColor: colors.card,
+  },
 }));

@@ -5,10 +5,10 @@ import { StyleSheet, View } from "react-native";
 
 import {
   convertScreenToWorld,
+  convertWorldToPosition,
   getFocusPoint,
   type Insets,
   type Position,
-  unprojectPoint,
   type Viewport,
 } from "@/map/camera";
 import { Chart, type ChartHandle } from "@/map/components/Chart";
@@ -24,7 +24,7 @@ interface Props {
   onChange: (position: Position) => void;
 }
 
-const PIN_SIZE = 48;
+const PIN_ICON_SIZE = 48;
 const NORTH_AMERICA_VIEW = { center: { lat: 39, lon: -95 }, zoom: 1.8 };
 const EUROPE_VIEW = { center: { lat: 48, lon: 5 }, zoom: 2.5 };
 
@@ -42,7 +42,9 @@ export function PositionPicker({ initialPosition, initialZoom = 8, insets = {}, 
   function reportPosition(viewport: Viewport): void {
     // The centre of the continent is not a position that the user chose.
     if (isLaidOutRef.current || initialPosition) {
-      onChange(unprojectPoint(convertScreenToWorld(getFocusPoint(viewport, insets), viewport)));
+      onChange(
+        convertWorldToPosition(convertScreenToWorld(getFocusPoint(viewport, insets), viewport)),
+      );
     }
     isLaidOutRef.current = true;
   }
@@ -59,7 +61,7 @@ export function PositionPicker({ initialPosition, initialZoom = 8, insets = {}, 
       />
       <View style={[styles.pinArea, { top, bottom }]}>
         <View style={styles.pin}>
-          <Icon name="map-marker" size={PIN_SIZE} color="primary" />
+          <Icon name="map-marker" size={PIN_ICON_SIZE} color="primary" />
         </View>
       </View>
       <View style={[styles.zoomButtons, { bottom: bottom + SPACING.xxl }]}>
@@ -91,6 +93,6 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   // The glyph's tip is at 11/12 of its height.
-  pin: { transform: [{ translateY: (-PIN_SIZE * 5) / 12 }] },
+  pin: { transform: [{ translateY: (-PIN_ICON_SIZE * 5) / 12 }] },
   zoomButtons: { position: "absolute", right: SPACING.lg, gap: SPACING.md },
 });

@@ -33,7 +33,13 @@ export function useBaseTiles(viewport: Viewport) {
         gcTime: Infinity,
         queryFn: openBaseMap,
       });
-      return { viewport, baseTiles: await baseMap.loadVisibleTiles(viewport) };
+      try {
+        return { viewport, baseTiles: await baseMap.loadVisibleTiles(viewport) };
+      } catch (error) {
+        // `BaseMap` and PMTiles cache a failed read, so a retry needs a new instance.
+        client.removeQueries({ queryKey: ["baseMap"] });
+        throw error;
+      }
     },
   });
 }

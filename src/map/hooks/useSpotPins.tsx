@@ -4,7 +4,13 @@ import type { Position, Viewport } from "@/map/camera";
 import { ClusterSymbol, LockedSymbol } from "@/map/components/ClusterSymbols";
 import { SpotSymbol } from "@/map/components/SpotSymbol";
 import type { ChartPin } from "@/map/overlays";
-import { createSingleGroup, GROUP_RADII, groupSpots, type SpotGroup } from "@/map/spotGroups";
+import {
+  createSingleGroup,
+  GROUP_RADII,
+  groupSpots,
+  moveClearOfPins,
+  type SpotGroup,
+} from "@/map/spotGroups";
 import type { SpotReading } from "@/map/spotReadings";
 import type { SpotTile } from "@/map/spotTiles";
 import type { SpotFields } from "@/spots/queries";
@@ -76,8 +82,7 @@ export function useSpotPins(options: Options): ChartPin[] {
           ...groupSpots(listSingles(true), viewport, GROUP_RADII.spots),
         ];
 
-  return [
-    ...groupSpots(listSummaries(true), viewport, GROUP_RADII.locked).map(createLockedPin),
+  const spotPins = [
     ...groups.map((group) =>
       group.spotCount === 1 && group.readings.length === 1
         ? createSpotPin(group.readings[0], false)
@@ -85,4 +90,9 @@ export function useSpotPins(options: Options): ChartPin[] {
     ),
     ...(selectedReading ? [createSpotPin(selectedReading, true)] : []),
   ];
+  const pinPositions = spotPins.map(({ position }) => position);
+  const lockedPins = groupSpots(listSummaries(true), viewport, GROUP_RADII.locked).map((group) =>
+    createLockedPin(moveClearOfPins(group, pinPositions, viewport)),
+  );
+  return [...lockedPins, ...spotPins];
 }

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useHomeArea } from "@/account/accountState";
-import type { Seabed } from "@/api/generated";
 import type { Position } from "@/map/camera";
 import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
 import { PositionPickerModal } from "@/map/components/PositionPickerModal";
 import { useOwnPosition } from "@/map/hooks/useOwnPosition";
+import { SEABED_TYPES } from "@/map/seabedSymbols";
 import { SpotPreview } from "@/spots/components/SpotPreview";
 import { formatCoordinates } from "@/spots/coordinates";
 import { useMarkForm } from "@/spots/hooks/useMarkForm";
@@ -30,7 +30,6 @@ interface Props {
   initialPosition: Position | null;
 }
 
-const SEABEDS: Seabed[] = ["sand", "rock", "mud", "mixed"];
 const MAX_COORDINATES_LENGTH = 80;
 const PICKER_ZOOM = 12;
 
@@ -74,7 +73,7 @@ export function MarkForm({ mark, initialPosition }: Props) {
       />
       <TextField
         label={t("fields.position")}
-        placeholder={formatCoordinates(homeArea)}
+        placeholder={t("form.positionPlaceholder")}
         value={fields.coordinatesText}
         maxLength={MAX_COORDINATES_LENGTH}
         autoCapitalize="characters"
@@ -130,7 +129,7 @@ export function MarkForm({ mark, initialPosition }: Props) {
         {t("form.optional", { field: t("fields.seabed") })}
       </Text>
       <View style={styles.row}>
-        {SEABEDS.map((seabed) => (
+        {SEABED_TYPES.map((seabed) => (
           <Chip
             key={seabed}
             label={t(`map:seabedTypes.${seabed}`)}

@@ -42,5 +42,11 @@ export function SpotReadings({ reading }: { reading: SpotReading }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.md },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
 });

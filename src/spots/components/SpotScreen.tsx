@@ -6,6 +6,7 @@ import { getErrorCode, getErrorStatus } from "@/api/errors";
 import { RecordIssues } from "@/logbook/components/RecordIssues";
 import { SpotSymbol } from "@/map/components/SpotSymbol";
 import type { SpotReading } from "@/map/spotReadings";
+import { SpotActions } from "@/spots/components/SpotActions";
 import { SpotDetails } from "@/spots/components/SpotDetails";
 import { SpotPreview } from "@/spots/components/SpotPreview";
 import { SpotSummary } from "@/spots/components/SpotSummary";
@@ -37,7 +38,7 @@ function LoadedSpot({ reading, currentTime }: { reading: SpotReading; currentTim
     />
   );
   return (
-    <Screen title={type} actions={mapButton}>
+    <Screen title={type} actions={mapButton} footer={<SpotActions spot={spot} />}>
       <RecordIssues recordId={spot.id} />
       <SpotPreview
         position={spot}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { Position } from "@/map/camera";
 import { MapSheet } from "@/map/components/MapSheet";
 import type { SpotReading } from "@/map/spotReadings";
+import { SpotActions } from "@/spots/components/SpotActions";
 import { SpotDetails } from "@/spots/components/SpotDetails";
 import { SpotSummary } from "@/spots/components/SpotSummary";
 import { SPACING } from "@/theme/metrics";
@@ -24,7 +25,12 @@ export function SpotSheet({ reading, time, ownPosition, ...sheetProps }: Props) 
     </View>
   );
   return (
-    <MapSheet {...sheetProps} details={details} onExpandedChange={setIsExpanded}>
+    <MapSheet
+      {...sheetProps}
+      details={details}
+      footer={<SpotActions spot={reading.spot} />}
+      onExpandedChange={setIsExpanded}
+    >
       <SpotSummary
         reading={reading}
         ownPosition={ownPosition}

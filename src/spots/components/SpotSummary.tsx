@@ -5,7 +5,7 @@ import { ShelterRose } from "@/forecast/components/ShelterRose";
 import type { Position } from "@/map/camera";
 import { SHELTER_STYLES } from "@/map/shelterStyles";
 import type { SpotReading } from "@/map/spotReadings";
-import { SpotActions } from "@/spots/components/SpotActions";
+import { SpotLinks } from "@/spots/components/SpotLinks";
 import { SpotReadings } from "@/spots/components/SpotReadings";
 import { useSpotText } from "@/spots/hooks/useSpotText";
 import { SPACING } from "@/theme/metrics";
@@ -32,7 +32,7 @@ export function SpotSummary({ reading, ownPosition, onShowForecast }: Props) {
     <View style={styles.summary}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="section" numberOfLines={2}>
+          <Text role="heading" variant="section">
             {text.name}
           </Text>
           <Text variant="secondary" color="textMuted">
@@ -60,8 +60,7 @@ export function SpotSummary({ reading, ownPosition, onShowForecast }: Props) {
       )}
       <Divider />
       <SpotReadings reading={reading} />
-      <Divider />
-      <SpotActions spot={spot} onShowForecast={onShowForecast} />
+      <SpotLinks regionCode={spot.regionCode} onShowForecast={onShowForecast} />
     </View>
   );
 }
