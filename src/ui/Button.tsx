@@ -18,6 +18,8 @@ interface Props extends TouchableProps {
   isLoading?: boolean;
 }
 
+// Buttons often share a row or a footer that does not scroll.
+const MAX_FONT_SCALE = 1.3;
 const HEIGHTS = { small: SIZE.touchTarget, regular: SIZE.button, large: SIZE.buttonLarge };
 
 const VARIANTS: Record<Variant, { fill?: ColorName; content: ColorName }> = {
@@ -56,7 +58,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[content]} />}
       {!isLoading && icon && <Icon name={icon} size={22} color={content} />}
-      <Text variant={size === "large" ? "section" : "strong"} color={content} align="center">
+      <Text
+        variant={size === "large" ? "section" : "strong"}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/theme/metrics";
+import { FLOATING_SHADOW, MAX_BAR_FONT_SCALE, RADIUS, SIZE, SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { useColors, useThemeName } from "@/theme/theme";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -15,6 +15,8 @@ interface Props extends TouchableProps {
   /** The fill when it is not selected. Use `primaryContainer` on a card. */
   fill?: ColorName;
   isFloating?: boolean;
+  /** Wraps a label that is a sentence, instead of truncating it. */
+  isMultiline?: boolean;
 }
 
 export function Chip({
@@ -24,6 +26,7 @@ export function Chip({
   isSelected,
   fill = "card",
   isFloating = false,
+  isMultiline = false,
   style,
   ...props
 }: Props) {
@@ -51,7 +54,12 @@ export function Chip({
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="secondaryStrong" color={color} numberOfLines={1}>
+      <Text
+        variant="secondaryStrong"
+        color={color}
+        numberOfLines={isMultiline ? undefined : 1}
+        {...(isFloating && { maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -68,7 +76,8 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.pill,
+    paddingVertical: 6,
+    borderRadius: RADIUS.sheet,
   },
   floating: { boxShadow: FLOATING_SHADOW },
 });
