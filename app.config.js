@@ -25,6 +25,10 @@ module.exports = {
   ios: {
     bundleIdentifier: "app.leemark",
     appleTeamId: process.env.APPLE_TEAM_ID,
+    // "Save Image" in the share sheet of a catch card needs this permission.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: permissionTexts.NSPhotoLibraryAddUsageDescription,
+    },
     config: { usesNonExemptEncryption: false },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },

@@ -20,6 +20,7 @@ const IOS_USAGE_DESCRIPTIONS = [
   "NSLocalNetworkUsageDescription",
   "NSLocationAlwaysAndWhenInUseUsageDescription",
   "NSLocationWhenInUseUsageDescription",
+  "NSPhotoLibraryAddUsageDescription",
   "NSPhotoLibraryUsageDescription",
 ];
 const ANDROID_PERMISSIONS = [
