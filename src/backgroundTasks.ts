@@ -18,11 +18,12 @@ import { followTimeline, publishTimeline } from "@/widgets/widgetUpdates";
 
 /** They run in this order, so that a step can use what an earlier one fetched. */
 const PERIODIC_STEPS: ((accountId: string) => Promise<unknown>)[] = [
+  // It needs no network. On a weak signal, requests can use all the time that iOS grants.
+  renewDepartureNotifications,
   refreshHomeForecast,
   publishTimeline,
   saveHourlyConditions,
   showLocalAlerts,
-  renewDepartureNotifications,
   syncAccountOnce,
 ];
 
