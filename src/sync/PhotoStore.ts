@@ -6,7 +6,7 @@ import { catches } from "@/catches/tables";
 import type { Database, Reader } from "@/database/Database";
 import type { FileService } from "@/services/files";
 import type { Remote } from "@/sync/exchangeChanges";
-import { getRefusal } from "@/sync/refusal";
+import { getRequestRejection } from "@/sync/requestRejection";
 import { conflicts, photoFiles } from "@/sync/tables";
 
 interface CatchPhoto {
@@ -114,7 +114,7 @@ export class PhotoStore {
     } catch (error) {
       // The server's catch has another photo or was deleted. The next exchange resolves that.
       if (isAxiosError(error) && error.response?.status === 404) return;
-      const rejection = getRefusal(error);
+      const rejection = getRequestRejection(error);
       if (!rejection) throw error;
       await this.database.write((transaction) =>
         transaction.update(photoFiles).set({ rejection }).where(eq(photoFiles.id, path.photoId)),

@@ -1,7 +1,6 @@
 /** Schedules sync for the signed-in account: on start, reconnect, foreground, edit and message. */
 import { onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { proxy } from "valtio";
 
 import { getAccessToken } from "@/api/tokens";
 import { getAccountStorage } from "@/database/accountStorage";
@@ -16,7 +15,6 @@ import { RetryingTask } from "@/sync/RetryingTask";
 const EDIT_DELAY_MS = 500;
 
 export const liveUpdates = new LiveUpdateSocket();
-export const syncStatus = proxy({ isSyncing: false, hasFailed: false });
 
 let activeSync: { controller: AbortController; runNow: Promise<() => Promise<void>> } | undefined;
 
@@ -28,16 +26,7 @@ function createTasks({ database, photos }: AccountStorage, signal: AbortSignal) 
   }, signal);
   const recordTask = new RetryingTask(async () => {
     if (!onlineManager.isOnline()) return;
-    syncStatus.isSyncing = true;
-    try {
-      await exchangeChanges(database, { signal });
-      syncStatus.hasFailed = false;
-    } catch (error) {
-      syncStatus.hasFailed = !signal.aborted;
-      throw error;
-    } finally {
-      syncStatus.isSyncing = false;
-    }
+    await exchangeChanges(database, { signal });
     photoTask.schedule(0);
   }, signal);
   return { photoTask, recordTask };
@@ -88,7 +77,7 @@ export function startAccountSync(accountId: string): void {
   const runNow = getAccountStorage(accountId).then((storage) =>
     scheduleSync(storage, controller.signal),
   );
-  runNow.catch(() => (syncStatus.hasFailed = true));
+  runNow.catch(console.warn);
   activeSync = { controller, runNow };
 }
 
@@ -96,7 +85,6 @@ export function startAccountSync(accountId: string): void {
 export function stopAccountSync(): void {
   activeSync?.controller.abort();
   activeSync = undefined;
-  syncStatus.hasFailed = false;
 }
 
 /** Resolves when an attempt to sync records and photos has ended, whether or not it succeeded. */

@@ -3,7 +3,7 @@ import type { Client } from "@/api/generated/client";
 import type { Database } from "@/database/Database";
 import { applyResponse, applyResults } from "@/sync/applyResponse";
 import { getReplica, selectPendingChanges } from "@/sync/outbox";
-import { getRefusal } from "@/sync/refusal";
+import { getRequestRejection } from "@/sync/requestRejection";
 
 export interface Remote {
   /** The app's shared client by default. */
@@ -36,7 +36,7 @@ export async function exchangeChanges(database: Database, remote: Remote): Promi
       hasMore = data.hasMore;
       batchSize = Math.min(batchSize * 2, MAX_BATCH_SIZE);
     } catch (error) {
-      const rejection = getRefusal(error);
+      const rejection = getRequestRejection(error);
       if (!rejection || batch.length === 0) throw error;
       // Halving isolates a change that makes the server refuse the whole request.
       batchSize = Math.ceil(batch.length / 2);

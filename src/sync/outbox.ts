@@ -17,20 +17,37 @@ export async function getReplica(transaction: Transaction): Promise<typeof repli
   return row;
 }
 
-/** Returns a hybrid logical clock value: the wall clock, but later than every value seen so far. */
-async function advanceClock(transaction: Transaction): Promise<number> {
+/**
+ * Reserves `tickCount` consecutive hybrid logical clock values and returns the first: the wall
+ * clock, but later than every value seen so far.
+ */
+async function advanceClock(transaction: Transaction, tickCount: number): Promise<number> {
   const previousClock = (await getReplica(transaction)).clock;
   const clock = Math.max(previousClock + 1, Math.floor(transaction.getTime()) * CLOCK_TICKS_PER_MS);
-  await transaction.update(replica).set({ clock });
+  await transaction.update(replica).set({ clock: clock + tickCount - 1 });
   return clock;
 }
 
-export async function enqueueChange(
+/** Appends `changes`, which is not empty. A retry passes its original clock as `firstClock`. */
+export async function enqueueChanges(
   transaction: Transaction,
-  change: NewChange & { clock?: number },
+  changes: NewChange[],
+  firstClock?: number,
 ): Promise<void> {
-  const clock = change.clock ?? (await advanceClock(transaction));
-  await transaction.insert(outbox).values({ ...change, id: transaction.createUuid(), clock });
+  const clock = firstClock ?? (await advanceClock(transaction, changes.length));
+  const entries = changes.map((change, index) => ({
+    ...change,
+    id: transaction.createUuid(),
+    clock: clock + index,
+  }));
+  await transaction.insert(outbox).values(entries);
+}
+
+export function enqueueChange(
+  transaction: Transaction,
+  { clock, ...change }: NewChange & { clock?: number },
+): Promise<void> {
+  return enqueueChanges(transaction, [change], clock);
 }
 
 export function selectChanges(reader: Reader, recordIds: string[]): Promise<OutboxEntry[]> {

@@ -1,20 +1,43 @@
 /** Every edit of a synced table goes through these actions, which also write the outbox. */
+import { index } from "d3-array";
 import { and, eq, notExists } from "drizzle-orm";
 
 import type { SyncTable } from "@/api/generated";
 import { catches } from "@/catches/tables";
 import type { Transaction } from "@/database/Database";
 import { bufferedTrackPoints, sessions, trackChunks } from "@/sessions/tables";
-import { enqueueChange, selectChanges } from "@/sync/outbox";
-import { deleteRows, findRow, insertRows, pickValues, updateRow } from "@/sync/rows";
+import { enqueueChange, enqueueChanges, selectChanges } from "@/sync/outbox";
+import {
+  type AnyRow,
+  deleteRows,
+  findRow,
+  insertRows,
+  pickValues,
+  selectRows,
+  updateRow,
+} from "@/sync/rows";
 import { FIELD_GROUPS, type NewRow, type Row } from "@/sync/syncedTables";
 import type { FieldValues } from "@/sync/tables";
 import { heightMarkers } from "@/tides/tables";
 
-async function getRow(transaction: Transaction, table: SyncTable, id: string) {
-  const row = await findRow(transaction, table, id);
-  if (!row) throw new Error(`table=${table} has no record with id=${id}.`);
-  return row;
+/** Keeps a statement under SQLite's limit of 32,766 parameters. */
+const INSERT_BATCH_SIZE = 200;
+
+/** Inserts `rows`, and enqueues each with the defaults that SQLite filled in. */
+async function insertRecords(transaction: Transaction, table: SyncTable, rows: AnyRow[]) {
+  await insertRows(transaction, table, rows);
+  const ids = rows.map(({ id }) => id);
+  const rowsById = index(await selectRows(transaction, table, ids), ({ id }) => id);
+  const storedRows = ids.flatMap((id) => rowsById.get(id) ?? []);
+  const changes = storedRows.map(({ id, version, ...values }) => ({
+    table,
+    recordId: id,
+    operation: "create" as const,
+    values,
+    baseVersion: version,
+  }));
+  await enqueueChanges(transaction, changes);
+  return storedRows;
 }
 
 export async function createRecord<Table extends SyncTable>(
@@ -23,17 +46,20 @@ export async function createRecord<Table extends SyncTable>(
   newRow: NewRow<Table>,
   recordId = transaction.createUuid(),
 ): Promise<Row<Table>> {
-  await insertRows(transaction, table, [{ ...newRow, id: recordId, version: 0 }]);
-  const row = await getRow(transaction, table, recordId);
-  const { id, version, ...values } = row;
-  await enqueueChange(transaction, {
-    table,
-    recordId: id,
-    operation: "create",
-    values,
-    baseVersion: version,
-  });
+  const [row] = await insertRecords(transaction, table, [{ ...newRow, id: recordId, version: 0 }]);
   return row as Row<Table>;
+}
+
+/** As `createRecord` for each of `newRows` in order, with five statements per batch of rows. */
+export async function createRecords<Table extends SyncTable>(
+  transaction: Transaction,
+  table: Table,
+  newRows: NewRow<Table>[],
+): Promise<void> {
+  const rows = newRows.map((newRow) => ({ ...newRow, id: transaction.createUuid(), version: 0 }));
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    await insertRecords(transaction, table, rows.slice(offset, offset + INSERT_BATCH_SIZE));
+  }
 }
 
 /** Records only the values that differ from the stored ones. Throws when the record is gone. */
@@ -43,7 +69,8 @@ export async function updateRecord<Table extends Exclude<SyncTable, "trackChunks
   id: string,
   newValues: Partial<NewRow<Table>>,
 ): Promise<void> {
-  const row = await getRow(transaction, table, id);
+  const row = await findRow(transaction, table, id);
+  if (!row) throw new Error(`table=${table} has no record with id=${id}.`);
   const changedValues: FieldValues = Object.fromEntries(
     Object.entries(newValues).filter(
       ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(row[name]),

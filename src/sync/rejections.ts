@@ -76,7 +76,9 @@ export async function retryCorrectedChanges(
     .where(inArray(outbox.recordId, rejectedIds))
     .orderBy(outbox.sequence);
   const lastSentSequences = new Map(batch.map((change) => [change.recordId, change.sequence]));
-  const createdIds = new Set<unknown>(appliedChanges.filter(isCreation).map((it) => it.recordId));
+  const createdIds = new Set<unknown>(
+    appliedChanges.filter(isCreation).map(({ recordId }) => recordId),
+  );
   for (const [recordId, recordChanges] of groupByRecord(changes)) {
     if (recordChanges.some((change) => !change.rejection)) continue;
     const isEditedSince = (lastSentSequences.get(recordId) ?? 0) > recordChanges[0].sequence;

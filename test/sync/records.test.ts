@@ -1,9 +1,11 @@
+import { pairs } from "d3-array";
+
 import type { SyncTable } from "@/api/generated";
 import { catches } from "@/catches/tables";
 import { getAccountStorage, readDatabase, writeDatabase } from "@/database/accountStorage";
 import { applyResponse, applyResults } from "@/sync/applyResponse";
 import { selectPendingChanges } from "@/sync/outbox";
-import { createRecord, deleteRecord, updateRecord } from "@/sync/records";
+import { createRecord, createRecords, deleteRecord, updateRecord } from "@/sync/records";
 import { findRow } from "@/sync/rows";
 import type { Row } from "@/sync/syncedTables";
 import { buildSyncStateColumn, countUnsyncedRecords, dismissConflicts } from "@/sync/syncState";
@@ -13,7 +15,8 @@ import { signIn } from "@/test/renderApp";
 import { buildSyncResponse, createCatch, MARK_VALUES, SESSION_VALUES } from "@/test/sync/factories";
 
 const listChanges = () => readDatabase((reader) => selectPendingChanges(reader, 100));
-const getRow = (table: SyncTable, id: string) => readDatabase((it) => findRow(it, table, id));
+const getRow = (table: SyncTable, id: string) =>
+  readDatabase((reader) => findRow(reader, table, id));
 const updateCatch = (id: string, values: Partial<Row<"catches">>) =>
   writeDatabase((transaction) => updateRecord(transaction, "catches", id, values));
 
@@ -43,6 +46,17 @@ async function getSyncState() {
 beforeEach(() => signIn());
 
 describe("edits", () => {
+  test("createRecords enqueues its rows in order across batches, with increasing clocks", async () => {
+    const names = Array.from({ length: 250 }, (_, index) => `Mark ${index}`);
+    const newRows = names.map((name) => ({ ...MARK_VALUES, name }));
+
+    await writeDatabase((transaction) => createRecords(transaction, "marks", newRows));
+
+    const changes = await readDatabase((reader) => selectPendingChanges(reader, 1000));
+    expect(changes.map(({ values }) => values.name)).toEqual(names);
+    expect(pairs(changes).every(([first, second]) => first.clock < second.clock)).toBe(true);
+  });
+
   test("a rolled back edit leaves no change", async () => {
     const write = writeDatabase(async (transaction) => {
       await createCatch(transaction);

@@ -2,8 +2,8 @@ import { isAxiosError } from "axios";
 
 import type { Error as ErrorBody } from "@/api/generated";
 
-/** Returns the error's body when the server refused the request's content, so a retry would fail. */
-export function getRefusal(error: unknown): ErrorBody | undefined {
+/** Returns the error's body when the server rejected the request's content, so a retry would fail. */
+export function getRequestRejection(error: unknown): ErrorBody | undefined {
   if (!isAxiosError<ErrorBody>(error)) return undefined;
   // A proxy can send a 413, with a body that is not the API's.
   if (error.response?.status === 413) return { code: "payload_too_large", detail: error.message };
