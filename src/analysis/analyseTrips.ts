@@ -3,7 +3,14 @@ import { millisecondsInHour } from "date-fns/constants";
 
 import type { AnalysedTrip } from "@/analysis/queries";
 import { computeZScore } from "@/analysis/rateComparison";
-import { type Dimension, DIMENSIONS, splitTrip, type Tally } from "@/analysis/tripSplitting";
+import {
+  type Dimension,
+  DIMENSIONS,
+  type ParsedTrip,
+  parseTrip,
+  splitTrip,
+  type Tally,
+} from "@/analysis/tripSplitting";
 import { computeFishingMs } from "@/sessions/fishingTime";
 
 export interface AnalysisFilter {
@@ -45,20 +52,22 @@ const FIXED_KEYS: Partial<Record<Dimension, string[]>> = {
   verdict: ["go", "marginal", "no"],
 };
 
-function sumTallies(tallies: (Tally | undefined)[]): Tally {
-  return {
-    fishCount: sum(tallies, (tally) => tally?.fishCount),
-    fishingMs: sum(tallies, (tally) => tally?.fishingMs),
-  };
+function sumTallies(tallies: Iterable<Tally | undefined>): Tally {
+  const total = { fishCount: 0, fishingMs: 0 };
+  for (const tally of tallies) {
+    total.fishCount += tally?.fishCount ?? 0;
+    total.fishingMs += tally?.fishingMs ?? 0;
+  }
+  return total;
 }
 
 function computeRate({ fishCount, fishingMs }: Tally): number | null {
   return fishingMs >= MIN_BUCKET_MS ? (fishCount * millisecondsInHour) / fishingMs : null;
 }
 
-function buildBreakdown(trips: AnalysedTrip[], dimension: Dimension, fishCount: number): Breakdown {
+function buildBreakdown(trips: ParsedTrip[], dimension: Dimension, fishCount: number): Breakdown {
   const splits = trips.map((trip) => splitTrip(trip, dimension));
-  const tripTotals = splits.map((split) => sumTallies([...split.values()]));
+  const tripTotals = splits.map((split) => sumTallies(split.values()));
   const total = sumTallies(tripTotals);
   const fixedKeys = total.fishingMs > 0 ? FIXED_KEYS[dimension] : [];
   const keys = fixedKeys ?? [...new Set(splits.flatMap((split) => [...split.keys()]))];
@@ -100,7 +109,10 @@ function filterTrips(trips: AnalysedTrip[], { species, spotName }: AnalysisFilte
 export function analyseTrips(allTrips: AnalysedTrip[], filter: AnalysisFilter = {}) {
   const trips = filterTrips(allTrips, filter);
   const fishCount = sum(trips, (trip) => sum(trip.catches, ({ quantity }) => quantity));
-  const breakdowns = DIMENSIONS.map((dimension) => buildBreakdown(trips, dimension, fishCount));
+  const parsedTrips = trips.map(parseTrip);
+  const breakdowns = DIMENSIONS.map((dimension) =>
+    buildBreakdown(parsedTrips, dimension, fishCount),
+  );
   // The verdict grades the app and is no habit of the angler's, so it is not the headline.
   const patterns = breakdowns.flatMap(({ dimension, pattern }) =>
     pattern && dimension !== "verdict" ? [pattern] : [],

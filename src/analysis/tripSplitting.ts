@@ -21,39 +21,65 @@ interface Interval {
   key: string | null;
 }
 
+/** A trip with its instants in Unix milliseconds, parsed once for all dimensions. */
+export interface ParsedTrip {
+  trip: AnalysedTrip;
+  start: number;
+  end: number;
+  hourTimes: number[];
+  tackleTimes: number[];
+  catchTimes: number[];
+}
+
+const parseTimes = (entries: { time: string }[]) => entries.map(({ time }) => Date.parse(time));
+
+/** A trip without both of its times has no duration, and so is in no bucket. */
+export function parseTrip(trip: AnalysedTrip): ParsedTrip {
+  const start = trip.start ? Date.parse(trip.start) : 0;
+  const end = trip.start && trip.end ? Date.parse(trip.end) : start;
+  return {
+    trip,
+    start,
+    end,
+    hourTimes: parseTimes(trip.conditions),
+    tackleTimes: parseTimes(trip.tackleChanges),
+    // After an edit of the trip's times, a catch can lie outside them.
+    catchTimes: parseTimes(trip.catches).map((time) => Math.max(start, Math.min(time, end - 1))),
+  };
+}
+
 function listHourIntervals(
-  { conditions }: AnalysedTrip,
+  { trip, hourTimes }: ParsedTrip,
   offsetMs: number,
   getKey: (hour: RecordedConditions) => string | null,
 ): Interval[] {
-  return conditions.map((hour) => {
-    const start = Date.parse(hour.time) + offsetMs;
+  return trip.conditions.map((hour, index) => {
+    const start = hourTimes[index] + offsetMs;
     return { start, end: start + millisecondsInHour, key: getKey(hour) };
   });
 }
 
-function listTackleIntervals({ tackleChanges }: AnalysedTrip, kind: "bait" | "technique") {
-  const times = tackleChanges.map(({ time }) => Date.parse(time));
-  return tackleChanges.map((change, index) => ({
-    start: times[index],
-    end: times.at(index + 1) ?? Infinity,
+function listTackleIntervals({ trip, tackleTimes, end }: ParsedTrip, kind: "bait" | "technique") {
+  return trip.tackleChanges.map((change, index) => ({
+    start: tackleTimes[index],
+    end: tackleTimes.at(index + 1) ?? end,
     key: change[kind],
   }));
 }
 
 /** Tide stage and light are sampled on the hour. A score describes the hour that follows. */
-function listIntervals(trip: AnalysedTrip, dimension: Dimension): Interval[] {
+function listIntervals(parsedTrip: ParsedTrip, dimension: Dimension): Interval[] {
   switch (dimension) {
     case "tide":
-      return listHourIntervals(trip, -millisecondsInHour / 2, (hour) => hour.tideStage);
+      return listHourIntervals(parsedTrip, -millisecondsInHour / 2, (hour) => hour.tideStage);
     case "light":
-      return listHourIntervals(trip, -millisecondsInHour / 2, (hour) => hour.light);
+      return listHourIntervals(parsedTrip, -millisecondsInHour / 2, (hour) => hour.light);
     case "verdict":
-      return listHourIntervals(trip, 0, (hour) =>
+      return listHourIntervals(parsedTrip, 0, (hour) =>
         hour.windKn === null ? null : getScoreResult(hour.score),
       );
     default:
-      return listTackleIntervals(trip, dimension);
+      return listTackleIntervals(parsedTrip, dimension);
   }
 }
 
@@ -63,26 +89,23 @@ function measureFishingMs({ pauses }: AnalysedTrip, start: number, end: number):
 }
 
 /** A fish counts only in a bucket that also gets the time at which it was caught. */
-export function splitTrip(trip: AnalysedTrip, dimension: Dimension): Map<string, Tally> {
+export function splitTrip(parsedTrip: ParsedTrip, dimension: Dimension): Map<string, Tally> {
+  const { trip, catchTimes } = parsedTrip;
   const tallies = new Map<string, Tally>();
-  if (!trip.start || !trip.end) return tallies;
-  const [tripStart, tripEnd] = [Date.parse(trip.start), Date.parse(trip.end)];
-  // After an edit of the trip's times, a catch can lie outside them.
-  const catchTimes = trip.catches.map(({ time }) =>
-    Math.max(tripStart, Math.min(Date.parse(time), tripEnd - 1)),
-  );
   const isTackle = dimension === "bait" || dimension === "technique";
 
-  for (const { key, ...interval } of listIntervals(trip, dimension)) {
-    const [start, end] = [Math.max(interval.start, tripStart), Math.min(interval.end, tripEnd)];
+  for (const interval of listIntervals(parsedTrip, dimension)) {
+    const { key } = interval;
+    const start = Math.max(interval.start, parsedTrip.start);
+    const end = Math.min(interval.end, parsedTrip.end);
     if (key === null || end <= start) continue;
     const tally = tallies.get(key) ?? { fishCount: 0, fishingMs: 0 };
     tally.fishingMs += measureFishingMs(trip, start, end);
-    trip.catches.forEach((record, index) => {
+    catchTimes.forEach((time, index) => {
+      if (time < start || time >= end) return;
+      const record = trip.catches[index];
       const hasOtherTackle = isTackle && (record[dimension] ?? key) !== key;
-      if (catchTimes[index] >= start && catchTimes[index] < end && !hasOtherTackle) {
-        tally.fishCount += record.quantity;
-      }
+      if (!hasOtherTackle) tally.fishCount += record.quantity;
     });
     tallies.set(key, tally);
   }
