@@ -1,3 +1,5 @@
+import { millisecondsInHour } from "date-fns/constants";
+
 import { findKnownAreaId, getPosition, isInSameArea } from "@/catches/areas";
 import { applyEdits } from "@/catches/catchActions";
 import { isDuringSession } from "@/catches/catchTime";
@@ -43,6 +45,28 @@ function clipPauses(pauses: Session["pauses"], start: string, end: string): Sess
     .filter((pause) => pause.start < pause.end);
 }
 
+/** Keeps the recorded hours that cover the trip, as the server does. */
+function clipConditions(conditions: Session["conditions"], start: string, end: string) {
+  return conditions.filter(
+    ({ time }) =>
+      Date.parse(time) > Date.parse(start) - millisecondsInHour &&
+      Date.parse(time) < Date.parse(end) + millisecondsInHour,
+  );
+}
+
+/** The tackle that was in use at `previousStart` is in use from an earlier `start` too. */
+function extendFirstTackle(
+  changes: Session["tackleChanges"],
+  previousStart: string,
+  start: string,
+) {
+  const isUsedFromStart =
+    changes.length > 0 && Date.parse(changes[0].time) <= Date.parse(previousStart);
+  return isUsedFromStart && Date.parse(start) < Date.parse(changes[0].time)
+    ? [{ ...changes[0], time: start }, ...changes.slice(1)]
+    : changes;
+}
+
 /** A move to another area also moves the catches that have no position of their own. */
 export function updateTrip(id: string, edits: Partial<TripValues>): Promise<void> {
   return writeDatabase(async (transaction) => {
@@ -52,10 +76,17 @@ export function updateTrip(id: string, edits: Partial<TripValues>): Promise<void
     const hasMoved = position && !isInSameArea(position, getPosition(session));
     const areaId = hasMoved ? findKnownAreaId(position) : session.areaId;
     const hasNewArea = areaId !== session.areaId;
+    const {
+      start = session.start,
+      end = session.end,
+      tackleChanges = session.tackleChanges,
+    } = edits;
     await updateRecord(transaction, "sessions", id, {
       ...edits,
-      pauses: clipPauses(session.pauses, edits.start ?? session.start, edits.end ?? session.end),
-      ...(hasNewArea && { areaId, conditions: [] }),
+      areaId,
+      pauses: clipPauses(session.pauses, start, end),
+      tackleChanges: extendFirstTackle(tackleChanges, session.start, start),
+      conditions: hasNewArea ? [] : clipConditions(session.conditions, start, end),
     });
     if (!position || !hasNewArea) return;
     for (const record of await selectSessionCatches(transaction, id)) {

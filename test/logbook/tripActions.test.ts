@@ -1,6 +1,7 @@
 import { readDatabase } from "@/database/accountStorage";
 import { findTrip } from "@/logbook/queries";
 import { updateTrip, validateTripTimes } from "@/logbook/tripActions";
+import { buildHour } from "@/test/analysis/factories";
 import { storeTrip } from "@/test/logbook/factories";
 import { signIn } from "@/test/renderApp";
 
@@ -29,6 +30,25 @@ describe("updateTrip", () => {
 
     const trip = await readDatabase((reader) => findTrip(reader, id));
     expect(trip?.pauses).toEqual([{ start: formatHour("07"), end: formatHour("08") }]);
+  });
+
+  test("an earlier start extends the tackle that was in use from the start", async () => {
+    const tackle = { bait: "ragworm", technique: null };
+    const { id } = await storeTrip({ tackleChanges: [{ ...tackle, time: formatHour("06") }] });
+
+    await updateTrip(id, { start: formatHour("04") });
+
+    const trip = await readDatabase((reader) => findTrip(reader, id));
+    expect(trip?.tackleChanges).toEqual([{ ...tackle, time: formatHour("04") }]);
+  });
+
+  test("drops the recorded hours that no longer cover the trip", async () => {
+    const { id } = await storeTrip({ conditions: [6, 7, 8, 9].map((hour) => buildHour(hour)) });
+
+    await updateTrip(id, { start: formatHour("08"), end: formatHour("11") });
+
+    const trip = await readDatabase((reader) => findTrip(reader, id));
+    expect(trip?.conditions.map(({ time }) => time)).toEqual([formatHour("08"), formatHour("09")]);
   });
 
   test("moves only the catches without a position to another area", async () => {
