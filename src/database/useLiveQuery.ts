@@ -11,6 +11,8 @@ export interface LiveQuery<Result> {
   error: unknown;
   /** True until the query has run with the current arguments. */
   isLoading: boolean;
+  /** Runs the query again, as after an error. */
+  retry: () => void;
 }
 
 interface Outcome<Result> {
@@ -32,6 +34,7 @@ export function useLiveQuery<Arguments extends unknown[], Result>(
   // In an array JSON would turn an undefined argument into null.
   const argumentsJson = JSON.stringify({ ...queryArguments, length: queryArguments.length });
   const [outcome, setOutcome] = useState<Outcome<Result>>({});
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     if (!accountId) return;
@@ -48,12 +51,13 @@ export function useLiveQuery<Arguments extends unknown[], Result>(
       isActive = false;
       stopWatching?.();
     };
-  }, [accountId, argumentsJson, select]);
+  }, [accountId, argumentsJson, retryCount, select]);
 
   const current: Outcome<Result> = outcome.accountId === accountId ? outcome : {};
   return {
     data: current.data,
     error: current.error,
     isLoading: current.argumentsJson !== argumentsJson,
+    retry: () => setRetryCount(retryCount + 1),
   };
 }

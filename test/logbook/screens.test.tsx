@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { findCatch } from "@/catches/queries";
@@ -19,6 +20,21 @@ test("a logbook with trips offers to start a session", async () => {
 
   expect(await screen.findByTestId("logbook-totals")).toBeOnTheScreen();
   expect(screen.getByText("Start a session")).toBeOnTheScreen();
+});
+
+test("a logbook that cannot be read offers a retry", async () => {
+  await storeTrip({ spotName: "The Pier" });
+  const renameTable = (oldName: string, newName: string) =>
+    readDatabase((reader) => reader.run(sql.raw(`alter table ${oldName} rename to ${newName}`)));
+  jest.spyOn(console, "warn").mockImplementation();
+  await renameTable("catches", "unreadable");
+  await renderApp("/logbook");
+  const retryButton = await screen.findByText("Try again");
+  await renameTable("unreadable", "catches");
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText("The Pier")).toBeOnTheScreen();
 });
 
 test("with the camera denied, the last catch can be repeated in the form", async () => {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { describeError } from "@/api/errors";
+import { LiveQueryFallback } from "@/database/components/LiveQueryFallback";
 import { useLiveQuery } from "@/database/useLiveQuery";
 import { EmptyLogbook } from "@/logbook/components/EmptyLogbook";
 import { FilterBar } from "@/logbook/components/FilterBar";
@@ -18,9 +18,7 @@ import { syncNow } from "@/sync/accountSync";
 import { SPACING } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
 import { EmptyState } from "@/ui/EmptyState";
-import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
-import { Skeleton } from "@/ui/Skeleton";
 import { useLocalAction } from "@/ui/useLocalAction";
 
 const PAGE_SIZE = 20;
@@ -30,7 +28,8 @@ export function LogbookScreen() {
   const [view, setView] = useState<LogbookView>("trips");
   const [filter, setFilter] = useState<LogbookFilter>({});
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const { data, error, isLoading } = useLiveQuery(selectListItems, view, filter, limit);
+  const query = useLiveQuery(selectListItems, view, filter, limit);
+  const { data, isLoading } = query;
   const isRecording = !!useRecording().data;
   const refresh = useLocalAction(syncNow);
   const header = {
@@ -43,8 +42,7 @@ export function LogbookScreen() {
     return (
       <Screen {...header}>
         <ReviewNotice />
-        {data && <EmptyLogbook />}
-        {!data && (error ? <Notice tone="danger" message={describeError(error)} /> : <Skeleton />)}
+        {data ? <EmptyLogbook /> : <LiveQueryFallback query={query} />}
       </Screen>
     );
   }
