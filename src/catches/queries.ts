@@ -74,9 +74,13 @@ export async function selectCatchCounts(reader: Reader): Promise<Record<string, 
 /** True for the longest or heaviest of two or more catches of its species. */
 export async function isPersonalBest(reader: Reader, record: Row<"catches">): Promise<boolean> {
   const [best] = await reader
-    .select({ lengthCm: max(catches.lengthCm), weightKg: max(catches.weightKg), total: count() })
+    .select({
+      lengthCm: max(catches.lengthCm),
+      weightKg: max(catches.weightKg),
+      catchCount: count(),
+    })
     .from(catches)
     .where(and(IS_CONFIRMED, eq(catches.species, record.species ?? "")));
   const isLargest = (name: "lengthCm" | "weightKg") => !!best[name] && best[name] === record[name];
-  return best.total > 1 && (isLargest("lengthCm") || isLargest("weightKg"));
+  return best.catchCount > 1 && (isLargest("lengthCm") || isLargest("weightKg"));
 }

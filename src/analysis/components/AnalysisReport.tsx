@@ -8,6 +8,7 @@ import { FilterModal } from "@/analysis/components/FilterModal";
 import { PatternCard } from "@/analysis/components/PatternCard";
 import { useAnalysisText } from "@/analysis/hooks/useAnalysisText";
 import type { AnalysedTrip } from "@/analysis/queries";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { SPACING } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
@@ -41,7 +42,7 @@ export function AnalysisReport({ trips }: { trips: AnalysedTrip[] }) {
   return (
     <Screen
       title={t("title")}
-      subtitle={totals.join(" · ")}
+      subtitle={joinTexts(totals)}
       actions={
         <IconButton
           icon="filter-variant"

@@ -41,7 +41,7 @@ export function BreakdownCard({ breakdown, hasSampleWeather }: Props) {
           {t(`dimensions.${dimension}`)}
         </Text>
         {!isEmpty && (
-          <Text variant="secondary" color="textMuted" align="right">
+          <Text variant="secondary" color="textMuted">
             {t("fishPerHour")}
           </Text>
         )}
@@ -65,9 +65,10 @@ export function BreakdownCard({ breakdown, hasSampleWeather }: Props) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "baseline",
     justifyContent: "space-between",
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
   },
-  rows: { gap: SPACING.sm },
+  rows: { gap: SPACING.md },
 });

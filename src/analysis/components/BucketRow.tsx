@@ -6,10 +6,11 @@ import { useAnalysisText } from "@/analysis/hooks/useAnalysisText";
 import type { Dimension } from "@/analysis/tripSplitting";
 import type { VerdictResult } from "@/api/generated";
 import { getVerdictTone } from "@/forecast/verdictDays";
-import { SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { TONES } from "@/theme/tones";
 import { Text } from "@/ui/Text";
+import { UNKNOWN_VALUE } from "@/units/unitFormatter";
 
 interface Props {
   dimension: Dimension;
@@ -35,43 +36,50 @@ export function BucketRow({ dimension, bucket, maxRate }: Props) {
       aria-label={`${name}: ${result} (${totals})`}
       style={styles.row}
     >
-      <View style={styles.labels}>
-        <Text>{name}</Text>
-        <Text variant="caption" color="textMuted">
-          {totals}
+      <View style={styles.heading}>
+        <View style={styles.labels}>
+          <Text>{name}</Text>
+          <Text variant="caption" color="textMuted">
+            {totals}
+          </Text>
+        </View>
+        <Text variant="strong" color={rate === null ? "textMuted" : "text"} style={styles.rate}>
+          {rate === null ? UNKNOWN_VALUE : formatRate(rate)}
         </Text>
       </View>
       {rate === null ? (
-        <Text variant="secondary" color="textMuted">
+        <Text variant="caption" color="textMuted">
           {result}
         </Text>
       ) : (
-        <>
-          <View style={styles.track}>
-            <View
-              style={[
-                styles.bar,
-                {
-                  width: `${rate && (100 * rate) / maxRate}%`,
-                  backgroundColor: colors[TONES[tone].color],
-                  opacity: isVerdict || (rate > 0 && rate === maxRate) ? 1 : 0.35,
-                },
-              ]}
-            />
-          </View>
-          <Text variant="strong" align="right" style={styles.rate}>
-            {formatRate(rate)}
-          </Text>
-        </>
+        <View style={[styles.track, { backgroundColor: colors.background }]}>
+          <View
+            style={[
+              styles.bar,
+              {
+                width: `${rate && (100 * rate) / maxRate}%`,
+                backgroundColor: colors[TONES[tone].color],
+                opacity: isVerdict || rate === maxRate ? 1 : 0.5,
+              },
+            ]}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  labels: { width: "40%" },
-  track: { flex: 1 },
-  bar: { height: 22, minWidth: 3, borderRadius: 7 },
-  rate: { minWidth: 38, flexShrink: 0 },
+  row: { gap: SPACING.xs },
+  heading: { flexDirection: "row", gap: SPACING.sm },
+  labels: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+  },
+  rate: { flexShrink: 0 },
+  track: { borderRadius: RADIUS.pill },
+  bar: { height: 14, borderRadius: RADIUS.pill },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { CatchForm } from "@/catches/hooks/useCatchForm";
 import { MEASUREMENT_RANGES, type MeasurementTexts } from "@/catches/measurements";
@@ -9,10 +9,15 @@ import { TextField } from "@/ui/TextField";
 import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
 
 const MAX_TEXT_LENGTH = 8;
+/** At the default text size. With larger text the weight moves under the length. */
+const MIN_FIELD_WIDTH = 96;
 
 export function MeasurementFields({ form }: { form: CatchForm }) {
   const { t } = useTranslation("catches");
   const { choices, formatQuantity, getSymbol } = useUnitFormatter();
+  const fieldWidth = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const hasOunces = choices.weight === "lb";
+  const weightFieldCount = hasOunces ? 2 : 1;
   const hasSizeWarning = form.check?.findings.some(
     ({ kind }) => kind === "undersize" || kind === "oversize",
   );
@@ -49,21 +54,29 @@ export function MeasurementFields({ form }: { form: CatchForm }) {
           unit={getSymbol("length")}
           isInvalid={!!form.errors.length}
           hasWarning={hasSizeWarning}
+          style={{ flexGrow: 1, flexBasis: fieldWidth }}
         />
-        <TextField
-          {...getFieldProps("weight")}
-          label={t(choices.weight === "lb" ? "pounds" : "fields.weightKg")}
-          unit={getSymbol("weight")}
-          isInvalid={!!form.errors.weight}
-        />
-        {choices.weight === "lb" && (
+        <View
+          style={[
+            styles.weight,
+            { flexGrow: weightFieldCount, flexBasis: weightFieldCount * fieldWidth },
+          ]}
+        >
           <TextField
-            {...getFieldProps("ounces")}
-            label={t("ounces")}
-            unit="oz"
+            {...getFieldProps("weight")}
+            label={t(hasOunces ? "pounds" : "fields.weightKg")}
+            unit={getSymbol("weight")}
             isInvalid={!!form.errors.weight}
           />
-        )}
+          {hasOunces && (
+            <TextField
+              {...getFieldProps("ounces")}
+              label={t("ounces")}
+              unit="oz"
+              isInvalid={!!form.errors.weight}
+            />
+          )}
+        </View>
       </View>
       {(["length", "weight"] as const).map(
         (quantity) =>
@@ -84,7 +97,8 @@ export function MeasurementFields({ form }: { form: CatchForm }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  weight: { flexDirection: "row", gap: SPACING.sm },
   field: { flex: 1 },
   error: { paddingHorizontal: SPACING.lg },
 });

@@ -2,12 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import type { CatchValues } from "@/catches/catchActions";
 import type { Measurements } from "@/catches/measurements";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
-export function joinTexts(texts: (string | false | null | undefined)[]): string {
-  return texts.filter(Boolean).join(" · ");
-}
+export { joinTexts };
 
 export function useCatchText() {
   const { t } = useTranslation("catches");

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { RecordedConditions } from "@/api/generated";
 import { useArea } from "@/catches/hooks/useArea";
-import { joinTexts } from "@/catches/hooks/useCatchText";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.md },
-  reading: { width: "33.3%" },
+  reading: { width: "50%" },
 });

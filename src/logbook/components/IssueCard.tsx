@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { joinTexts } from "@/catches/hooks/useCatchText";
+import { joinTexts } from "@/i18n/joinTexts";
 import { IssueActions } from "@/logbook/components/IssueActions";
 import { useFieldText } from "@/logbook/hooks/useFieldText";
 import type { SyncIssue } from "@/logbook/syncIssues";

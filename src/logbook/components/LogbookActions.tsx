@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { MenuButton } from "@/logbook/components/MenuButton";
+import { LinkMenu } from "@/logbook/components/LinkMenu";
 import { IconButton } from "@/ui/IconButton";
 
 export function LogbookActions() {
   const { t } = useTranslation(["logbook", "regulations"]);
   return (
     <>
-      <MenuButton
+      <LinkMenu
         icon="dots-horizontal"
         label={t("links.more")}
         entries={[
@@ -23,7 +23,7 @@ export function LogbookActions() {
         label={t("links.analysis")}
         onPress={() => router.push("/analysis")}
       />
-      <MenuButton
+      <LinkMenu
         icon="plus"
         label={t("add.title")}
         entries={[

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useLiveQuery } from "@/database/useLiveQuery";
 import type { LogbookFilter } from "@/logbook/filters";
@@ -17,23 +17,30 @@ export function TotalsCard({ filter }: { filter: LogbookFilter }) {
   const { formatNumber, formatQuantity } = useUnitFormatter();
   const { data: totals } = useLiveQuery(selectTotals, filter);
   const { value, unit } = formatQuantity("length", totals?.longestCm);
+  const renderTotal = (name: "tripCount" | "fishingHours" | "fishCount") => (
+    <Reading
+      label={t(`totals.${name}`)}
+      value={totals ? formatNumber(totals[name]) : UNKNOWN_VALUE}
+      style={name !== "fishingHours" && styles.firstColumn}
+    />
+  );
   return (
     <Card testID="logbook-totals" style={styles.card}>
-      {(["tripCount", "fishingHours", "fishCount"] as const).map((name) => (
-        <Reading
-          key={name}
-          label={t(`totals.${name}`)}
-          value={totals ? formatNumber(totals[name]) : UNKNOWN_VALUE}
-        />
-      ))}
-      <Touchable
-        aria-label={t("bests.title")}
-        style={styles.best}
-        onPress={() => router.push("/logbook/bests")}
-      >
-        <Reading label={t("totals.best")} value={value} unit={unit} />
-        <Icon name="chevron-right" size={20} color="textMuted" />
-      </Touchable>
+      <View style={styles.pair}>
+        {renderTotal("tripCount")}
+        {renderTotal("fishingHours")}
+      </View>
+      <View style={styles.pair}>
+        {renderTotal("fishCount")}
+        <Touchable
+          aria-label={t("bests.title")}
+          style={styles.best}
+          onPress={() => router.push("/logbook/bests")}
+        >
+          <Reading label={t("totals.best")} value={value} unit={unit} />
+          <Icon name="chevron-right" size={20} color="textMuted" />
+        </Touchable>
+      </View>
     </Card>
   );
 }
@@ -42,9 +49,16 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
     paddingVertical: SPACING.md,
     paddingRight: SPACING.sm,
   },
-  best: { flexDirection: "row", alignItems: "center" },
+  // With large text the two pairs wrap into a grid.
+  pair: { flexDirection: "row", flexGrow: 1, gap: SPACING.md },
+  firstColumn: { minWidth: "40%" },
+  best: {
+    flexDirection: "row",
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
 });

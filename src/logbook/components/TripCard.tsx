@@ -4,12 +4,13 @@ import { View } from "react-native";
 
 import { CatchPhoto } from "@/catches/components/CatchPhoto";
 import { SyncFlag } from "@/catches/components/SyncFlag";
-import { joinTexts } from "@/catches/hooks/useCatchText";
+import { joinTexts } from "@/i18n/joinTexts";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import { useTripSummary } from "@/logbook/hooks/useTripSummary";
 import { useTripTide } from "@/logbook/hooks/useTripTide";
 import { getTripDate } from "@/logbook/listItems";
 import type { Trip } from "@/logbook/queries";
+import { getTripRoute } from "@/logbook/tripRoutes";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { TideCurveSmall } from "@/tides/components/TideCurveSmall";
@@ -19,14 +20,6 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 
 const PICTURE_SIZE = 52;
-
-export function getTripRoute({ id, status }: Trip) {
-  if (status === "recording") return "/sessions/recording";
-  return {
-    pathname: status === "planned" ? "/sessions/plan" : "/sessions/[id]",
-    params: { id },
-  } as const;
-}
 
 /** The tide heights that were saved with the trip, for when no table is available. */
 function listRecordedHeights({ conditions }: Trip) {
@@ -62,22 +55,23 @@ export function TripCard({ trip }: { trip: Trip }) {
           </View>
         )}
         <View style={styles.titles}>
-          <Text variant="strong" numberOfLines={2}>
-            {title}
-          </Text>
+          <View style={styles.heading}>
+            <Text variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+            {!isPlanned && (
+              <Text variant="value" color={fishCount > 0 ? "text" : "textMuted"}>
+                {fishCount}
+                <Text variant="secondary" color="textMuted" style={styles.unit}>
+                  {` ${t("trip.fishUnit", { count: fishCount })}`}
+                </Text>
+              </Text>
+            )}
+          </View>
           <Text variant="secondary" color="textMuted">
             {joinTexts(details)}
           </Text>
         </View>
-        {!isPlanned && (
-          <Text variant="value" color={fishCount > 0 ? "text" : "textMuted"}>
-            {fishCount}
-            <Text
-              variant="secondary"
-              color="textMuted"
-            >{` ${t("trip.fishUnit", { count: fishCount })}`}</Text>
-          </Text>
-        )}
       </View>
       <TideCurveSmall
         points={table ? sliceCurvePoints(table, range) : listRecordedHeights(trip)}
@@ -93,6 +87,15 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.sm, paddingVertical: SPACING.md },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   titles: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  // A nested line height would replace the count's on Android.
+  unit: { lineHeight: undefined, letterSpacing: 0 },
   picture: {
     alignItems: "center",
     justifyContent: "center",

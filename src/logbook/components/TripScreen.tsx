@@ -1,7 +1,7 @@
 import { least } from "d3-array";
 import { Redirect, router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { TrackPoint } from "@/api/generated";
 import { getPosition } from "@/catches/areas";
@@ -18,12 +18,12 @@ import { DetailActions } from "@/logbook/components/DetailActions";
 import { MapCard } from "@/logbook/components/MapCard";
 import { RecordIssues } from "@/logbook/components/RecordIssues";
 import { TideCard } from "@/logbook/components/TideCard";
-import { getTripRoute } from "@/logbook/components/TripCard";
 import { exportLogbook } from "@/logbook/exportLogbook";
 import { useTripSummary } from "@/logbook/hooks/useTripSummary";
 import { getTripDate } from "@/logbook/listItems";
 import { findTrip, type Trip } from "@/logbook/queries";
 import { deleteTrip } from "@/logbook/tripActions";
+import { getTripRoute } from "@/logbook/tripRoutes";
 import { selectTrack } from "@/sync/tracks";
 import { SPACING } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
@@ -80,8 +80,10 @@ function TripDetails({ trip }: { trip: Trip & { track: TrackPoint[] } }) {
           value={formatDuration(fishingMs)}
           caption={formatTimeRange(period.start, period.end, utcOffsetMinutes)}
         />
-        <Reading label={t("totals.fishCount")} value={String(fishCount)} />
-        <Reading label={t("totals.speciesCount")} value={String(speciesCount)} />
+        <View style={styles.counts}>
+          <Reading label={t("totals.fishCount")} value={String(fishCount)} />
+          <Reading label={t("totals.speciesCount")} value={String(speciesCount)} />
+        </View>
       </Card>
       <TideCard record={trip} period={period} catchTimes={catchTimes} />
       <ListSection
@@ -138,4 +140,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingVertical: SPACING.md,
   },
+  counts: { flexDirection: "row", gap: SPACING.xl },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Regulation } from "@/api/generated";
+import { joinTexts } from "@/i18n/joinTexts";
 import { NoRuleNotice } from "@/regulations/components/NoRuleNotice";
 import { useRegulationText } from "@/regulations/hooks/useRegulationText";
 import { useRuleContext } from "@/regulations/hooks/useRuleContext";
@@ -43,7 +44,7 @@ export function RegulatedSpeciesList({ regionCode, regulations }: Props) {
     return (
       <ListRow
         title={getSpeciesName(id)}
-        subtitle={isClosed ? `${t("closedNow")} · ${limits}` : limits}
+        subtitle={joinTexts([isClosed && t("closedNow"), limits])}
         leading={<FishSilhouette speciesId={id} color={rules.length > 0 ? color : "textMuted"} />}
         onPress={() =>
           router.push({ pathname: "/regulations", params: { regionCode, speciesId: id } })

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useHomeArea } from "@/account/accountState";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { RegulatedSpeciesList } from "@/regulations/components/RegulatedSpeciesList";
 import { SpeciesRules } from "@/regulations/components/SpeciesRules";
@@ -27,12 +28,10 @@ export function RegulationsScreen() {
 
   const regulations = query.data?.regulations;
   const isCachedCopy = regulations && (query.isPaused || query.isError);
-  const subtitle = [
+  const subtitle = joinTexts([
     regionCode === homeArea.regionCode && homeArea.name,
     isCachedCopy && t("cacheAge", { age: formatAge(query.dataUpdatedAt, currentTime) }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 
   return (
     <Screen title={t("title")} subtitle={subtitle} isScrollable={!regulations || !!species}>

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
 
 import type { Regulation } from "@/api/generated";
+import { joinTexts } from "@/i18n/joinTexts";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { useRegulationText } from "@/regulations/hooks/useRegulationText";
 import { isOutOfDate } from "@/regulations/limits";
@@ -31,7 +32,7 @@ export function RuleDetails({ rule, localDate }: { rule: Regulation; localDate: 
 
   return (
     <View style={styles.details}>
-      <Text variant="strong">{limits.filter(Boolean).join(" · ")}</Text>
+      <Text variant="strong">{joinTexts(limits)}</Text>
       {conditions.length > 0 && <Text variant="secondary">{conditions.join(" ")}</Text>}
       {isOutOfDate(rule, localDate) && (
         <View style={styles.badges}>

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { ClosedPeriod, Regulation } from "@/api/generated";
+import { joinTexts } from "@/i18n/joinTexts";
 import { languageState } from "@/i18n/language";
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import type { Finding } from "@/regulations/checkCatch";
@@ -9,6 +10,8 @@ import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
 const LEAP_YEAR = 2000;
+
+const preventLineBreaks = (text: string) => text.replaceAll(" ", "\u00A0");
 
 export function useRegulationText() {
   const { t } = useTranslation("regulations");
@@ -24,7 +27,7 @@ export function useRegulationText() {
   }
 
   const formatMonthDay = (monthDay: string) =>
-    formatDate(`${LEAP_YEAR}-${monthDay}`, "dayMonth").replaceAll(" ", "\u00A0");
+    preventLineBreaks(formatDate(`${LEAP_YEAR}-${monthDay}`, "dayMonth"));
   const formatPeriod = ({ start, end }: ClosedPeriod) =>
     `${formatMonthDay(start)} – ${formatMonthDay(end)}`;
 
@@ -42,16 +45,17 @@ export function useRegulationText() {
     const maximum = findStrictestLimit(rules, "maxSizeCm");
     const bag = findStrictestLimit(rules, "bagLimit");
     const periods = [...new Set(rules.flatMap((rule) => rule.closedPeriods.map(formatPeriod)))];
-    return [
+    const limits = [
       minimum && t("limits.minimum", { size: formatSize(minimum.value, "minSizeCm").text }),
       maximum && t("limits.maximum", { size: formatSize(maximum.value, "maxSizeCm").text }),
-      bag && t("limits.bag", { limit: bag.value }).replaceAll(" ", "\u00A0"),
+      bag && t("limits.bag", { limit: bag.value }),
+    ];
+    return joinTexts([
+      ...limits.map((limit) => limit && preventLineBreaks(limit)),
       // A bag limit alone would read as if any size could be kept.
       bag && !minimum && !maximum && t("limits.noSize"),
       periods.length > 0 && t("limits.closed", { periods: periods.join(", ") }),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    ]);
   }
 
   function formatFindingLimit(finding: Finding): string {
@@ -77,7 +81,8 @@ export function useRegulationText() {
       title: t(`findings.${finding.kind}.title`),
       message: t(`findings.${finding.kind}.message`, { limit: formatFindingLimit(finding) }),
     }),
-    describeSource: (rule: Regulation) => `${rule.source} · ${formatSourceDate(rule.sourceDate)}`,
+    describeSource: (rule: Regulation) =>
+      joinTexts([rule.source, formatSourceDate(rule.sourceDate)]),
     getNotes: (rule: Regulation) => rule.noteTranslations[language] ?? rule.notes,
   };
 }

@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** Opens a list of links at the bottom of the screen. */
-export function MenuButton({ icon, label, entries }: Props) {
+export function LinkMenu({ icon, label, entries }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
