@@ -1,7 +1,7 @@
 import { XMLValidator } from "fast-xml-parser";
 import { buildWidgetTree } from "react-native-android-widget/src/api/build-widget-tree";
 
-import { buildVerdict, buildVerdictList } from "@/test/forecast/factories";
+import { buildNoVerdict, buildVerdict, buildVerdictList } from "@/test/forecast/factories";
 import { buildEntry } from "@/test/widgets/factories";
 import { PALETTES } from "@/theme/palettes";
 import { renderAndroidWidget } from "@/widgets/components/AndroidWidget";
@@ -36,6 +36,13 @@ test.each([SMALL, MEDIUM])("the caveat is shown at %j", (size) => {
   expect(listProps(buildTree(buildEntry({ verdictList }), size), "text")).toContain(
     "Dangerous at times",
   );
+});
+
+test("the sentence of a No can take two lines", () => {
+  const verdictList = buildVerdictList({}, buildNoVerdict({ code: "gale", params: {} }));
+  const tree = buildTree(buildEntry({ verdictList }), SMALL);
+  const index = listProps(tree, "text").indexOf("No better day in sight");
+  expect(listProps(tree, "maxLines")[index]).toBe(2);
 });
 
 test("a tap opens the day", () => {

@@ -3,7 +3,7 @@ import { runInNewContext } from "node:vm";
 import * as modifiers from "@expo/ui/swift-ui/modifiers";
 import * as jsxRuntime from "expo-widgets/bundle/jsx-runtime-stub";
 
-import { buildVerdict, buildVerdictList } from "@/test/forecast/factories";
+import { buildNoVerdict, buildVerdict, buildVerdictList } from "@/test/forecast/factories";
 import { buildEntry, buildTimelineAt } from "@/test/widgets/factories";
 import { PALETTES } from "@/theme/palettes";
 import { createIosWidgetProps, IosWidget } from "@/widgets/components/IosWidget";
@@ -39,6 +39,13 @@ test.each(VERDICT_FAMILIES)("%s has the verdict, the window and the caveat", (fa
     "06:30–09:00",
     "Dangerous at times",
   ]);
+});
+
+test("the sentence of a No can take two lines", () => {
+  const verdictList = buildVerdictList({}, buildNoVerdict({ code: "gale", params: {} }));
+  const texts = listViews(renderEntry(buildEntry({ verdictList }), "systemSmall"), "Text");
+  const sentence = texts.find(({ children }) => children === "No better day in sight");
+  expect(sentence.modifiers).toContainEqual(modifiers.lineLimit(2));
 });
 
 test("accessoryCircular has the next tide", () => {

@@ -198,6 +198,8 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     startPoint: { x: 0.5, y: 0 },
     endPoint: { x: 0.5, y: 1 },
   };
+  // A status or a No has a sentence in place of the window's times.
+  const isSentence = !entry.hasVerdict || entry.tone === "danger";
   // iOS 16 has no container background, and a tinted Home Screen must get no opaque one.
   return (
     <ZStack modifiers={createRootModifiers(sky)}>
@@ -210,9 +212,9 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
               <Image systemName={symbol} size={entry.hasVerdict ? 22 : 16} color={colors.tone} />
               {renderText(entry.title, entry.hasVerdict ? 28 : 17, true, colors.text)}
             </HStack>
-            {entry.hasVerdict
-              ? renderText(entry.detail, 16, true, colors.text)
-              : renderText(entry.detail, 12, false, colors.text, 2)}
+            {isSentence
+              ? renderText(entry.detail, 12, entry.hasVerdict, colors.text, 2)
+              : renderText(entry.detail, 16, true, colors.text)}
             {renderNote(12, isMedium ? undefined : nextTideText)}
           </VStack>
           <Spacer minLength={isMedium ? 8 : 0} />
