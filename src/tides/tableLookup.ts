@@ -50,13 +50,6 @@ export function getStageAt(table: TideTable, time: number): TideStage | null {
   return (findDayAt(table, time) && findLatestEntry(table.stages, time)?.stage) ?? null;
 }
 
-/** Returns the coefficient of the nearest high water. */
-export function getCoefficientAt(table: TideTable, time: number): number | null {
-  const highWaters = table.extremes.filter((extreme) => extreme.type === "high");
-  if (highWaters.length === 0 || !findDayAt(table, time)) return null;
-  return highWaters[timeBisector.center(highWaters, time)].coefficient;
-}
-
 /** `events` must be in order of time. The end of `range` is excluded. */
 export function selectEventsInRange<Event extends { time: string }>(
   events: Event[],
