@@ -12,6 +12,18 @@ async function expectHighlight(app: AppDriver, control: Locator) {
   }).toPass({ timeout: 20_000 });
 }
 
+test("the tour scrolls to day scores that are below a short screen", async ({ app }) => {
+  await app.page.setViewportSize({ width: 390, height: 480 });
+  await app.signIn();
+  await app.getButton("Settings").click();
+  await app.getButton(/Repeat the tour/).click();
+  await expect(app.page.getByTestId("tide-curve")).toBeVisible();
+  await app.getButton("Next").click();
+
+  await expect(app.page.getByTestId("day-chip-1")).toBeInViewport({ ratio: 1 });
+  await expectHighlight(app, app.page.getByTestId("day-chip-4"));
+});
+
 test("the tour highlights the real controls and can be repeated from Settings", async ({ app }) => {
   await app.signIn();
   await app.getButton("Settings").click();

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHomeArea, useIsPro, useUser } from "@/account/accountState";
@@ -31,6 +31,7 @@ import { useCurrentTime } from "@/state/useCurrentTime";
 import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { DepartureBanner } from "@/tides/components/DepartureBanner";
+import { TourScrollView } from "@/tour/components/TourScrollView";
 import { TourTarget } from "@/tour/components/TourTarget";
 import { EmptyState } from "@/ui/EmptyState";
 import { ListRow } from "@/ui/ListRow";
@@ -66,10 +67,9 @@ export function HomeScreen() {
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="light" />}
-      <ScrollView
+      <TourScrollView
         testID="home-scroll"
         refreshControl={<ForecastRefreshControl progressViewOffset={insets.top} />}
-        contentContainerStyle={styles.scrollContent}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) => setIsScrolled(Math.abs(nativeEvent.contentOffset.y) > 8)}
       >
@@ -154,7 +154,7 @@ export function HomeScreen() {
             />
           </ListSection>
         </View>
-      </ScrollView>
+      </TourScrollView>
       {isScrolled && <View style={[styles.statusBarBackground, { height: insets.top }]} />}
     </View>
   );
@@ -162,7 +162,6 @@ export function HomeScreen() {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
   statusBarBackground: { position: "absolute", width: "100%", backgroundColor: colors.heroTop },
 }));

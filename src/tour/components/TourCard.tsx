@@ -23,7 +23,11 @@ export function TourCard({ stepIndex }: { stepIndex: number }) {
 
   return (
     <View style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+      <ScrollView
+        persistentScrollbar
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+      >
         <Text variant="label" color="primary">
           {t("progress", { number: stepIndex + 1, total: TOUR_STEPS.length })}
         </Text>
