@@ -25,7 +25,7 @@ interface Sky {
 
 const GLOW_OPACITIES = [0.12, 0.5, 0.85, 0.45, 0.22];
 
-function interpolate<Value extends string | number>(
+function interpolateValue<Value extends string | number>(
   input: number,
   stops: number[],
   values: Value[],
@@ -34,16 +34,24 @@ function interpolate<Value extends string | number>(
 }
 
 export function computeSky({ sunAltitudeDeg, cloudPct, precipMm }: SkyConditions): Sky {
-  const sample = <Value extends string | number>(values: Value[]) =>
-    interpolate(sunAltitudeDeg, SUN_ALTITUDES_DEG, values);
-  const overcast = interpolate(cloudPct ?? 0, [35, 100], [0, 1]);
+  const sampleAtSunAltitude = <Value extends string | number>(values: Value[]) =>
+    interpolateValue(sunAltitudeDeg, SUN_ALTITUDES_DEG, values);
+  const overcast = interpolateValue(cloudPct ?? 0, [35, 100], [0, 1]);
   return {
-    topColor: interpolate(overcast, [0, 1], [sample(CLEAR_TOP), sample(OVERCAST_TOP)]),
-    bottomColor: interpolate(overcast, [0, 1], [sample(CLEAR_BOTTOM), sample(OVERCAST_BOTTOM)]),
-    glowColor: sample(GLOW_COLORS),
-    glow: sample(GLOW_OPACITIES) * (1 - 0.85 * overcast),
-    stars: interpolate(sunAltitudeDeg, [-12, -5], [0.8, 0]) * (1 - overcast),
-    clouds: interpolate(cloudPct ?? 0, [15, 70], [0, 0.16]),
-    rain: interpolate(precipMm ?? 0, [0.1, 0.3, 3], [0, 0.14, 0.28]),
+    topColor: interpolateValue(
+      overcast,
+      [0, 1],
+      [sampleAtSunAltitude(CLEAR_TOP), sampleAtSunAltitude(OVERCAST_TOP)],
+    ),
+    bottomColor: interpolateValue(
+      overcast,
+      [0, 1],
+      [sampleAtSunAltitude(CLEAR_BOTTOM), sampleAtSunAltitude(OVERCAST_BOTTOM)],
+    ),
+    glowColor: sampleAtSunAltitude(GLOW_COLORS),
+    glow: sampleAtSunAltitude(GLOW_OPACITIES) * (1 - 0.85 * overcast),
+    stars: interpolateValue(sunAltitudeDeg, [-12, -5], [0.8, 0]) * (1 - overcast),
+    clouds: interpolateValue(cloudPct ?? 0, [15, 70], [0, 0.16]),
+    rain: interpolateValue(precipMm ?? 0, [0.1, 0.3, 3], [0, 0.14, 0.28]),
   };
 }

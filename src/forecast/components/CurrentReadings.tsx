@@ -34,9 +34,10 @@ export function CurrentReadings({ hour }: { hour: ConditionHour }) {
       icon: "waves",
       label: t("fields.swell"),
       ...describeValue("height", hour.swellM, hour.swellDirDeg),
-      ...(swellPeriodS !== null && {
-        caption: t("readings.period", { seconds: Math.round(swellPeriodS) }),
-      }),
+      ...(hour.swellM !== null &&
+        swellPeriodS !== null && {
+          caption: t("readings.period", { seconds: Math.round(swellPeriodS) }),
+        }),
     },
     {
       icon: "gauge",

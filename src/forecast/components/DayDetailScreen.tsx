@@ -129,13 +129,6 @@ export function DayDetailScreen() {
             end={verdict.bestEnd}
           />
         )}
-      <Button
-        variant="text"
-        size="small"
-        icon="help-circle-outline"
-        label={t("glossary.title")}
-        onPress={() => router.push("/glossary")}
-      />
       {!forecast.data && <QueryFallback query={forecast} skeletonHeights={[320]} />}
       {forecast.data && hours.length === 0 && (
         <Notice tone="info" icon="cloud-off-outline" message={t("day.hoursNotSaved")} />
@@ -147,6 +140,13 @@ export function DayDetailScreen() {
           {...{ hours, isStale, currentTime }}
         />
       )}
+      <Button
+        variant="text"
+        size="small"
+        icon="help-circle-outline"
+        label={t("glossary.title")}
+        onPress={() => router.push("/glossary")}
+      />
       {data.station && (
         <>
           <MarkerCrossings areaId={areaId} spotId={spotId} range={getVerdictRange(verdict)} />

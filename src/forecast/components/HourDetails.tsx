@@ -12,50 +12,62 @@ import type { Quantity } from "@/units/quantities";
 
 const MILLIMETRES_PER_INCH = 25.4;
 
+const FIELD_COLUMNS = [
+  ["tide", "coefficient", "current", "solunar"],
+  ["windHere", "swellHere", "period", "water"],
+  ["pressure", "cloud", "rain"],
+] as const;
+
 /** The fields that the hour's row has no room for. Null is unknown. */
-function listFields(hour: ConditionHour, { t, units }: Formatters) {
-  const format = (quantity: Quantity, value: number | null, decimals?: number) =>
+function formatFields(hour: ConditionHour, { t, units }: Formatters) {
+  const formatValue = (quantity: Quantity, value: number | null, decimals?: number) =>
     value === null ? null : units.formatQuantity(quantity, value, decimals).text;
-  const withDirection = (text: string | null, directionDeg: number | null) =>
+  const appendDirection = (text: string | null, directionDeg: number | null) =>
     text && directionDeg !== null ? `${text} ${units.formatCompassPoint(directionDeg)}` : text;
   const formatRain = (millimetres: number) =>
     units.choices.length === "in"
       ? `${units.formatNumber(millimetres / MILLIMETRES_PER_INCH, 2)} in`
       : `${units.formatNumber(millimetres, 1)} mm`;
-  return [
-    ["tide", hour.tideStage && t(`common:tideStages.${hour.tideStage}`)],
-    ["coefficient", hour.coefficient],
-    [
-      "current",
-      format("speed", hour.currentKn, 1) ??
-        (hour.currentStrength && t(`currents.${hour.currentStrength}`)),
-    ],
-    ["windHere", withDirection(format("speed", hour.effectiveWindKn), hour.windDirDeg)],
-    ["swellHere", withDirection(format("height", hour.effectiveSwellM), hour.swellDirDeg)],
-    ["period", hour.swellPeriodS === null ? null : `${Math.round(hour.swellPeriodS)} s`],
-    ["pressure", format("pressure", hour.pressureHpa)],
-    ["water", format("temperature", hour.waterTempC)],
-    ["solunar", t(`solunar.${hour.solunar}`)],
-    ["cloud", hour.cloudPct === null ? null : `${hour.cloudPct}%`],
-    ["rain", hour.precipMm === null ? null : formatRain(hour.precipMm)],
-  ] as const;
+  return {
+    tide: hour.tideStage && t(`common:tideStages.${hour.tideStage}`),
+    coefficient: hour.coefficient,
+    current:
+      formatValue("speed", hour.currentKn, 1) ??
+      (hour.currentStrength && t(`currents.${hour.currentStrength}`)),
+    solunar: t(`solunar.${hour.solunar}`),
+    windHere: appendDirection(formatValue("speed", hour.effectiveWindKn), hour.windDirDeg),
+    swellHere: appendDirection(formatValue("height", hour.effectiveSwellM), hour.swellDirDeg),
+    period: hour.swellPeriodS === null ? null : `${Math.round(hour.swellPeriodS)} s`,
+    water: formatValue("temperature", hour.waterTempC),
+    pressure: formatValue("pressure", hour.pressureHpa),
+    cloud: hour.cloudPct === null ? null : `${hour.cloudPct}%`,
+    rain: hour.precipMm === null ? null : formatRain(hour.precipMm),
+  };
 }
 
 export function HourDetails({ hour }: { hour: ConditionHour }) {
   const formatters = useFormatters();
   const { t } = formatters;
   const styles = useStyles();
+  const fields = formatFields(hour, formatters);
   return (
     <View testID="hour-details" style={styles.details}>
       <View style={styles.fields}>
-        {listFields(hour, formatters).map(([name, value]) => (
-          <View key={name} accessible style={styles.field}>
-            <Text variant="caption" color="textMuted">
-              {t(`fields.${name}`)}
-            </Text>
-            <Text variant="secondaryStrong" color={value === null ? "textMuted" : "text"}>
-              {value ?? t("common:unknown")}
-            </Text>
+        {FIELD_COLUMNS.map((names) => (
+          <View key={names[0]} style={styles.column}>
+            {names.map((name) => (
+              <View key={name} accessible>
+                <Text variant="caption" color="textMuted">
+                  {t(`fields.${name}`)}
+                </Text>
+                <Text
+                  variant="secondaryStrong"
+                  color={fields[name] === null ? "textMuted" : "text"}
+                >
+                  {fields[name] ?? t("common:unknown")}
+                </Text>
+              </View>
+            ))}
           </View>
         ))}
       </View>
@@ -73,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.inset,
     backgroundColor: colors.background,
   },
-  fields: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
-  field: { width: "33.3%", paddingRight: SPACING.xs },
+  // A column is as wide as its text, and moves down when it does not fit.
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  column: { flexGrow: 1, gap: SPACING.sm },
 }));

@@ -31,7 +31,7 @@ export function HourTable({ hours, bestStart, isStale, currentTime }: Props) {
   );
   const visibleHours = isWholeDayShown ? hours : laterHours;
   return (
-    <Card style={styles.card}>
+    <Card testID="hour-table" style={styles.card}>
       <HourRowHeader />
       {visibleHours.length < hours.length && (
         <>

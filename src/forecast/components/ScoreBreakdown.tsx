@@ -31,16 +31,16 @@ export function ScoreBreakdown({ hour }: { hour: ConditionHour }) {
         const points = breakdown[term];
         const width = `${Math.min(100, (100 * Math.abs(points)) / FULL_BAR_POINTS)}%` as const;
         return (
-          <View key={term} accessible style={styles.row}>
-            <Text variant="secondary" style={styles.term}>
-              {t(TERM_LABEL_KEYS[term])}
-            </Text>
+          <View key={term} accessible style={styles.term}>
+            <View style={styles.row}>
+              <Text variant="secondary">{t(TERM_LABEL_KEYS[term])}</Text>
+              <Text variant="secondaryStrong">
+                {(points < 0 ? "−" : "+") + units.formatNumber(Math.abs(points), 1)}
+              </Text>
+            </View>
             <View style={styles.track}>
               <View style={[styles.bar, points < 0 && styles.penaltyBar, { width }]} />
             </View>
-            <Text variant="secondaryStrong" align="right" style={styles.points}>
-              {(points < 0 ? "−" : "+") + units.formatNumber(Math.abs(points), 1)}
-            </Text>
           </View>
         );
       })}
@@ -59,11 +59,10 @@ export function ScoreBreakdown({ hour }: { hour: ConditionHour }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  breakdown: { gap: SPACING.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  term: { flexBasis: "34%" },
-  track: { flex: 1 },
-  bar: { height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
+  breakdown: { gap: SPACING.sm },
+  term: { gap: 2 },
+  row: { flexDirection: "row", justifyContent: "space-between", gap: SPACING.sm },
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.primary },
   penaltyBar: { backgroundColor: colors.danger },
-  points: { minWidth: 46 },
 }));

@@ -16,7 +16,7 @@ const RADIUS = 38;
 /** Lies at north and points to the centre. */
 const WIND_ARROW_PATH = "M0 -17 L13 -48 L0 -41 L-13 -48 Z";
 
-const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+const convertToRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
 /** A spot's open arc and the wind's direction, north up. The text beside it says the same. */
 export function ShelterRose({ bearingDeg, arcDeg, windDirDeg, size = 48 }: Props) {
@@ -27,8 +27,8 @@ export function ShelterRose({ bearingDeg, arcDeg, windDirDeg, size = 48 }: Props
     arc()({
       innerRadius: 0,
       outerRadius: RADIUS,
-      startAngle: toRadians(bearingDeg - arcDeg / 2),
-      endAngle: toRadians(bearingDeg + arcDeg / 2),
+      startAngle: convertToRadians(bearingDeg - arcDeg / 2),
+      endAngle: convertToRadians(bearingDeg + arcDeg / 2),
     });
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-52 -52 104 104">

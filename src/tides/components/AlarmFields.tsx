@@ -32,11 +32,10 @@ export function AlarmFields({ alarm, onChange }: Props) {
 
   return (
     <>
-      <ListSection footer={t("marker.surge")}>
+      <ListSection footer={`${t("marker.alarmHint")}\n${t("marker.surge")}`}>
         <SwitchRow
           icon="bell-ring-outline"
           title={t("marker.alarm")}
-          subtitle={t("marker.alarmHint")}
           value={alarm.isAlarmOn}
           onChange={switchAlarm}
         />

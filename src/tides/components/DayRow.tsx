@@ -64,6 +64,11 @@ export function DayRow({ table, summary, isToday, isExpanded, onPress }: Props) 
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  heading: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
-  tags: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
+  },
+  tags: { flexGrow: 1 },
 });

@@ -12,16 +12,22 @@ interface GridEvent {
   isEmphasized: boolean;
 }
 
+/** Keeps the four tides of a day in one row on a small phone. */
+const MAX_FONT_SCALE = 1.2;
+
 /** Times with a caption under each, four to a row. */
 export function EventGrid({ events }: { events: GridEvent[] }) {
   return (
     <View style={styles.grid}>
       {events.map(({ key, time, caption, label, isEmphasized }) => (
         <View key={key} accessible aria-label={label} style={styles.cell}>
-          <Text variant={isEmphasized ? "strong" : "body"}>{time}</Text>
+          <Text variant={isEmphasized ? "strong" : "body"} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {time}
+          </Text>
           <Text
             variant={isEmphasized ? "secondaryStrong" : "secondary"}
             color={isEmphasized ? "primary" : "textMuted"}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {caption}
           </Text>
@@ -33,5 +39,5 @@ export function EventGrid({ events }: { events: GridEvent[] }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.sm },
-  cell: { minWidth: "25%" },
+  cell: { minWidth: "25%", paddingRight: SPACING.xs },
 });

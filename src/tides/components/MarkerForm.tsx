@@ -84,7 +84,7 @@ export function MarkerForm({ draft }: { draft: MarkerDraft }) {
           variant="danger"
           icon="trash-can-outline"
           label={t("marker.delete")}
-          onPress={() => form.deleteMarker(id)}
+          onPress={() => form.confirmDeletion(id)}
         />
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import { max, min } from "d3-array";
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { RADIUS } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, RADIUS } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { MoonIcon } from "@/tides/components/MoonIcon";
 import type { DaySummary } from "@/tides/months";
@@ -47,7 +47,13 @@ export function MonthOverview({ summaries, selectedDate, onSelect }: Props) {
             />
           </View>
           {index % LABEL_INTERVAL_DAYS === 0 && (
-            <Text variant="caption" color="textMuted" align="center" style={styles.label}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="center"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              style={styles.label}
+            >
               {index + 1}
             </Text>
           )}

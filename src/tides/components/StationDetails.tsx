@@ -14,7 +14,7 @@ export function StationDetails({ station }: { station: TideStation }) {
   const { t } = useTranslation("tides");
   const { formatDistance, formatQuantity } = useUnitFormatter();
   return (
-    <Card style={styles.card}>
+    <Card>
       <Text variant="section">{station.name}</Text>
       <View style={styles.readings}>
         <Reading
@@ -43,8 +43,7 @@ export function StationDetails({ station }: { station: TideStation }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  readings: { flexDirection: "row", gap: SPACING.md },
-  reading: { flex: 1 },
+  readings: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
+  reading: { flexGrow: 1 },
   notes: { gap: SPACING.xs },
 });

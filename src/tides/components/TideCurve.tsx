@@ -51,6 +51,7 @@ export function TideCurve(props: Props) {
   const isLightTheme = useThemeName() === "light";
   const gradientId = useId();
   const [width, setWidth] = useState(0);
+  const [isReadoutVisible, setIsReadoutVisible] = useState(false);
   const points = sliceCurvePoints(table, range);
   if (points.length < 2) return null;
 
@@ -65,7 +66,7 @@ export function TideCurve(props: Props) {
   const colors = isOnHero ? heroColors : themeColors;
   const lineColor = isOnHero ? colors.onHeroMuted : colors.primary;
   const waterColor = isOnHero ? themeColors.waveDeep : colors.waveLight;
-  const nightOpacity = isLightTheme ? 0.12 : 0.45;
+  const nightOpacity = isLightTheme ? 0.12 : 0.25;
   const highlightColor = colors[TONES[highlight?.tone ?? "info"].color];
 
   function describeTime(time: number): [string, string] {
@@ -150,7 +151,8 @@ export function TideCurve(props: Props) {
       {width > 0 && (
         <TideCurveLabels
           geometry={geometry}
-          extremes={extremes}
+          // The read-out lies over the labels of the high waters.
+          extremes={isReadoutVisible ? extremes.filter(({ type }) => type === "low") : extremes}
           markers={visibleMarkers}
           isOnHero={isOnHero}
           formatTime={formatTime}
@@ -160,6 +162,7 @@ export function TideCurve(props: Props) {
         geometry={geometry}
         extremeTimes={extremeTimes}
         describeTime={describeTime}
+        onReadoutVisibilityChange={setIsReadoutVisible}
         onRangeSelect={props.onRangeSelect}
       />
     </View>

@@ -15,6 +15,7 @@ interface Props {
   extremeTimes: number[];
   /** The two lines of the read-out. */
   describeTime: (time: number) => [string, string];
+  onReadoutVisibilityChange: (isVisible: boolean) => void;
   onRangeSelect?: (range: TimeRange) => void;
 }
 
@@ -24,7 +25,8 @@ const READOUT_WIDTH = 232;
 const DOT_SIZE = 16;
 
 /** Covers the curve. It holds the dragged time, so that a drag does not redraw the curve. */
-export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRangeSelect }: Props) {
+export function TideCurveScrubber(props: Props) {
+  const { geometry, extremeTimes, describeTime, onReadoutVisibilityChange, onRangeSelect } = props;
   const { t } = useTranslation("forecast");
   const styles = useStyles();
   const [time, setTime] = useState<number | null>(null);
@@ -32,6 +34,11 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
   // A screen reader's position does not time out with the visible read-out.
   const [spokenHour, setSpokenHour] = useState(0);
   const { range, getX, getY, getHeight, width } = geometry;
+  const isReadoutVisible = time !== null;
+
+  useEffect(() => {
+    onReadoutVisibilityChange(isReadoutVisible);
+  }, [isReadoutVisible, onReadoutVisibilityChange]);
 
   useEffect(() => {
     if (time === null || isDragging) return;
@@ -83,7 +90,7 @@ export function TideCurveScrubber({ geometry, extremeTimes, describeTime, onRang
         }}
         style={StyleSheet.absoluteFill}
       >
-        {time !== null && (
+        {isReadoutVisible && (
           <View testID="tide-curve-readout" style={styles.overlay}>
             <View style={[styles.rule, { left: getX(time) - 1 }]} />
             <View style={[styles.dot, { left: getX(time), top: getY(getHeight(time)) }]} />
@@ -126,11 +133,13 @@ const useStyles = createThemedStyles((colors) => ({
   },
   readout: {
     position: "absolute",
-    top: -SPACING.sm,
+    top: 0,
     alignItems: "center",
     width: READOUT_WIDTH,
     padding: SPACING.xs,
     borderRadius: RADIUS.inset,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },

@@ -21,7 +21,7 @@ export function TideTableLinks({ areaId }: { areaId: string }) {
       />
       <Chip
         icon="map-marker-radius-outline"
-        label={t("station.title")}
+        label={t("station.shortTitle")}
         onPress={() => router.push({ pathname: "/tides/stations", params: { areaId } })}
       />
     </ScrollView>

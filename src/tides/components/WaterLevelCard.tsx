@@ -37,6 +37,6 @@ export function WaterLevelCard({ table, markers, currentTime, children }: Props)
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
+  card: { padding: 0, overflow: "hidden" },
   summary: { gap: SPACING.xs, padding: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -57,7 +57,7 @@ export function useMarkerForm(draft: MarkerDraft) {
     );
   }
 
-  async function deleteMarker(id: string) {
+  async function confirmDeletion(id: string) {
     const isConfirmed = await getServices().dialogs.requestConfirmation({
       title: t("marker.deleteQuestion", { name: draft.name }),
       confirmLabel: t("common:actions.delete"),
@@ -76,6 +76,6 @@ export function useMarkerForm(draft: MarkerDraft) {
     isWriting: write.isPending || write.isSuccess,
     hasWriteFailed: write.isError,
     saveMarker,
-    deleteMarker,
+    confirmDeletion,
   };
 }
