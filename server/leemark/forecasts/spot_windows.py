@@ -1,7 +1,10 @@
 """Windows at individual spots, within the days that the user's tier shows."""
 
 from collections import defaultdict
+from functools import cache
 from uuid import UUID
+
+from pydantic.alias_generators import to_camel
 
 from leemark.accounts.models import FishingStyle, User
 from leemark.areas.models import Area
@@ -17,6 +20,8 @@ from leemark.spots.selectors import list_nearby_spots, list_visible_spots
 SUGGESTION_RADIUS_KM = 15
 SUGGESTION_CANDIDATE_COUNT = 80
 SUGGESTION_COUNT = 3
+
+get_json_key = cache(to_camel)
 
 
 def compute_spot_forecast(
@@ -67,6 +72,7 @@ def list_next_windows(*, user: User, spot_ids: list[UUID], style: str | None) ->
     """Return each spot's first Go or Marginal window, in the order of `spot_ids`.
 
     The window is None for a spot that the user cannot see or that is outside the covered regions.
+    The items have the JSON shape of `SpotWindowSerializer`, which is slow for 200 of them.
     """
     spots_by_area_id: dict[UUID | None, list[Spot]] = defaultdict(list)
     for spot in list_visible_spots(user).filter(id__in=spot_ids):
@@ -76,8 +82,9 @@ def list_next_windows(*, user: User, spot_ids: list[UUID], style: str | None) ->
         spots = spots_by_area_id[area.id]
         forecast = compute_spot_forecast(user, area, spots, get_preferences(user, style))
         for index, window in find_first_windows(forecast).items():
-            windows[spots[index].id] = describe_window(forecast, index, window)
-    return [{"spot_id": spot_id, "window": windows.get(spot_id)} for spot_id in spot_ids]
+            values = describe_window(forecast, index, window)
+            windows[spots[index].id] = {get_json_key(name): values[name] for name in values}
+    return [{"spotId": spot_id, "window": windows.get(spot_id)} for spot_id in spot_ids]
 
 
 def list_sheltered_spots(

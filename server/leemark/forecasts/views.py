@@ -99,4 +99,4 @@ class SpotWindowListView(APIView):
         windows = list_next_windows(
             user=get_request_user(request), spot_ids=values["spot_ids"], style=values.get("style")
         )
-        return Response(SpotWindowListSerializer({"windows": windows}).data)
+        return Response({"windows": windows})

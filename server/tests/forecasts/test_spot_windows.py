@@ -1,6 +1,7 @@
 import uuid
 from datetime import UTC, datetime
 
+from leemark.forecasts.serializers import SpotWindowListSerializer
 from tests.forecasts.requests import request_area
 from tests.spots.factories import MarkFactory, SpotFactory
 from tests.weather.factories import CALM_WEATHER, store_weather
@@ -20,6 +21,14 @@ def get_windows(client, spots):
 def get_suggested_names(user, area):
     today = request_area(user, "/sheltered-spots", area).json()["days"][0]
     return [suggestion["spot"]["name"] for suggestion in today["suggestions"]]
+
+
+def test_response_matches_its_schema(pro_client, area):
+    store_southerly(5)
+
+    body = pro_client.post("/spot-windows", {"spotIds": [str(SpotFactory(area=area).id)]}).json()
+
+    assert SpotWindowListSerializer(data=body).is_valid(raise_exception=True)
 
 
 def test_sheltered_spot_has_an_earlier_window_than_an_exposed_one(pro_client, area):
