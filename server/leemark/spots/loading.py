@@ -13,6 +13,7 @@ from leemark.areas.services import derive_area_id
 from leemark.spots.catalogue_index import invalidate_catalogue_index
 from leemark.spots.models import COASTLINE_SOURCE, SpotType
 from leemark.spots.name_parts import format_spot_name
+from leemark.spots.saved_spots import record_saved_spot_changes
 from leemark.spots.shore_spots import (
     SPOTS_PATH,
     derive_spot_ids,
@@ -76,7 +77,7 @@ def load_spots(*, path: Path = SPOTS_PATH) -> int:
     if not claim_bundle(path):
         return 0
     spot_values = read_spot_values(path)
-    with connection.cursor() as cursor:
+    with record_saved_spot_changes(), connection.cursor() as cursor:
         cursor.execute(
             f"CREATE TEMP TABLE bundled_spot AS SELECT {COLUMNS} FROM spots_spot LIMIT 0"
         )

@@ -65,7 +65,7 @@ class Spot(models.Model):
 
 
 class CatalogueVersion(models.Model):
-    """One row, whose token changes whenever catalogue spots are added, moved or deleted."""
+    """One row, whose token changes whenever catalogue spots are added, changed or deleted."""
 
     token = models.UUIDField()
 

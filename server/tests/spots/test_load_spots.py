@@ -5,6 +5,7 @@ from leemark.areas.services import load_areas
 from leemark.spots.loading import load_spots
 from leemark.spots.models import Spot
 from tests.areas.bundles import BREST_ROW, write_areas_file
+from tests.sync.devices import Device
 
 SPOT_ROW = {
     "geonames_id": BREST_ROW["geonames_id"],
@@ -53,6 +54,17 @@ def test_spot_keeps_its_id_when_the_coastline_moves(load_spot):
     load_spot(lat=48.372)
 
     assert Spot.objects.values_list("id", "lat").get() == (spot_id, 48.372)
+
+
+def test_phone_pulls_the_new_position_of_a_saved_spot(load_spot, user):
+    load_spot()
+    phone = Device(user)
+    record_id = phone.create_record("savedSpots", spotId=str(Spot.objects.get().id))
+
+    load_spot(lat=48.372)
+    phone.sync_changes()
+
+    assert phone.records[record_id]["lat"] == 48.372
 
 
 def test_new_file_keeps_what_a_dataset_import_added(load_spot):

@@ -17,6 +17,7 @@ from leemark.datasets.models import CatalogueBuild, ImportedFile
 from leemark.datasets.records import SkipReason
 from leemark.spots.catalogue_index import invalidate_catalogue_index
 from leemark.spots.models import Spot, SpotType
+from leemark.spots.saved_spots import record_saved_spot_changes
 
 # A grid gives the depth of a wreck or reef only if it is this fine, and the water this deep.
 MAX_GRID_CELL_KM = 0.5
@@ -50,16 +51,16 @@ def fill_depth_and_seabed(spots: list[Spot]) -> None:
 def save_spots(spots: list[Spot]) -> None:
     """Insert or update with COPY, which is several times faster than `bulk_create`."""
     columns = [field.attname for field in Spot._meta.fields]
-    column_list = ", ".join(columns)
-    new_values = ", ".join(f"excluded.{column}" for column in columns)
+    # An assignment to `id` would lock the rows against new references until the commit.
+    assignments = ", ".join(f"{name} = excluded.{name}" for name in columns if name != "id")
     with connection.cursor() as cursor:
         cursor.execute("CREATE TEMP TABLE imported_spot (LIKE spots_spot)")
-        with cursor.copy(f"COPY imported_spot ({column_list}) FROM STDIN") as copy:
+        with cursor.copy(f"COPY imported_spot ({', '.join(columns)}) FROM STDIN") as copy:
             for values in map(attrgetter(*columns), spots):
                 copy.write_row(values)
         cursor.execute(
             f"""INSERT INTO spots_spot SELECT * FROM imported_spot
-            ON CONFLICT (id) DO UPDATE SET ({column_list}) = ({new_values})"""
+            ON CONFLICT (id) DO UPDATE SET {assignments}"""
         )
         cursor.execute("DROP TABLE imported_spot")
         cursor.execute("ANALYZE spots_spot, maps_chartfeature, maps_depthgridchunk")
@@ -78,7 +79,8 @@ def rebuild_catalogue(*, show_progress: bool = False) -> CatalogueResult | None:
     fill_depth_and_seabed(site_spots)
     withdrawn_count = withdraw_other_spots(site_spots)
     shore_spots = build_shore_spot_updates()
-    save_spots(site_spots + shore_spots)
+    with record_saved_spot_changes():
+        save_spots(site_spots + shore_spots)
     invalidate_catalogue_index()
     build.checksum = checksum
     build.save()
