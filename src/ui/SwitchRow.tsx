@@ -11,7 +11,8 @@ interface Props extends Pick<ListRowProps, "title" | "subtitle" | "icon"> {
 
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props) {
   const colors = useColors();
-  const thumbColor = useThemeName() === "night" ? colors.background : colors.onHero;
+  const isNight = useThemeName() === "night";
+  const nightThumbColor = value ? colors.background : colors.textMuted;
   return (
     <ListRow
       {...rowProps}
@@ -21,8 +22,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props) {
           value={value}
           disabled={disabled}
           onValueChange={onChange}
-          thumbColor={thumbColor}
-          trackColor={{ false: colors.textMuted, true: colors.primary }}
+          thumbColor={isNight ? nightThumbColor : colors.onHero}
+          trackColor={{ false: isNight ? colors.border : colors.textMuted, true: colors.primary }}
         />
       }
     />
