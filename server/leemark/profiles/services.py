@@ -4,6 +4,8 @@ from django.db import transaction
 
 from leemark.accounts.models import SignInCode, User
 from leemark.areas.selectors import get_area, get_nearest_area
+from leemark.logbook.services import delete_catches_and_sessions
+from leemark.revisions.services import lock_revision_counter
 
 
 def resolve_home(changes: dict[str, Any]) -> dict[str, Any]:
@@ -29,6 +31,8 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
-    """Delete `user`. Its rows cascade, and each app deletes its own files on `post_delete`."""
+    """Delete `user` with its rows and files. The lock waits for a sync that is in progress."""
+    lock_revision_counter(user)
+    delete_catches_and_sessions(user=user)
     SignInCode.objects.filter(email=user.email).delete()
     user.delete()

@@ -2,9 +2,11 @@ import pytest
 from django.apps import apps
 from django.contrib.auth.models import Permission
 from django.contrib.contenttypes.models import ContentType
-from django.db import models
+from django.db import connection, models
+from django.test.utils import CaptureQueriesContext
 
 from leemark.accounts.models import SignInCode, User
+from leemark.profiles.services import delete_account
 from tests.accounts.factories import UserFactory
 from tests.accounts.sign_in import get_profile, refresh_token, request_code, verify_code
 from tests.logbook.factories import CatchFactory
@@ -81,3 +83,16 @@ def test_admin_site_deletes_an_account(client, user):
 
     assert not SignInCode.objects.exists()
     assert not User.objects.filter(id=user.id).exists()
+
+
+def test_query_count_does_not_depend_on_the_size_of_the_logbook(db):
+    def count_queries(catch_count):
+        user = UserFactory()
+        session = CatchFactory(user=user).session
+        CatchFactory.create_batch(catch_count - 1, user=user, session=session)
+        with CaptureQueriesContext(connection) as queries:
+            delete_account(user=user)
+        return len(queries)
+
+    # Django's collector deletes 100 rows per query.
+    assert count_queries(101) == count_queries(1)
