@@ -7,6 +7,7 @@ from leemark.accounts.tokens import Credentials, issue_credentials
 from leemark.billing.services import move_entitlement
 from leemark.core.errors import ApiError
 from leemark.groups.merging import move_social_data
+from leemark.revisions.services import lock_revision_counter
 from leemark.sync.services import move_records
 
 
@@ -28,11 +29,13 @@ def add_email(*, user: User, email: str, code: str, confirm_merge: bool) -> Cred
     The code is checked first, so only the owner of `email` learns that it has an account.
     """
     with redeem_code(email=email, code=code):
-        user = User.objects.select_for_update().get(pk=user.pk)
+        # FOR UPDATE would block the commit of a sync, whose lock the merge then waits for.
+        users = User.objects.select_for_update(no_key=True)
+        user = users.get(pk=user.pk)
         if user.email is not None:
             raise EmailAlreadySetError
 
-        target = User.objects.select_for_update().filter(email=email).first()
+        target = users.filter(email=email).first()
         if target is None:
             user.email = email
             user.save(update_fields=["email"])
@@ -47,6 +50,9 @@ def add_email(*, user: User, email: str, code: str, confirm_merge: bool) -> Cred
 
 def merge_accounts(*, source: User, target: User) -> None:
     """Move the data of `source`, then delete it. `target` keeps its own preferences."""
+    # Sharing takes this lock before the locks of groups, so the merge must use the same order.
+    lock_revision_counter(source)
+    lock_revision_counter(target)
     move_social_data(source=source, target=target)
     move_records(source=source, target=target)
     move_entitlement(source=source, target=target)

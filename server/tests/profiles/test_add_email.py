@@ -1,8 +1,13 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime
 
 import pytest
+from django.db import connection
 
 from leemark.accounts.models import User
+from leemark.revisions.models import RevisionCounter
+from leemark.revisions.services import open_revision_log
 from tests.accounts.factories import UserFactory
 from tests.accounts.sign_in import EMAIL, get_other_code, get_profile, request_code
 from tests.clients import create_api_client
@@ -77,3 +82,37 @@ def test_two_email_accounts_never_merge(user, email_user):
 
     assert response.json()["code"] == "email_already_set"
     assert User.objects.count() == 2
+
+
+def wait_until_a_query_is_blocked():
+    deadline = time.monotonic() + 30
+    with connection.cursor() as cursor:
+        while time.monotonic() < deadline:
+            cursor.execute(
+                "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+            )
+            if cursor.fetchone():
+                return
+            time.sleep(0.01)
+    raise TimeoutError("No query waited for a lock of this connection within 30 s.")
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize("syncing_account", ["device_user", "email_user"])
+def test_merge_waits_for_a_sync_in_progress(request, device_user, email_user, syncing_account):
+    syncing_user, code = request.getfixturevalue(syncing_account), request_code()
+    RevisionCounter.objects.create(user=syncing_user)
+
+    def confirm_merge():
+        try:
+            return add_email(device_user, code, confirm_merge=True)
+        finally:
+            connection.close()
+
+    with ThreadPoolExecutor() as executor, open_revision_log(syncing_user):
+        catch = CatchFactory(user=syncing_user)
+        merge = executor.submit(confirm_merge)
+        wait_until_a_query_is_blocked()
+
+    assert merge.result().status_code == 200
+    assert email_user.catches.get() == catch
