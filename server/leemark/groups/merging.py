@@ -4,7 +4,15 @@ from django.db import transaction
 
 from leemark.accounts.models import User
 from leemark.groups.memberships import lock_membership
-from leemark.groups.models import Block, MemberRole, Membership, Report, Share, Trophy
+from leemark.groups.models import (
+    Block,
+    FormerPrivateMark,
+    MemberRole,
+    Membership,
+    Report,
+    Share,
+    Trophy,
+)
 from leemark.groups.notifications import notify_group_changed
 
 
@@ -45,6 +53,7 @@ def move_social_data(*, source: User, target: User) -> None:
     move_blocks(source, target)
     move_reports(source, target)
     Share.objects.filter(user=source).update(user=target)
+    FormerPrivateMark.objects.filter(user=source).update(user=target)
     known_kinds = Trophy.objects.filter(user=target).values("kind")
     Trophy.objects.filter(user=source).exclude(kind__in=known_kinds).update(user=target)
     User.objects.filter(id=target.id, display_name="").update(display_name=source.display_name)

@@ -96,6 +96,22 @@ def match_shares_of_catch(catch: Catch) -> Q:
     return Q(catch=catch) | Q(session_id=catch.session_id, catch=None)
 
 
+class FormerPrivateMark(models.Model):
+    """The position of a private mark until it was deleted, moved or made public.
+
+    A device that was offline can still upload a session from that time.
+    """
+
+    user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
+    mark_id = models.UUIDField()
+    lat = models.FloatField()
+    lon = models.FloatField()
+    private_until = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"Mark {self.mark_id} until {self.private_until}"
+
+
 class Block(models.Model):
     user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
     blocked_user = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")

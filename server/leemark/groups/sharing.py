@@ -10,7 +10,7 @@ from django.shortcuts import get_object_or_404
 from leemark.accounts.models import User
 from leemark.groups.errors import NotShareableError
 from leemark.groups.models import Membership, Share, SharedRecordType
-from leemark.groups.notifications import notify_feeds, notify_feeds_of_shares
+from leemark.groups.notifications import notify_feeds
 from leemark.groups.private_marks import RecordIds
 from leemark.groups.redaction import JsonObject, SharedRecord, build_posts
 from leemark.logbook.models import Catch, FishingSession, SessionStatus, ShareLevel
@@ -130,5 +130,6 @@ def update_shares_of_records(*, user: User, changed_ids: RecordIds) -> None:
             | Q(session__in=catch_session_ids, catch=None),
             user=user,
         )
-        notify_feeds_of_shares(shares)
-        shares.filter(IS_WITHDRAWN).delete()
+        if group_ids := dict(shares.values_list("id", "group_id")):
+            notify_feeds(group_ids.values())
+            Share.objects.filter(IS_WITHDRAWN, id__in=group_ids).delete()

@@ -52,10 +52,11 @@ class RevisionLog:
         entry.is_deleted = True
         entry.field_writes = {}
 
-    def group_changed_ids(self, *, is_deleted: bool) -> dict[SyncTable, set[UUID]]:
+    def group_changed_ids(self) -> dict[SyncTable, set[UUID]]:
+        """Return the ids of the created and updated records."""
         record_ids: dict[SyncTable, set[UUID]] = defaultdict(set)
         for (table, record_id), entry in self.changed_entries.items():
-            if entry.is_deleted == is_deleted:
+            if not entry.is_deleted:
                 record_ids[table].add(record_id)
         return record_ids
 
@@ -87,10 +88,5 @@ def open_revision_log(user: User) -> Iterator[RevisionLog]:
         yield log
         if log.changed_entries:
             log.save_changes()
-            records_changed.send(
-                sender=RevisionLog,
-                user=user,
-                changed_ids=log.group_changed_ids(is_deleted=False),
-                deleted_ids=log.group_changed_ids(is_deleted=True),
-            )
+            records_changed.send(sender=RevisionLog, user=user, changed_ids=log.group_changed_ids())
             send_to_user(user.id, {"type": "recordsChanged", "revision": log.revision})

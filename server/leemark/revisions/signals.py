@@ -1,5 +1,5 @@
 from django.dispatch import Signal
 
-# Sent inside the writing transaction, under the user's lock, with the arguments `user`,
-# `changed_ids` and `deleted_ids`. The last two map each `SyncTable` to a set of record ids.
+# Sent inside the writing transaction, under the user's lock, with the arguments `user` and
+# `changed_ids`, which maps each `SyncTable` to the ids of its created and updated records.
 records_changed = Signal()

@@ -31,7 +31,7 @@ def get_changes_since(
         }
         records[table.value] = [
             {"version": versions[record.pk], "record": handler.serializer.to_representation(record)}
-            for record in handler.get_records().filter(pk__in=versions)
+            for record in (handler.get_records().filter(pk__in=versions) if versions else ())
         ]
     return {
         "records": records,

@@ -11,7 +11,7 @@ from leemark.revisions.models import RecordRevision, SyncTable
 from leemark.revisions.services import lock_revision_counter, open_revision_log
 from leemark.spots.models import SavedSpot
 from leemark.sync.applying import apply_change
-from leemark.sync.changes import Change
+from leemark.sync.changes import Change, ChangeOperation
 from leemark.sync.handlers.registry import HANDLER_CLASSES, create_handlers
 from leemark.sync.models import AppliedChange
 from leemark.sync.selectors import get_changes_since
@@ -27,8 +27,11 @@ def sync_records(*, user: User, changes: Sequence[Change], cursor: int) -> dict[
     with open_revision_log(user) as log:
         handlers = create_handlers(log)
         log.load_entries((change.table, change.record_id) for change in changes)
-        for table, handler in handlers.items():
-            handler.load_used_ids([change.record_id for change in changes if change.table == table])
+        creations = [change for change in changes if change.operation == ChangeOperation.CREATE]
+        for table in {change.table for change in creations}:
+            handlers[table].load_used_ids(
+                [change.record_id for change in creations if change.table == table]
+            )
         applied_changes = AppliedChange.objects.filter(
             user=user, change_id__in=[change.id for change in changes]
         )
@@ -66,9 +69,12 @@ def move_records(*, source: User, target: User) -> None:
             for record_id in record_ids:
                 log.record_change(table, record_id)
         # The phone may still retry a change whose response was lost.
-        for entry in RecordRevision.objects.filter(user=source, is_deleted=True):
-            if not log.get_entry(SyncTable(entry.table), entry.record_id).revision:
-                log.record_deletion(SyncTable(entry.table), entry.record_id)
+        tombstones = RecordRevision.objects.filter(user=source, is_deleted=True)
+        deleted_keys = [(SyncTable(entry.table), entry.record_id) for entry in tombstones]
+        log.load_entries(deleted_keys)
+        for key in deleted_keys:
+            if not log.get_entry(*key).revision:
+                log.record_deletion(*key)
         known_change_ids = AppliedChange.objects.filter(user=target).values("change_id")
         source_changes = AppliedChange.objects.filter(user=source)
         source_changes.exclude(change_id__in=known_change_ids).update(user=target)

@@ -4,13 +4,16 @@ from hypothesis import strategies as st
 
 from leemark.core.geometry import compute_distance_km
 from leemark.groups.grid import compute_cell_centre
+from leemark.profiles.email_linking import merge_accounts
 from tests.areas.factories import AreaFactory
+from tests.groups.anglers import Angler
 from tests.spots.factories import SpotFactory
 
 MARK = {"lat": 50.778, "lon": -1.088}
 # 945 m and 1,056 m north of the mark.
 NEAR = {"lat": 50.7865, "lon": -1.088}
 FAR = {"lat": 50.7875, "lon": -1.088}
+FUTURE_TIMES = {"start": "2099-05-16T06:00:00.000Z", "end": "2099-05-16T09:00:00.000Z"}
 
 
 def get_whereabouts(angler, record_id):
@@ -90,6 +93,47 @@ def test_mark_that_changes_in_the_same_batch_still_hides(owner, operation, value
     )
 
     assert get_whereabouts(owner, session["recordId"]) is None
+
+
+@for_each_position_source
+def test_session_uploaded_after_the_deletion_of_its_mark_is_hidden(owner, create_session):
+    owner.delete_record("marks", owner.create_record("marks"))
+
+    assert get_whereabouts(owner, create_session(owner, NEAR)) is None
+
+
+@pytest.mark.parametrize("values", [{"lat": 51.5}, {"isPrivate": False}])
+def test_session_uploaded_after_an_edit_of_its_mark_is_hidden(owner, values):
+    owner.update_record("marks", owner.create_record("marks"), **values)
+
+    assert get_whereabouts(owner, owner.create_record("sessions", **NEAR)) is None
+
+
+def test_session_that_began_after_the_deletion_of_a_mark_is_visible(owner):
+    owner.delete_record("marks", owner.create_record("marks"))
+
+    session_id = owner.create_record("sessions", **NEAR, **FUTURE_TIMES)
+
+    assert get_whereabouts(owner, session_id) is not None
+
+
+@pytest.mark.parametrize("is_private", [True, False])
+def test_session_that_names_a_deleted_mark_has_its_privacy(owner, is_private):
+    mark_id = owner.create_record("marks", isPrivate=is_private)
+    owner.delete_record("marks", mark_id)
+
+    session_id = owner.create_record("sessions", spotId=mark_id, **FUTURE_TIMES)
+
+    assert (get_whereabouts(owner, session_id) is None) == is_private
+
+
+def test_deleted_mark_still_hides_after_an_account_merge(owner):
+    device_account = Angler(email=None)
+    device_account.delete_record("marks", device_account.create_record("marks"))
+
+    merge_accounts(source=device_account.user, target=owner.user)
+
+    assert get_whereabouts(owner, owner.create_record("sessions", **NEAR)) is None
 
 
 def test_catch_that_outlives_its_hidden_session_stays_hidden(owner):

@@ -75,6 +75,7 @@ class PrivacyMachine(RuleBasedStateMachine):
         self.members = {self.author, self.viewer}
         self.trips = []
         self.mark_ids = {}
+        # The sessions began before every change of a mark, so an index is never removed.
         self.private_indices = set()
         self.group_record_ids = set()
         self.public_record_ids = set()
@@ -138,14 +139,12 @@ class PrivacyMachine(RuleBasedStateMachine):
             self.mark_ids[position_index] = self.author.create_record(
                 "marks", name=SECRET_TEXT, isPrivate=is_private, **POSITIONS[position_index]
             )
-        self.private_indices.discard(position_index)
         if is_private:
             self.private_indices.add(position_index)
 
     @rule(position_index=position_indices)
     def delete_mark(self, position_index):
         self.author.delete_record("marks", self.mark_ids.pop(position_index, str(uuid.uuid4())))
-        self.private_indices.discard(position_index)
 
     @rule(is_author=st.booleans())
     def leave_or_rejoin(self, is_author):

@@ -8,7 +8,7 @@ from django.utils import timezone
 from leemark.alerts.models import Alert, AlertDelivery, PushToken
 from leemark.assistant.models import AiUsage
 from leemark.billing.models import Subscription
-from leemark.groups.models import Block, Group, Membership, Report, Share, Trophy
+from leemark.groups.models import Block, FormerPrivateMark, Group, Membership, Report, Share, Trophy
 from leemark.identification.models import CatchSample, TrainingConsent
 from leemark.logbook.models import HeightMarker, TrackChunk
 from leemark.revisions.models import RecordRevision, RevisionCounter
@@ -42,6 +42,7 @@ def create_group_data(user, other_user, catch):
     Report.objects.create(reporter=other_user, author=user, share=share, reason="spam")
     Block.objects.create(user=user, blocked_user=other_user)
     Block.objects.create(user=other_user, blocked_user=user)
+    FormerPrivateMark.objects.create(user=user, mark_id=uuid.uuid4(), lat=50, lon=-1)
     Trophy.objects.create(user=user, kind="firstCatch")
 
 

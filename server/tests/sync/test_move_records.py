@@ -28,6 +28,16 @@ def test_devices_of_the_target_pull_every_moved_record(source, user, tablet):
     assert tablet.records == old_phone.records | {own_id: tablet.records[own_id]}
 
 
+def test_deletions_move_with_the_records(source, user, tablet):
+    old_phone = Device(source)
+    mark_id = old_phone.create_record("marks")
+    old_phone.delete_record("marks", mark_id)
+
+    merge_accounts(source, user)
+
+    assert tablet.sync_changes()["deletions"] == [{"table": "marks", "recordId": mark_id}]
+
+
 def test_spot_saved_in_both_accounts_is_kept_once(source, user, tablet):
     saved_id = tablet.create_record("savedSpots")
     Device(source).create_record("savedSpots", spotId=tablet.records[saved_id]["spotId"])

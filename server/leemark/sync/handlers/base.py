@@ -80,17 +80,18 @@ class TableHandler(Generic[ModelType]):
             raise ValidationError(dict.fromkeys(sorted(unknown_names), "Unknown field."))
         values = dict(self.serializer.run_validation(data))
         for name in ("session_id", "spot_id", "area_id"):
-            if values.get(name) is not None:
-                values[name] = self.resolve_reference(name, values[name])
+            if (record_id := values.get(name)) is not None:
+                values |= self.resolve_reference(name, record_id)
         return values
 
-    def resolve_reference(self, name: str, record_id: UUID) -> UUID | None:
+    def resolve_reference(self, name: str, record_id: UUID) -> Values:
+        """Return the values to store for a change whose foreign key `name` is `record_id`."""
         table = REFERENCED_TABLES.get(name)
         if table is not None and self.log.get_entry(table, record_id).is_deleted:
-            return None
+            return {name: None}
         if not self.is_referable(name, record_id):
             raise UnknownReferenceError(f"{name}={record_id} names no record of this account.")
-        return record_id
+        return {name: record_id}
 
     def is_referable(self, name: str, record_id: UUID) -> bool:
         if (name, record_id) not in self.verified_references:

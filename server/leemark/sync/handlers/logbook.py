@@ -1,8 +1,10 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework.exceptions import ValidationError
 
 from leemark.areas.selectors import find_nearest_area_id
+from leemark.groups.private_marks import was_mark_private
 from leemark.logbook.models import (
     Catch,
     FishingSession,
@@ -50,6 +52,13 @@ class SessionHandler(TableHandler[FishingSession]):
         ],
         privacy_orders={"share_level": ShareLevel.values, "hide_location": [True, False]},
     )
+
+    def resolve_reference(self, name: str, record_id: UUID) -> Values:
+        values = super().resolve_reference(name, record_id)
+        is_mark_deleted = name == "spot_id" and values[name] is None
+        if is_mark_deleted and was_mark_private(user=self.user, mark_id=record_id):
+            values["is_near_private_mark"] = True
+        return values
 
     def prepare_record(self, record: FishingSession, values: Values) -> None:
         if record.planned_start and record.planned_end:

@@ -2,8 +2,7 @@ from uuid import UUID
 
 from django.db.models import QuerySet
 
-from leemark.groups.private_marks import flag_sessions_before_mark_change
-from leemark.logbook.models import FishingSession, HeightMarker
+from leemark.groups.private_marks import prepare_mark_change
 from leemark.revisions.models import SyncTable
 from leemark.spots.models import SavedSpot, Spot, SpotType
 from leemark.spots.services import locate_spot
@@ -11,6 +10,7 @@ from leemark.sync.changes import Values
 from leemark.sync.handlers.base import TableHandler
 from leemark.sync.merging import MergeRules
 from leemark.sync.record_serializers import MarkRecordSerializer, SavedSpotRecordSerializer
+from leemark.sync.spot_references import record_spot_deletion
 
 
 class MarkHandler(TableHandler[Spot]):
@@ -25,20 +25,14 @@ class MarkHandler(TableHandler[Spot]):
         return Spot(id=record_id, owner=self.user, type=SpotType.MARK, is_private=True)
 
     def prepare_record(self, record: Spot, values: Values) -> None:
-        if values and not record._state.adding:
-            flag_sessions_before_mark_change(log=self.log, mark_id=record.id)
+        if values.keys() & {"lat", "lon", "is_private"} and not record._state.adding:
+            prepare_mark_change(log=self.log, mark_id=record.id)
         if "lat" in values or "lon" in values:
             locate_spot(record)
 
     def release_dependents(self, record: Spot) -> None:
-        flag_sessions_before_mark_change(log=self.log, mark_id=record.id)
-        # The database nulls these references. A session keeps its `spot_name`.
-        for session in FishingSession.objects.filter(spot=record).only("id"):
-            self.log.record_change(SyncTable.SESSIONS, session.id)
-        for marker in HeightMarker.objects.filter(spot=record).only("id"):
-            self.log.record_change(SyncTable.HEIGHT_MARKERS, marker.id)
-        for saved_spot in record.saves.all():
-            self.log.record_deletion(SyncTable.SAVED_SPOTS, saved_spot.id)
+        prepare_mark_change(log=self.log, mark_id=record.id)
+        record_spot_deletion(log=self.log, spot_ids=[record.id])
 
 
 class SavedSpotHandler(TableHandler[SavedSpot]):
