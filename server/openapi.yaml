@@ -2976,6 +2976,8 @@ components:
           type: boolean
         isWreck:
           type: boolean
+        isReef:
+          type: boolean
         isOwnSpot:
           type: boolean
       required:
@@ -3055,6 +3057,8 @@ components:
         isSheltered:
           type: boolean
         isWreck:
+          type: boolean
+        isReef:
           type: boolean
         isOwnSpot:
           type: boolean

@@ -45,6 +45,7 @@ class Intent:
     max_distance_km: float | None = None
     is_sheltered: bool = False
     is_wreck: bool = False
+    is_reef: bool = False
     is_own_spot: bool = False
 
 

@@ -52,6 +52,8 @@ class IntentSerializer(ApiSerializer):
     max_distance_km = FiniteFloatField(min_value=0, max_value=MAX_DISTANCE_KM, allow_null=True)
     is_sheltered = serializers.BooleanField()
     is_wreck = serializers.BooleanField()
+    # An intent that an earlier release stored on the phone lacks it.
+    is_reef = serializers.BooleanField(required=False)
     is_own_spot = serializers.BooleanField()
 
     def validate(self, attrs: dict[str, Any]) -> Intent:

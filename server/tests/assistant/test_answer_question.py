@@ -103,6 +103,25 @@ def test_wreck_is_found_behind_many_nearer_shore_spots(ask, pro_client, area):
     assert ask(pro_client, "pollack on a wreck").json()["card"]["spot"]["id"] == str(wreck.id)
 
 
+@pytest.mark.parametrize(("requested_type", "other_type"), [("reef", "wreck"), ("wreck", "reef")])
+def test_requested_spot_type_excludes_a_nearer_one(
+    ask, pro_client, area, requested_type, other_type
+):
+    SpotFactory(area=area, lat=50.75, type=other_type, exposure_arc_deg=360)
+    SpotFactory(area=area, lat=50.65, type=requested_type, exposure_arc_deg=360)
+
+    card = ask(pro_client, f"pollack on a {requested_type}").json()["card"]
+
+    assert card["spot"]["type"] == requested_type
+
+
+def test_follow_up_accepts_an_intent_without_the_reef_slot(ask, pro_client):
+    intent = ask(pro_client, "bass").json()["understood"]
+    del intent["isReef"]
+
+    assert ask(pro_client, "and tomorrow?", previousIntent=intent).status_code == 200
+
+
 def test_no_names_a_better_day(ask, pro_client, time_machine):
     time_machine.move_to("2026-05-25T03:10:00Z", tick=False)
     store_weather(**CALM_WEATHER | {"wind_kn": 17, "wind_dir_deg": 180})

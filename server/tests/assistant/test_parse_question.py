@@ -85,6 +85,41 @@ def test_unavailable_boat_implies_shore(area):
     assert intent.style == "shore"
 
 
+@pytest.mark.parametrize(
+    ("language", "question"),
+    [
+        ("en", "any reefs tomorrow?"),
+        ("fr", "du bar sur un récif artificiel"),
+        ("es", "lubina en un arrecife artificial"),
+        ("it", "spigole sulla barriera artificiale"),
+        ("pt", "robalo num recife artificial"),
+    ],
+)
+def test_reef_implies_a_boat_and_no_lure(area, language, question):
+    parsed = parse_question(question, Context(language, area, SATURDAY))
+
+    assert (parsed.refusal, parsed.intent.is_reef) == (None, True)
+    assert (parsed.intent.style, parsed.intent.bait_kind) == ("boat", None)
+
+
+@pytest.mark.parametrize("question", ["wrasse over the reef from the shore", "bass, not on a reef"])
+def test_reef_is_not_requested_from_the_shore_or_when_negated(area, question):
+    assert not parse_question(question, Context("en", area, SATURDAY)).intent.is_reef
+
+
+def test_town_named_after_a_reef_is_a_place(area):
+    AreaFactory(name="Arrecife")
+
+    intent = parse_question("lubina en Arrecife", Context("es", area, SATURDAY)).intent
+
+    assert (intent.place.name, intent.is_reef) == ("Arrecife", False)
+
+
+@pytest.mark.parametrize("question", ["si esce in barca domenica?", "quando esci a pesca?"])
+def test_italian_verb_for_going_out_is_not_a_bait(area, question):
+    assert parse_question(question, Context("it", area, SATURDAY)).intent.bait_kind is None
+
+
 def test_species_with_a_bait_modifier_is_not_a_target(area):
     intent = parse_question("bass on live pouting", Context("en", area, SATURDAY)).intent
 

@@ -21,7 +21,7 @@ from leemark.forecasts.tier_limits import PRO_DAY_COUNT
 from leemark.tides.choices import TideStage
 
 MAX_FRAGMENT_TERM_COUNT = 5
-TOPIC_TAGS = ("topic", "species", "bait", "bait_kind", "technique", "style", "sheltered")
+TOPIC_TAGS = ("topic", "species", "bait", "bait_kind", "technique", "style", "reef", "sheltered")
 
 
 @dataclass(frozen=True)

@@ -17,7 +17,7 @@ MAX_NEGATION_GAP = 4
 MAX_QUANTIFIER_GAP = 2
 DECIMAL_PATTERN = re.compile(r"\d+([.,]\d+)?")
 NEGATABLE_TAGS = (
-    *("species", "style", "bait_kind", "bait", "technique"),
+    *("species", "style", "reef", "bait_kind", "bait", "technique"),
     *("day", "weekday", "time", "default_time"),
 )
 FUNCTION_TAGS = ("filler", "at", "on", "with", "until")
@@ -135,7 +135,7 @@ def read_tackle(affirmed: list[Term], negated: list[Term]) -> Slots:
 
 
 def read_style(affirmed: list[Term], negated: list[Term]) -> Slots:
-    """Boat wins over shore, as in "kayak off the beach"."""
+    """Boat wins over shore, as in "kayak off the beach". "A reef off the pier" is shore."""
     styles = {term.tags["style"] for term in affirmed if term.has_tag("style")}
     style = (
         min(styles, key=lambda name: name != FishingStyle.BOAT, default=None)
@@ -143,7 +143,13 @@ def read_style(affirmed: list[Term], negated: list[Term]) -> Slots:
         or STYLES_BY_TECHNIQUE.get(find_tag(affirmed, "technique") or "")
         or find_tag(affirmed, "default_style")
     )
-    return {"style": style, "is_wreck": find_tag(affirmed, "wreck") is not None} if style else {}
+    if not style:
+        return {}
+    return {
+        "style": style,
+        "is_wreck": find_tag(affirmed, "wreck") is not None,
+        "is_reef": find_tag(affirmed, "reef") is not None and style == FishingStyle.BOAT,
+    }
 
 
 def requests_shelter(terms: list[Term]) -> bool:

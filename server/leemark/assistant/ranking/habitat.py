@@ -1,5 +1,6 @@
 """How well the conditions of each window match a species' profile."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -70,24 +71,32 @@ def sample_habitat(
     )
 
 
-def match_values(values: StringArray, favoured: tuple[str, ...]) -> IntArray:
-    is_favoured = (values[:, None] == np.array(favoured)).any(axis=1)
-    return np.where(is_favoured, 1, np.where(values == "", 0, -1))
+def match_values(values: StringArray, favoured_values: list[Collection[str]]) -> IntArray:
+    distinct_values, indices = np.unique(values, return_inverse=True)
+    names = distinct_values.tolist()
+    is_favoured = np.array([[name in favoured for name in names] for favoured in favoured_values])
+    return np.where(is_favoured, 1, np.where(distinct_values == "", 0, -1))[:, indices]
 
 
-def match_interval(values: FloatArray, interval: tuple[float, float]) -> IntArray:
-    is_favoured = (values >= interval[0]) & (values <= interval[1])
+def match_intervals(values: FloatArray, intervals: list[tuple[float, float]]) -> IntArray:
+    minimums, maximums = np.array(intervals).T[..., None]
+    is_favoured = (values >= minimums) & (values <= maximums)
     return np.where(is_favoured, 1, np.where(np.isnan(values), 0, -1))
 
 
-def match_profile(habitat: Habitat, profile: AnglingProfile) -> dict[Factor, IntArray]:
-    """Return per window 1 where a factor favours the species, -1 where not, 0 where unknown."""
+def match_profiles(habitat: Habitat, profiles: list[AnglingProfile]) -> dict[Factor, IntArray]:
+    """Return 1 where a factor favours the species, -1 where not, and 0 where it is unknown.
+
+    Each array has the shape (profiles, windows).
+    """
     return {
-        Factor.TIDE_STAGE: match_values(habitat.tide_stages, profile.tide_stages),
-        Factor.LIGHT: match_values(habitat.lights, profile.light),
-        Factor.SEA_STATE: match_values(habitat.sea_states, profile.sea_states),
-        Factor.WATER_TEMPERATURE: match_interval(habitat.water_temps_c, profile.water_temp_c),
-        Factor.GROUND: match_values(habitat.grounds, profile.grounds),
-        Factor.DEPTH: match_interval(habitat.depths_m, profile.depth_m),
-        Factor.SPOT_TYPE: match_values(habitat.spot_types, profile.spot_types),
+        Factor.TIDE_STAGE: match_values(habitat.tide_stages, [p.tide_stages for p in profiles]),
+        Factor.LIGHT: match_values(habitat.lights, [p.light for p in profiles]),
+        Factor.SEA_STATE: match_values(habitat.sea_states, [p.sea_states for p in profiles]),
+        Factor.WATER_TEMPERATURE: match_intervals(
+            habitat.water_temps_c, [p.water_temp_c for p in profiles]
+        ),
+        Factor.GROUND: match_values(habitat.grounds, [p.grounds for p in profiles]),
+        Factor.DEPTH: match_intervals(habitat.depths_m, [p.depth_m for p in profiles]),
+        Factor.SPOT_TYPE: match_values(habitat.spot_types, [p.spot_types for p in profiles]),
     }

@@ -14,7 +14,7 @@ from leemark.assistant.ranking.candidate_spots import list_candidate_spots
 from leemark.assistant.ranking.habitat import (
     POINTS_BY_FACTOR,
     Factor,
-    match_profile,
+    match_profiles,
     sample_habitat,
 )
 from leemark.assistant.ranking.targets import Target, list_targets
@@ -22,7 +22,7 @@ from leemark.assistant.ranking.time_filter import apply_time_filter
 from leemark.forecasts.conditions import LocalDay
 from leemark.forecasts.forecast import Forecast, get_preferences
 from leemark.forecasts.spot_windows import compute_spot_forecast
-from leemark.forecasts.windows import VerdictResult, Window
+from leemark.forecasts.windows import MIN_WINDOW_HOURS, VerdictResult, Window
 from leemark.species.angling import get_angling_profiles
 from leemark.species.catalogue import compute_species_prior
 from leemark.spots.selectors import NearbySpot
@@ -43,22 +43,14 @@ class Candidate(NamedTuple):
     window: Window
 
 
-class Rank(NamedTuple):
-    """Compared in this order, so that no number of points outweighs a worse verdict."""
-
-    has_wind_data: bool
-    result_rank: int
-    points: float
-
-
 @dataclass(frozen=True)
 class Trip:
-    rank: Rank
     forecast: Forecast
     day: LocalDay
     spot_index: int
     nearby_spot: NearbySpot
     window: Window
+    has_wind_data: bool
     target: Target
     matches: dict[Factor, int]
 
@@ -74,20 +66,9 @@ def score_target(target: Target, region_code: str, day: date) -> float:
     )
 
 
-def rank_candidate(
-    forecast: Forecast, candidate: Candidate, nearby_spot: NearbySpot, target_points: float
-) -> Rank:
-    day_index, spot_index, window = candidate
-    wind_kn = forecast.conditions.weather.wind_kn[spot_index, window.best_hours]
-    return Rank(
-        has_wind_data=not math.isnan(wind_kn.sum()),
-        result_rank=RESULT_RANKS[window.result],
-        points=window.score
-        + target_points
-        + POINTS_PER_KM * nearby_spot.distance_km
-        + POINTS_PER_DAY_AHEAD * day_index
-        + OWN_MARK_POINTS * (nearby_spot.spot.owner_id is not None),
-    )
+def score_spot(nearby_spot: NearbySpot) -> float:
+    is_own_mark = nearby_spot.spot.owner_id is not None
+    return POINTS_PER_KM * nearby_spot.distance_km + OWN_MARK_POINTS * is_own_mark
 
 
 def list_candidates(forecast: Forecast, intent: Intent) -> list[Candidate]:
@@ -113,47 +94,53 @@ def rank_trips(*, user: User, area: Area, intent: Intent, style: str) -> list[Tr
     forecast = apply_time_filter(forecast, intent)
     days, candidates = forecast.conditions.days, list_candidates(forecast, intent)
 
-    day_indices, spot_indices, middle_hours = np.array(
-        [(day, spot, window.best_hours.start + 1) for day, spot, window in candidates]
-    ).T
-    habitat = sample_habitat(forecast, spots, spot_indices, middle_hours)
-    matches = [match_profile(habitat, target.profile) for target in targets]
-    # The shape is (targets, candidates).
-    target_points = np.array(
+    day_indices, spot_indices, first_hours, scores, result_ranks = np.array(
         [
-            np.array([score_target(target, area.region_code, day.date) for day in days])[
-                day_indices
-            ]
-            + sum(POINTS_BY_FACTOR[factor] * signs for factor, signs in target_matches.items())
-            for target, target_matches in zip(targets, matches, strict=True)
+            (day, spot, window.best_hours.start, window.score, RESULT_RANKS[window.result])
+            for day, spot, window in candidates
         ]
+    ).T
+    habitat = sample_habitat(forecast, spots, spot_indices, first_hours + 1)
+    matches = match_profiles(habitat, [target.profile for target in targets])
+    day_points = np.array(
+        [[score_target(target, area.region_code, day.date) for day in days] for target in targets]
     )
-    ranks = [
-        rank_candidate(forecast, candidate, nearby_spots[candidate.spot_index], points)
-        for candidate, points in zip(candidates, target_points.max(axis=0).tolist(), strict=True)
-    ]
+    # The shape is (targets, candidates).
+    target_points = day_points[:, day_indices] + sum(
+        POINTS_BY_FACTOR[factor] * signs for factor, signs in matches.items()
+    )
+    points = (
+        scores
+        + target_points.max(axis=0)
+        + np.array([score_spot(nearby) for nearby in nearby_spots])[spot_indices]
+        + POINTS_PER_DAY_AHEAD * day_indices
+    )
+    best_hours = first_hours[:, None] + np.arange(MIN_WINDOW_HOURS)
+    wind_kn = forecast.conditions.weather.wind_kn[spot_indices[:, None], best_hours]
+    lacks_wind_data = np.isnan(wind_kn).any(axis=1)
 
     trips: dict[int, Trip] = {}
-    for index in sorted(range(len(candidates)), key=ranks.__getitem__, reverse=True):
+    # The last key is the primary one, so no number of points outweighs a worse verdict.
+    for index in np.lexsort((-points, -result_ranks, lacks_wind_data)).tolist():
         day_index, spot_index, window = candidates[index]
         if day_index not in trips:
             target_index = int(target_points[:, index].argmax())
             trips[day_index] = Trip(
-                rank=ranks[index],
                 forecast=forecast,
                 day=days[day_index],
                 spot_index=spot_index,
                 nearby_spot=nearby_spots[spot_index],
                 window=window,
+                has_wind_data=not lacks_wind_data[index],
                 target=targets[target_index],
-                matches={name: int(signs[index]) for name, signs in matches[target_index].items()},
+                matches={name: int(signs[target_index, index]) for name, signs in matches.items()},
             )
     return list(trips.values())
 
 
 def list_recommended_trips(trips: list[Trip]) -> list[Trip]:
     """Drop each No. As in the verdict, a day without wind data yields to days with weather."""
-    with_wind_data = [trip for trip in trips if trip.rank.has_wind_data]
+    with_wind_data = [trip for trip in trips if trip.has_wind_data]
     return [trip for trip in with_wind_data or trips if trip.window.result != VerdictResult.NO]
 
 
