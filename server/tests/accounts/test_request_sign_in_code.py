@@ -4,6 +4,7 @@ from unittest.mock import patch
 
 import pytest
 
+from leemark.accounts.emails import send_code_email
 from leemark.accounts.models import SignInCode
 from tests.accounts.sign_in import EMAIL, request_code, verify_code
 
@@ -24,6 +25,16 @@ def test_email_is_translated(anonymous_client, mailoutbox, language, expected_su
     anonymous_client.post("/auth/code", {"email": EMAIL, "language": language})
 
     assert mailoutbox[0].subject.endswith(expected_subject)
+
+
+@pytest.mark.parametrize("language", ["fr", "es", "it", "pt"])
+def test_translated_email_has_no_english_paragraph(mailoutbox, language):
+    for email_language in ("en", language):
+        send_code_email(email=EMAIL, code="123456", language=email_language)
+
+    english, translated = (set(email.body.split("\n\n")) for email in mailoutbox)
+
+    assert english & translated == {"123456"}
 
 
 def test_code_is_not_stored_in_plain_text():

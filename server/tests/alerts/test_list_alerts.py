@@ -86,5 +86,15 @@ def test_united_states_have_a_12_hour_clock():
     assert "10:40 AM–1:10 PM" in build_message(alert).body
 
 
-def test_sample_weather_is_labelled():
-    assert build_message(build_alert(is_sample=True)).body.endswith("Sample weather.")
+@pytest.mark.parametrize(
+    ("language", "expected_label"),
+    [
+        ("en", "Sample weather."),
+        ("fr", "Météo fictive."),
+        ("es", "Tiempo de ejemplo."),
+        ("it", "Meteo di esempio."),
+        ("pt", "Tempo de exemplo."),
+    ],
+)
+def test_sample_weather_is_labelled(language, expected_label):
+    assert build_message(build_alert(language, is_sample=True)).body.endswith(expected_label)
