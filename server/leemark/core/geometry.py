@@ -1,9 +1,12 @@
 """Spherical geometry on numpy arrays or scalars, in degrees."""
 
+import math
+
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
 EARTH_RADIUS_KM = 6371.0088
+KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 
 
 def compute_distance_km(

@@ -5,6 +5,7 @@ from numpy.typing import ArrayLike, NDArray
 
 Floats = NDArray[np.float64]
 
+SECONDS_PER_DAY = 86_400
 # The epoch of astronomical polynomials: 2000-01-01 12:00.
 J2000_UNIX_S = 946_728_000
 

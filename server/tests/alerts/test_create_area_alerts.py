@@ -7,9 +7,9 @@ from django.utils import timezone
 from leemark.alerts.models import Alert
 from leemark.alerts.tasks import queue_alert_jobs
 from leemark.forecasts.forecast import get_preferences
-from leemark.forecasts.selectors import list_day_verdicts
 from tests.alerts.factories import create_subscriber, run_job, store_good_days
 from tests.forecasts.factories import create_town
+from tests.forecasts.verdicts import list_day_verdicts
 
 
 def get_verdict(area, user, days_ahead):
