@@ -1,45 +1,32 @@
-"""Builds the bodies of `/spots` as plain dicts, which is several times faster than serializers."""
+"""Builds the bodies of `/spots` without serializers, which would take several times longer."""
 
 from datetime import datetime
 from functools import lru_cache
 from operator import attrgetter
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
-import numpy as np
+import msgspec
 import orjson
 from django.db.models import Q
 from django.utils import timezone
-from pydantic.alias_generators import to_camel
 
 from leemark.accounts.models import User
 from leemark.areas.selectors import find_time_zone
-from leemark.core.json_codec import encode_json
 from leemark.spots.bounding_box import BoundingBox
 from leemark.spots.catalogue_index import get_catalogue_version, load_catalogue_index
 from leemark.spots.clusters import Cluster, build_clusters
-from leemark.spots.models import Spot, SpotType
-from leemark.spots.name_parts import build_name_parts
+from leemark.spots.map_spots import COLUMNS, MapSpot, Row, describe_spots
+from leemark.spots.models import Spot
 from leemark.spots.selectors import build_catalogue_filter, get_visible_spot
-from leemark.spots.shelter import Aspect
-from leemark.spots.shelter_days import (
-    Json,
-    ShelterDay,
-    compute_day_shelter,
-    describe_day,
-    select_shelter_day,
-)
+from leemark.spots.shelter_days import Json, ShelterDay, describe_day, select_shelter_day
 from leemark.weather.selectors import get_weather_version
 
 MAX_SPOT_COUNT = 600
 MAX_ROW_COUNT = 1200
-COLUMNS = [field.attname for field in Spot._meta.fields]
-JSON_KEYS = list(map(to_camel, COLUMNS))
-AFLOAT_TYPES = {SpotType.WRECK.value, SpotType.REEF.value}
+ROWS = Spot.objects.values_list(*COLUMNS)
 # A full box takes about 0.7 MB.
 CACHED_BOX_COUNT = 32
-
-Row = tuple[Any, ...]
 
 
 class CataloguePart(NamedTuple):
@@ -50,40 +37,12 @@ class CataloguePart(NamedTuple):
 
 
 def read_rows(condition: Q, box: BoundingBox, limit: int) -> list[Row]:
-    return list(Spot.objects.filter(condition, box.build_filter()).values_list(*COLUMNS)[:limit])
+    return list(ROWS.filter(condition, box.build_filter())[:limit])
 
 
-def describe_spots(
-    rows: list[Row], day: ShelterDay, first_weather_index: int = 0
-) -> tuple[list[Json], list[Json]]:
-    """Return the items of `MapSpotSerializer` for rows of `COLUMNS`, and the weather they index."""
-    if not rows:
-        return [], []
-    columns: Json = dict(zip(JSON_KEYS, zip(*rows, strict=True), strict=True))
-    lats, lons, bearings, arcs = (
-        np.array(columns[key], float)
-        for key in ("lat", "lon", "seawardBearingDeg", "exposureArcDeg")
-    )
-    is_afloat = np.array([spot_type in AFLOAT_TYPES for spot_type in columns["type"]])
-    aspect = Aspect(bearings[:, None], arcs[:, None], is_afloat[:, None])
-    shelter, weather = compute_day_shelter(lats, lons, aspect, day)
-    name_offsets = columns.pop("nameDistanceKm"), columns.pop("nameBearingDeg")
-    columns |= {
-        "nameParts": map(build_name_parts, columns["name"], *name_offsets),
-        "shelter": [colors[day.hour_index] for colors in shelter.colors],
-        "shelterByHour": shelter.colors,
-        "shelterScoreByHour": shelter.scores,
-        "effectiveWindKnByHour": shelter.effective_wind_kn,
-        "effectiveSwellMByHour": shelter.effective_swell_m,
-        "weatherIndex": [first_weather_index + index for index in shelter.weather_indices],
-    }
-    items = [dict(zip(columns, row, strict=True)) for row in zip(*columns.values(), strict=True)]
-    return items, weather
-
-
-def encode_items(items: list[Json]) -> list[orjson.Fragment]:
+def encode_items(spots: list[MapSpot]) -> list[orjson.Fragment]:
     """Return one fragment of comma-separated items, to be placed in a list."""
-    return [orjson.Fragment(encode_json(items)[1:-1])] if items else []
+    return [orjson.Fragment(msgspec.json.encode(spots)[1:-1])] if spots else []
 
 
 @lru_cache(maxsize=CACHED_BOX_COUNT)
@@ -120,7 +79,7 @@ def build_box_response(user: User, box: BoundingBox, hour: datetime) -> Json:
     mark_rows = read_rows(Q(owner=user), box, MAX_ROW_COUNT - catalogue.spot_count)
     marks, mark_weather = describe_spots(mark_rows, day, len(catalogue.weather))
     return describe_day(day) | {
-        "spots": [*catalogue.spots, *marks],
+        "spots": [*catalogue.spots, *encode_items(marks)],
         "weather": [*catalogue.weather, *mark_weather],
         "clusters": catalogue.clusters,
     }
@@ -129,5 +88,6 @@ def build_box_response(user: User, box: BoundingBox, hour: datetime) -> Json:
 def build_spot_response(user: User, spot_id: UUID, hour: datetime) -> Json:
     spot = get_visible_spot(user, spot_id)
     day = select_shelter_day(user, hour, find_time_zone(spot.lat, spot.lon))
-    [item], weather = describe_spots([attrgetter(*COLUMNS)(spot)], day)
+    spots, weather = describe_spots([attrgetter(*COLUMNS)(spot)], day)
+    [item] = encode_items(spots)
     return describe_day(day) | {"spot": item, "weather": weather}

@@ -38,8 +38,11 @@ class Aspect:
 
     def contains(self, direction_deg: ArrayLike, margin_deg: float = 0) -> BoolArray:
         """Test the arc, edges included. An unknown direction or arc counts as inside."""
-        difference = compute_angle_difference(direction_deg, self.bearing_deg)
-        is_outside = difference > np.divide(self.arc_deg, 2) + margin_deg
+        return self.spans(compute_angle_difference(direction_deg, self.bearing_deg), margin_deg)
+
+    def spans(self, difference_deg: FloatArray, margin_deg: float = 0) -> BoolArray:
+        """Like `contains`, for the angle between a direction and `bearing_deg`."""
+        is_outside = difference_deg > np.divide(self.arc_deg, 2) + margin_deg
         return np.asarray(~is_outside & np.not_equal(self.arc_deg, 0))
 
 
@@ -67,11 +70,13 @@ class Shelter:
 
 def compute_exposure(aspect: Aspect, direction_deg: ArrayLike) -> FloatArray:
     """Return the fraction of wind or swell that arrives. An unknown direction is head-on."""
-    difference = np.nan_to_num(compute_angle_difference(direction_deg, aspect.bearing_deg))
+    difference_deg = np.fmax(compute_angle_difference(direction_deg, aspect.bearing_deg), 0)
+    is_inside = aspect.spans(difference_deg)
     # The cosine models a shoreline. Afloat, it would hide all weather from 90° off the bearing.
     is_afloat = aspect.is_afloat | np.greater_equal(aspect.arc_deg, MIN_AFLOAT_ARC_DEG)
-    inside_exposure = np.where(is_afloat, 1.0, np.maximum(0, np.cos(np.radians(difference))))
-    return np.where(aspect.contains(direction_deg), inside_exposure, EXPOSURE_OUTSIDE_ARC)
+    exposure = np.where(is_inside, 1.0, EXPOSURE_OUTSIDE_ARC)
+    np.cos(np.radians(difference_deg), out=exposure, where=is_inside & ~is_afloat)
+    return np.maximum(exposure, 0)
 
 
 def is_swell_missing(aspect: Aspect, swell_m: FloatArray) -> BoolArray:

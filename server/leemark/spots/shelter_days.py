@@ -88,7 +88,7 @@ def compute_day_shelter(
         aspect,
         SeaState(*(getattr(sea, name)[weather_indices] for name in SERIES_NAMES)),
     )
-    wind_kn, swell_m = shelter.effective_wind_kn.round(1), shelter.effective_swell_m.round(2)
+    wind_kn, swell_m = shelter.effective_wind_kn, shelter.effective_swell_m
     is_unknown = np.isnan(aspect.arc_deg).ravel()
     wind_kn[is_unknown] = swell_m[is_unknown] = np.nan
     colors = COLOR_BY_LEVEL.take(shelter.level).tolist()
