@@ -33,6 +33,16 @@ def test_unchanged_rerun_writes_nothing(run_import):
     assert get_catalogue_version() == version
 
 
+@pytest.mark.parametrize("overrides", [{"depth": 25}, {"status": "dead"}])
+def test_update_or_deletion_changes_the_catalogue_version(run_import, overrides):
+    run_import({"a.csv": format_site_csv()})
+    version = get_catalogue_version()
+
+    run_import({"a.csv": format_site_csv(**overrides)})
+
+    assert get_catalogue_version() != version
+
+
 def test_data_of_a_renamed_file_survives_pruning(run_import, directory):
     run_import({"a.csv": format_site_csv()})
     (directory / "a.csv").rename(directory / "b.csv")

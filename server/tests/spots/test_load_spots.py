@@ -2,6 +2,7 @@ import pytest
 
 from leemark.areas.bundles import write_bundle
 from leemark.areas.services import load_areas
+from leemark.spots.catalogue_index import get_catalogue_version
 from leemark.spots.loading import load_spots
 from leemark.spots.models import Spot
 from tests.areas.bundles import BREST_ROW, write_areas_file
@@ -54,6 +55,15 @@ def test_spot_keeps_its_id_when_the_coastline_moves(load_spot):
     load_spot(lat=48.372)
 
     assert Spot.objects.values_list("id", "lat").get() == (spot_id, 48.372)
+
+
+def test_new_file_changes_the_catalogue_version(load_spot):
+    load_spot()
+    version = get_catalogue_version()
+
+    load_spot(exposure_arc_deg=110)
+
+    assert get_catalogue_version() != version
 
 
 def test_phone_pulls_the_new_position_of_a_saved_spot(load_spot, user):

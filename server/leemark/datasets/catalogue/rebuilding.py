@@ -12,7 +12,8 @@ from leemark.datasets.catalogue.exclusions import select_sites
 from leemark.datasets.catalogue.positions import get_positions
 from leemark.datasets.catalogue.sampling import ChartSampler
 from leemark.datasets.catalogue.shore_spots import build_shore_spot_updates
-from leemark.datasets.catalogue.site_spots import build_site_spots, withdraw_other_spots
+from leemark.datasets.catalogue.site_spots import build_site_spots
+from leemark.datasets.catalogue.withdrawal import withdraw_other_spots
 from leemark.datasets.models import CatalogueBuild, ImportedFile
 from leemark.datasets.records import SkipReason
 from leemark.spots.catalogue_index import invalidate_catalogue_index
@@ -77,8 +78,9 @@ def rebuild_catalogue(*, show_progress: bool = False) -> CatalogueResult | None:
     site_spots = build_site_spots(sites, show_progress=show_progress)
     skip_counts[SkipReason.INLAND] = len(sites) - len(site_spots)
     fill_depth_and_seabed(site_spots)
-    withdrawn_count = withdraw_other_spots(site_spots)
     shore_spots = build_shore_spot_updates()
+    # The writes come last, because they hold the sync locks of the affected users.
+    withdrawn_count = withdraw_other_spots(site_spots)
     with record_saved_spot_changes():
         save_spots(site_spots + shore_spots)
     invalidate_catalogue_index()

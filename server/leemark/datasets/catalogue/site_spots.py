@@ -1,16 +1,14 @@
-"""Turns wrecks and reefs into spots, and withdraws those that no file supports any more."""
+"""Turns wrecks and reefs into spots."""
 
 import uuid
-from itertools import compress
 
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet
 from tqdm import tqdm
 
 from leemark.areas.models import Area
 from leemark.coastline.exposure import compute_exposure
 from leemark.coastline.segments import is_on_land
 from leemark.coastline.shore_points import PositionTree
-from leemark.datasets.catalogue.exclusions import detect_protected
 from leemark.datasets.catalogue.names import assign_generated_names
 from leemark.datasets.catalogue.positions import get_positions, match_nearest
 from leemark.datasets.records import Site, Source
@@ -58,21 +56,3 @@ def reuse_stored_ids(spots: list[Spot]) -> None:
         elif spot.id in stored_ids:
             # The spot that was created at this position has moved, with the derived id.
             spot.id = uuid.uuid4()
-
-
-def withdraw_other_spots(spots: list[Spot]) -> int:
-    """Delete the stored wrecks and reefs that are not in `spots`, and return their count.
-
-    One that a user's records refer to stays as unverified, unless it is in a protected site.
-    """
-    ids = set(list_site_spots().values_list("id", flat=True)) - {spot.id for spot in spots}
-    withdrawn = Spot.objects.filter(id__in=ids)
-    is_referenced = Q()
-    for relation in Spot._meta.related_objects:
-        is_referenced |= Q(**{f"{relation.name}__isnull": False})
-    referenced = list(withdrawn.filter(is_referenced).distinct())
-    retained = compress(referenced, ~detect_protected(get_positions(referenced)))
-    retained_ids = [spot.id for spot in retained]
-    withdrawn.filter(id__in=retained_ids).update(is_unverified=True)
-    withdrawn.exclude(id__in=retained_ids).delete()
-    return len(ids) - len(retained_ids)
