@@ -8,7 +8,7 @@ import ephem
 import numpy as np
 from numpy.typing import NDArray
 
-from leemark.core.time_series import J2000_UNIX_S
+from leemark.core.time_series import J2000_UNIX_S, SECONDS_PER_DAY
 
 Body = Literal["Sun", "Moon"]
 
@@ -34,14 +34,15 @@ def compute_positions(body: Body, times: NDArray[np.float64]) -> Positions:
     right_ascensions, declinations, parallaxes, longitudes = (
         np.interp(times, indices * SAMPLE_INTERVAL_S, column) for column in samples.T
     )
-    sidereal_angles = np.radians(280.46061837 + 360.98564736629 * (times - J2000_UNIX_S) / 86_400)
+    j2000_days = (times - J2000_UNIX_S) / SECONDS_PER_DAY
+    sidereal_angles = np.radians(280.46061837 + 360.98564736629 * j2000_days)
     return Positions(sidereal_angles - right_ascensions, declinations, parallaxes, longitudes)
 
 
 @lru_cache(maxsize=8192)
 def compute_sample(body: Body, index: int) -> tuple[float, float, float, float]:
     """Return right ascension, declination, horizontal parallax and ecliptic longitude."""
-    date = ephem.Date(UNIX_EPOCH + index * SAMPLE_INTERVAL_S / 86_400)
+    date = ephem.Date(UNIX_EPOCH + index * SAMPLE_INTERVAL_S / SECONDS_PER_DAY)
     position = getattr(ephem, body)(date)
     ecliptic = ephem.Ecliptic(ephem.Equatorial(position.g_ra, position.g_dec, epoch=date))
     parallax = ephem.earth_radius / (position.earth_distance * ephem.meters_per_au)

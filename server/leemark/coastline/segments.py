@@ -10,9 +10,8 @@ import shapely
 from numpy.typing import NDArray
 
 from leemark.coastline.tile_archive import Geometries, TileKey, read_polygons
-from leemark.core.geometry import EARTH_RADIUS_KM
+from leemark.core.geometry import KM_PER_DEGREE
 
-KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 MAX_SEGMENT_DEG = 0.005
 
 Segments = NDArray[np.float64]

@@ -5,9 +5,9 @@ import shapely
 from numpy.typing import NDArray
 from scipy.spatial import KDTree
 
-from leemark.coastline.segments import KM_PER_DEGREE, split_into_segments
+from leemark.coastline.segments import split_into_segments
 from leemark.coastline.tile_archive import TileKey, list_tile_keys, read_polygons
-from leemark.core.geometry import convert_chord_to_km, convert_to_unit_vectors
+from leemark.core.geometry import KM_PER_DEGREE, convert_chord_to_km, convert_to_unit_vectors
 
 # Rows of `lat, lon`.
 Positions = NDArray[np.float64]

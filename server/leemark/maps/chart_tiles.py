@@ -23,7 +23,7 @@ SEABED_SAMPLE_SPACING = TILE_EXTENT // 32
 CACHE_TIMEOUT_S = 24 * 3600
 
 
-def flatten_coordinates(geometries: Geometries) -> list[list[int]]:
+def encode_coordinates(geometries: Geometries) -> list[list[int]]:
     return [
         shapely.get_coordinates(item).round().astype(int).ravel().tolist() for item in geometries
     ]
@@ -32,12 +32,12 @@ def flatten_coordinates(geometries: Geometries) -> list[list[int]]:
 def encode_rings(geometries: list[BaseGeometry]) -> list[list[int]]:
     merged = merge_polygons(geometries).simplify(SIMPLIFICATION_TOLERANCE)
     polygons = shapely.orient_polygons(extract_parts(merged, dimension=2))
-    return flatten_coordinates(shapely.get_rings(polygons))
+    return encode_coordinates(shapely.get_rings(polygons))
 
 
 def encode_lines(geometries: list[BaseGeometry]) -> list[list[int]]:
     merged = shapely.line_merge(shapely.MultiLineString(list(extract_parts(geometries, 1))))
-    return flatten_coordinates(extract_parts(merged.simplify(SIMPLIFICATION_TOLERANCE), 1))
+    return encode_coordinates(extract_parts(merged.simplify(SIMPLIFICATION_TOLERANCE), 1))
 
 
 def encode_samples(geometries: list[BaseGeometry]) -> list[int]:

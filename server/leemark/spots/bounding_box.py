@@ -3,7 +3,7 @@ from typing import NamedTuple
 
 from django.db.models import Q
 
-from leemark.coastline.segments import KM_PER_DEGREE
+from leemark.core.geometry import KM_PER_DEGREE
 
 
 def wrap_longitude(lon: float) -> float:

@@ -10,11 +10,10 @@ import numpy as np
 from leemark.astronomy.moon_phase import compute_moon_phases
 from leemark.astronomy.sky import compute_sky
 from leemark.core.local_days import get_day_start, get_utc_offset_minutes
-from leemark.core.time_series import Floats
+from leemark.core.time_series import SECONDS_PER_DAY, Floats
 from leemark.tide_tables.choices import MoonQuarter
 from leemark.tide_tables.formatting import format_instants
 from leemark.tide_tables.spring_neap import find_springs_and_neaps
-from leemark.tides.equilibrium import SECONDS_PER_DAY
 from leemark.tides.prediction import TidePrediction
 
 

@@ -3,10 +3,9 @@
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 
-from leemark.core.time_series import Floats
+from leemark.core.time_series import SECONDS_PER_DAY, Floats
 from leemark.tide_tables.choices import SpringNeap
 from leemark.tides.coefficients import is_tide_negligible
-from leemark.tides.equilibrium import SECONDS_PER_DAY
 from leemark.tides.prediction import TidePrediction
 
 # A day is a spring or a neap if its coefficient is the extreme of this many days on both sides.

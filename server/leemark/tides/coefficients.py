@@ -6,7 +6,7 @@ from functools import cache
 import numpy as np
 from numpy.typing import NDArray
 
-from leemark.core.time_series import Floats, find_nearest_indices
+from leemark.core.time_series import SECONDS_PER_DAY, Floats, find_nearest_indices
 from leemark.tides.constituents import load_constituents
 from leemark.tides.harmonics import Curve, compute_phasors
 from leemark.tides.stations import TideStation, get_station
@@ -22,7 +22,7 @@ MAX_COEFFICIENT = 120
 NEGLIGIBLE_SPRING_RANGE_M = 0.3
 
 LUNAR_DAY_OFFSETS_S = np.linspace(-12.5 * 3600, 12.5 * 3600, 51)
-SPRING_CYCLE_S = 14.765 * 86_400
+SPRING_CYCLE_S = 14.765 * SECONDS_PER_DAY
 # Twelve cycles span a solstice and an equinox. The nodal factors are near their means in 2020.
 SPRING_CYCLE_COUNT = 12
 SPRING_SAMPLE_START = datetime(2020, 1, 3, tzinfo=UTC).timestamp()

@@ -6,7 +6,7 @@ from functools import cache
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from leemark.core.time_series import Floats, find_zero_crossings
+from leemark.core.time_series import SECONDS_PER_DAY, Floats, find_zero_crossings
 from leemark.tides.data_files import CURRENT_STATIONS_PATH, read_records
 from leemark.tides.extremes import find_extremes
 from leemark.tides.harmonics import Curve, Harmonics, parse_reference_harmonics, synthesize_curve
@@ -16,7 +16,7 @@ from leemark.tides.station_index import StationIndex
 MAX_STATION_DISTANCE_KM = 3
 # "noaa/PUG1703@16" is a second depth of a station. It serves only as another station's reference.
 ALTERNATE_DEPTH_SEPARATOR = "@"
-MARGIN_S = 86_400
+MARGIN_S = SECONDS_PER_DAY
 MAX_SLACK_SPEED_KN = 0.3
 MIN_STRONG_SPEED_KN = 1.5
 

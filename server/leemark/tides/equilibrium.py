@@ -6,9 +6,8 @@ Tides (US Coast and Geodetic Survey Special Publication 98, 1958).
 
 import numpy as np
 
-from leemark.core.time_series import J2000_UNIX_S, Floats
+from leemark.core.time_series import J2000_UNIX_S, SECONDS_PER_DAY, Floats
 
-SECONDS_PER_DAY = 86_400
 SECONDS_PER_CENTURY = 36_525 * SECONDS_PER_DAY
 
 # The Doodson arguments (tau, s, h, p, -N, p1) and a constant 90, in degrees: the value at J2000

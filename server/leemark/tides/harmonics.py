@@ -6,13 +6,12 @@ from functools import cache
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
-from leemark.core.time_series import Floats
+from leemark.core.time_series import SECONDS_PER_DAY, Floats
 from leemark.tides.constituents import load_constituents
 from leemark.tides.data_files import Record
 from leemark.tides.equilibrium import (
     ARGUMENT_SPEEDS,
     NODAL_FAMILIES,
-    SECONDS_PER_DAY,
     compute_arguments,
     compute_nodal_corrections,
 )

@@ -4,13 +4,13 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from leemark.core.time_series import Floats
+from leemark.core.time_series import SECONDS_PER_DAY, Floats
 from leemark.tides.extremes import Extremes, find_extremes, remove_negligible_pairs, remove_pairs
 from leemark.tides.harmonics import STEP_S, Curve, synthesize_curve
 from leemark.tides.stations import TideOffsets, TideStation
 
 # Covers the adjacent tides of a diurnal station plus the largest delay of a subordinate station.
-MARGIN_S = 3 * 86_400
+MARGIN_S = 3 * SECONDS_PER_DAY
 
 
 @dataclass(frozen=True)

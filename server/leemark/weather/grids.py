@@ -6,12 +6,11 @@ from dataclasses import dataclass
 import numpy as np
 from numpy.typing import NDArray
 
-from leemark.core.geometry import EARTH_RADIUS_KM
+from leemark.core.geometry import KM_PER_DEGREE
 from leemark.weather.series import FloatArray
 
 IndexArray = NDArray[np.intp]
 
-KM_PER_DEGREE = math.radians(EARTH_RADIUS_KM)
 NO_SEA_CELL = -1
 
 

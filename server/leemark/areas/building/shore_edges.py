@@ -5,9 +5,9 @@ import shapely
 from numpy.typing import NDArray
 from scipy.spatial import KDTree
 
-from leemark.coastline.segments import KM_PER_DEGREE
 from leemark.coastline.shore_points import Positions
 from leemark.coastline.tile_archive import TileKey, list_tile_keys, read_polygons
+from leemark.core.geometry import KM_PER_DEGREE
 
 VERTEX_SPACING_DEG = 0.0005
 MAX_SHORE_DISTANCE_KM = 0.3

@@ -10,8 +10,9 @@ from tqdm import tqdm
 from leemark.areas.building.settlements import Settlement
 from leemark.coastline.exposure import compute_exposure
 from leemark.coastline.rays import Exposure
-from leemark.coastline.segments import KM_PER_DEGREE, is_on_land
+from leemark.coastline.segments import is_on_land
 from leemark.coastline.shore_points import Positions, PositionTree, sample_shore
+from leemark.core.geometry import KM_PER_DEGREE
 
 COASTAL_DISTANCE_KM = 3
 CITY_COASTAL_DISTANCE_KM = 8

@@ -11,9 +11,8 @@ from tqdm import tqdm
 from leemark.areas.building.water_graph import build_water_graph
 from leemark.coastline.exposure import find_ray_origin
 from leemark.coastline.extent import has_coastline_data
-from leemark.coastline.segments import KM_PER_DEGREE
 from leemark.coastline.shore_points import Positions, PositionTree
-from leemark.core.geometry import compute_distance_km
+from leemark.core.geometry import KM_PER_DEGREE, compute_distance_km
 from leemark.tides.stations import list_stations
 
 MAX_ROUTE_KM = 600

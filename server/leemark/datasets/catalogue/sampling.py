@@ -8,8 +8,8 @@ import shapely
 from django.db.models import F, Q
 from numpy.typing import NDArray
 
-from leemark.coastline.segments import KM_PER_DEGREE
 from leemark.coastline.shore_points import Positions
+from leemark.core.geometry import KM_PER_DEGREE
 from leemark.datasets.models import ImportedFile
 from leemark.maps.grid_chunks import MAX_DEPTH_M, sample_chunk
 from leemark.maps.models import ChartFeature, DepthGridChunk, FeatureKind

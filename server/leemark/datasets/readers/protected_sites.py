@@ -3,7 +3,7 @@ import math
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from leemark.coastline.segments import KM_PER_DEGREE
+from leemark.core.geometry import KM_PER_DEGREE
 from leemark.datasets.errors import InvalidRowError
 from leemark.datasets.readers.rows import Row
 from leemark.datasets.readers.values import parse_number

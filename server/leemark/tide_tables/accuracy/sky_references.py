@@ -5,8 +5,8 @@ from datetime import datetime
 from pathlib import Path
 
 from leemark.astronomy.sky import compute_sky
+from leemark.core.time_series import SECONDS_PER_DAY
 from leemark.tide_tables.accuracy.comparison import Comparison, Event, parse_time, read_rows
-from leemark.tides.equilibrium import SECONDS_PER_DAY
 
 SKY_FIELD_BY_EVENT = {
     ("sun", "rise"): "sunrises",

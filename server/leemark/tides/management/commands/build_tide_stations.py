@@ -8,11 +8,10 @@ from django.conf import settings
 from django.core.management.base import BaseCommand
 from roaring_landmask import LandmaskProvider, RoaringMask
 
+from leemark.core.geometry import KM_PER_DEGREE
 from leemark.tides.building.conversion import convert_current_station, convert_tide_station
 from leemark.tides.building.selection import select_current_stations, select_tide_stations
 from leemark.tides.data_files import CURRENT_STATIONS_PATH, TIDE_STATIONS_PATH, write_records
-
-KM_PER_DEGREE = 111.2
 
 
 class Command(BaseCommand):

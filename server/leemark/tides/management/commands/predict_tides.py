@@ -4,7 +4,7 @@ from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 
-from leemark.tides.equilibrium import SECONDS_PER_DAY
+from leemark.core.time_series import SECONDS_PER_DAY
 from leemark.tides.prediction import FIRST_DATE, LAST_DATE, predict_tide
 from leemark.tides.stations import find_nearest_stations
 
