@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SIZE, SPACING } from "@/theme/metrics";
+import { RADIUS, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { type Tone, TONES } from "@/theme/tones";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
   },
   content: { flex: 1, gap: 2 },
-  action: { justifyContent: "center", minHeight: SIZE.touchTarget, marginVertical: -SPACING.sm },
+  // The padding makes a touch target, and the margin takes most of it back from the layout.
+  action: { paddingVertical: SPACING.md, marginVertical: -SPACING.sm },
   actionLabel: { textDecorationLine: "underline" },
 });
