@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 from pathlib import Path
 
+from leemark.areas.models import Area
 from leemark.areas.selectors import search_areas
 from leemark.assistant.intent import Place
 from leemark.assistant.parsing.parser import Context, ParsedQuestion, parse_question
@@ -50,12 +51,16 @@ def format_labels(parsed: ParsedQuestion) -> Row:
     }
 
 
-def evaluate_row(row: Row) -> Outcome:
-    areas = search_areas(row["area"])
+def find_home_area(name: str) -> Area:
+    areas = search_areas(name)
     if not areas:
-        raise ValueError(f"No area is named {row['area']!r}.")
+        raise ValueError(f"No area is named {name!r}.")
+    return areas[0]
+
+
+def evaluate_row(row: Row, area: Area) -> Outcome:
     marks = [Place(uuid.uuid4(), name, is_mark=True) for name in row["marks"].split(";") if name]
-    context = Context(row["language"], areas[0], REFERENCE_DATE, marks)
+    context = Context(row["language"], area, REFERENCE_DATE, marks)
     if row["previous"]:
         context = replace(context, previous_intent=parse_question(row["previous"], context).intent)
     actual = format_labels(parse_question(row["question"], context))
@@ -77,7 +82,9 @@ def evaluate_file(path: Path) -> list[Outcome]:
         reader = csv.DictReader(file, restval="")
         if missing_columns := {*INPUT_COLUMNS, *LABEL_COLUMNS} - set(reader.fieldnames or ()):
             raise ValueError(f"{path} lacks the columns {', '.join(sorted(missing_columns))}.")
-        return [evaluate_row(row) for row in reader]
+        rows = list(reader)
+    areas = {name: find_home_area(name) for name in {row["area"] for row in rows}}
+    return [evaluate_row(row, areas[row["area"]]) for row in rows]
 
 
 def count_correct(outcomes: list[Outcome]) -> dict[str, tuple[int, int]]:
