@@ -46,9 +46,6 @@ class Aspect:
         return np.asarray(~is_outside & np.not_equal(self.arc_deg, 0))
 
 
-OPEN_WATER = Aspect(bearing_deg=0, arc_deg=OPEN_WATER_ARC_DEG)
-
-
 @dataclass(frozen=True)
 class SeaState:
     """Raw wind and swell. Directions are true and say where each comes from."""

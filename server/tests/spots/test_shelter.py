@@ -2,7 +2,6 @@ import numpy as np
 import pytest
 
 from leemark.spots.shelter import (
-    OPEN_WATER,
     Aspect,
     SeaState,
     ShelterLevel,
@@ -12,6 +11,7 @@ from leemark.spots.shelter import (
 
 FACING_WEST = Aspect(bearing_deg=270, arc_deg=120)
 ENCLOSED = Aspect(bearing_deg=0, arc_deg=0)
+OPEN_WATER = Aspect(bearing_deg=0, arc_deg=360)
 
 
 def create_sea(wind_kn=5, wind_dir_deg=270, swell_m=0.2, swell_dir_deg=270):
