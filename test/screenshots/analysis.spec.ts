@@ -1,31 +1,67 @@
-import { test } from "../e2e/fixtures";
-import { addDemoLogbook } from "../e2e/logbookActions";
+import { group } from "d3-array";
+
+import type { AppDriver } from "../e2e/AppDriver";
+import { expect, test } from "../e2e/fixtures";
+import {
+  addDemoLogbook,
+  buildCatchChange,
+  suppressTrophies,
+  syncAsOtherPhone,
+} from "../e2e/logbookActions";
 import { captureScreen } from "./captureScreen";
+
+const RAGWORM_FISH_PER_TRIP = 12;
+
+/** Raises the quantities caught on ragworm, equally on each trip, until they are significant. */
+async function addBaitPattern(app: AppDriver) {
+  const { catches } = await syncAsOtherPhone(app);
+  const ragwormCatches: any[] = catches.filter(({ record }: any) => record.bait === "ragworm");
+  const catchesByTrip = group(ragwormCatches, ({ record }) => record.sessionId);
+  const changes = [...catchesByTrip.values()].flatMap((tripCatches) =>
+    tripCatches.map((entry) =>
+      buildCatchChange(entry, { quantity: RAGWORM_FISH_PER_TRIP / tripCatches.length }),
+    ),
+  );
+  await syncAsOtherPhone(app, changes);
+}
 
 test("analysis", async ({ app }) => {
   test.slow();
+  const getText = (key: string) => app.getText(app.translate(`analysis:${key}`));
+  await suppressTrophies(app);
   await app.signIn({ tier: "pro" });
+  await app.setAirplaneMode(true);
   await addDemoLogbook(app, 2);
   await app.openRoute("/analysis");
-  await app.getText(app.translate("analysis:tooFewTrips.message")).waitFor();
+  await getText("tooFewTrips.message").waitFor();
   await captureScreen(app, "analysis-too-few-trips");
 
-  await app.setAirplaneMode(true);
-  await addDemoLogbook(app, 22);
+  await app.openRoute("/");
+  await addDemoLogbook(app, 24);
+  await app.openRoute("/analysis");
+  await getText("missing.tide").scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-unsynced");
 
   await app.setAirplaneMode(false);
-  const tideNote = app.getText(app.translate("analysis:missing.tide"));
-  await tideNote.waitFor({ state: "hidden", timeout: 60_000 });
+  await getText("missing.tide").waitFor({ state: "hidden", timeout: 60_000 });
+  await getText("pattern.label").scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-top");
-  await app.getText(app.translate("analysis:method")).scrollIntoViewIfNeeded();
+  await addBaitPattern(app);
+  await expect(getText("pattern.none")).toBeHidden();
+  await captureScreen(app, "analysis-pattern");
+  await getText("dimensions.verdict").scrollIntoViewIfNeeded();
+  await app.page.mouse.move(8, 300);
+  await app.page.mouse.wheel(0, -250);
+  await captureScreen(app, "analysis-tackle");
+  await getText("method").scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-bottom");
 
   await app.getButton(app.translate("analysis:filter.title")).click();
   await app.getButton("The Pier").click();
   await captureScreen(app, "analysis-filter");
   await app.getButton(app.translate("common:actions.done")).click();
-  await app.getText(app.translate("analysis:pattern.label")).scrollIntoViewIfNeeded();
-  await app.page.getByText("The Pier").first().scrollIntoViewIfNeeded();
+  await app
+    .getButton(app.translate("analysis:filter.remove", { name: "The Pier" }))
+    .scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-filtered");
 });
