@@ -85,7 +85,9 @@ export function placeLabels(
     const box = getLabelBox(label, 0);
     return (
       box[0] >= 0 &&
+      box[1] >= 0 &&
       box[2] <= viewport.width &&
+      box[3] <= viewport.height &&
       !pinBoxes.some((pinBox) => doBoxesOverlap(box, pinBox)) &&
       !labels.some((other) => doBoxesOverlap(box, getLabelBox(other, LABEL_GAP)))
     );

@@ -19,10 +19,13 @@ test("a label moves to its next position to clear a pin", () => {
   expect(labels).toEqual([positions[1]]);
 });
 
-test("a label that the screen edge would cut is dropped", () => {
-  expect(
-    placeLabels({ place: [[buildLabel("Gosport", 5, 200)]], depth: [] }, [], viewport),
-  ).toEqual([]);
+test.each([
+  [5, 200],
+  [200, 2],
+])("a label at %d, %d, which the screen edge would cut, is dropped", (x, y) => {
+  expect(placeLabels({ place: [[buildLabel("Gosport", x, y)]], depth: [] }, [], viewport)).toEqual(
+    [],
+  );
 });
 
 test("the largest settlement of the view is the first candidate", async () => {

@@ -3,7 +3,7 @@ import { Text, View } from "react-native";
 
 import type { Camera } from "@/map/camera";
 import { getScaleBar } from "@/map/scaleBar";
-import { MAX_BAR_FONT_SCALE, SPACING } from "@/theme/metrics";
+import { SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
@@ -15,6 +15,9 @@ interface Props {
   notes?: string[];
 }
 
+/** The longest attribution then fits one line beside the buttons of a small phone. */
+const MAX_FONT_SCALE = 1.1;
+
 export function ChartFooter({ camera, bottom, right = 0, notes = [] }: Props) {
   const { t } = useTranslation("map");
   const styles = useStyles();
@@ -23,13 +26,13 @@ export function ChartFooter({ camera, bottom, right = 0, notes = [] }: Props) {
     <View style={[styles.footer, { bottom: bottom + SPACING.sm, right: right + SPACING.xs }]}>
       <View style={styles.label}>
         <View style={[styles.scaleBar, { width: scaleBar.width }]} />
-        <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.scaleText}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.scaleText}>
           {scaleBar.text}
         </Text>
       </View>
-      {[...notes, `${t("notForNavigation")} · © OpenStreetMap`].map((text) => (
+      {[...notes, `${t("notForNavigation")} · ©\u00A0OpenStreetMap`].map((text) => (
         <View key={text} style={styles.label}>
-          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.noteText}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.noteText}>
             {text}
           </Text>
         </View>

@@ -90,7 +90,7 @@ export function HourScrubber({ mapTime, hours, hourIndex, utcOffsetMinutes }: Pr
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: "stretch", padding: SPACING.xs },
+  card: { padding: SPACING.xs },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   nowButton: { marginLeft: "auto", paddingHorizontal: SPACING.md },
   sliderRow: { gap: SPACING.md, paddingHorizontal: SPACING.md },

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getDeviceUtcOffsetMinutes, getLocalDate } from "@/i18n/localTime";
@@ -14,6 +14,7 @@ import { findHourIndex, type SpotReading } from "@/map/spotReadings";
 import { SPACING } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
 import type { IconName } from "@/ui/Icon";
+import { Notice } from "@/ui/Notice";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
 interface Props {
@@ -47,7 +48,7 @@ function WeatherSource({ reading, currentTime }: { reading: SpotReading; current
 }
 
 export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props) {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "common"]);
   const { formatDate, formatTime } = useTimeFormatter();
   const units = useUnitFormatter();
   const top = useSafeAreaInsets().top + SPACING.md;
@@ -71,7 +72,14 @@ export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props)
 
   return (
     <View style={[styles.header, { top }]}>
-      <View style={styles.row}>
+      {/* Wrapping would move the scrubber during a drag, as the summary changes its width. */}
+      <ScrollView
+        horizontal
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipScroller}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           isFloating
           icon="clock-outline"
@@ -89,9 +97,9 @@ export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props)
           style={styles.chip}
           onPress={() => onFilterChange(!isFiltered)}
         />
-      </View>
+      </ScrollView>
       {isScrubberOpen && <HourScrubber {...{ mapTime, hours, hourIndex, utcOffsetMinutes }} />}
-      <View style={[styles.row, styles.messages]}>
+      <View style={styles.messages}>
         {referenceReading && (
           <WeatherSource reading={referenceReading} currentTime={mapTime.currentTime} />
         )}
@@ -100,7 +108,11 @@ export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props)
         )}
       </View>
       {status === "error" && (
-        <Chip isFloating icon="refresh" label={t("status.error")} onPress={spots.retry} />
+        <Notice
+          tone="warning"
+          message={t("status.error")}
+          action={{ label: t("common:actions.retry"), onPress: spots.retry }}
+        />
       )}
     </View>
   );
@@ -111,17 +123,12 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: SPACING.lg,
     right: SPACING.lg,
-    alignItems: "flex-start",
     gap: SPACING.sm,
     pointerEvents: "box-none",
   },
-  row: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: SPACING.sm,
-    maxWidth: "100%",
-    pointerEvents: "box-none",
-  },
-  messages: { gap: 6 },
+  // The negative margin leaves room for the shadows without moving the chips.
+  chipScroller: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   chip: { paddingHorizontal: SPACING.md },
+  messages: { flexDirection: "row", flexWrap: "wrap", gap: 6, pointerEvents: "none" },
 });

@@ -5,7 +5,7 @@ import { getPosition } from "@/catches/areas";
 import { NotesField } from "@/catches/components/NotesField";
 import { PositionRow } from "@/catches/components/PositionRow";
 import { getServices } from "@/services/services";
-import { BestWindowChip } from "@/sessions/components/BestWindowChip";
+import { BestWindowButton } from "@/sessions/components/BestWindowButton";
 import { PlanCurve } from "@/sessions/components/PlanCurve";
 import { StartPlanButton } from "@/sessions/components/StartPlanButton";
 import { TravelModeControl } from "@/sessions/components/TravelModeControl";
@@ -76,7 +76,7 @@ export function PlanForm({ id, initialValues }: { id?: string; initialValues: Pl
     >
       {table && day && areaId ? (
         <PlanCurve table={table} day={day} range={range} onChange={setRange}>
-          <BestWindowChip
+          <BestWindowButton
             {...{ areaId, mode, utcOffsetMinutes }}
             date={day.date}
             onSelect={setRange}

@@ -1,11 +1,13 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { countFish } from "@/catches/fishCount";
 import { formatDurationReading } from "@/sessions/durationReading";
 import { computeFishingMs, isPaused } from "@/sessions/fishingTime";
 import { useRecording } from "@/sessions/hooks/useRecording";
 import { useCurrentTime } from "@/state/useCurrentTime";
+import { SPACING } from "@/theme/metrics";
 import { ActivityBar } from "@/ui/ActivityBar";
 import { Button } from "@/ui/Button";
 
@@ -29,9 +31,12 @@ export function RecordingBar() {
           size="small"
           icon="camera"
           label={t("logCatch")}
+          style={styles.button}
           onPress={() => router.push("/catches/new")}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { gap: SPACING.xs, paddingHorizontal: SPACING.md } });

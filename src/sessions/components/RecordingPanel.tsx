@@ -62,7 +62,7 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
           <Divider />
         </>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.tackleRow]}>
         {hasTackleLabel && (
           <Text variant="secondary" color="textMuted" style={styles.tackleLabel}>
             {t("fishingWith")}
@@ -122,6 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   catches: { flexGrow: 0 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  tackleRow: { flexWrap: "wrap" },
   tackleLabel: { flexShrink: 0 },
-  logButton: { flex: 1, paddingHorizontal: SPACING.md },
+  logButton: { flex: 1, paddingHorizontal: SPACING.xs },
 }));

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatInstant } from "@/catches/catchTime";
-import { joinTexts } from "@/catches/hooks/useCatchText";
 import { useLiveQuery } from "@/database/useLiveQuery";
+import { joinTexts } from "@/i18n/joinTexts";
 import { getLocalDate } from "@/i18n/localTime";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import { StartSessionButton } from "@/sessions/components/StartSessionButton";

@@ -65,7 +65,7 @@ export function TrackChart({ session, catches, insets }: Props) {
         isFloating
         icon="crosshairs-gps"
         label={t("recenter")}
-        style={[styles.recenter, { bottom: insets.bottom + SPACING.xxl }]}
+        style={[styles.recenter, { bottom: insets.bottom + SPACING.md }]}
         onPress={() => chartRef.current?.moveTo(position)}
       />
     </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useHomeArea } from "@/account/accountState";
 import type { FishingWindow } from "@/api/generated";
 import { getVerdictTone, isOutOfDate } from "@/forecast/verdictDays";
+import { joinTexts } from "@/i18n/joinTexts";
 import { getLocalDate } from "@/i18n/localTime";
 import { capitalizeText, useTimeFormatter } from "@/i18n/timeFormatter";
 import { useSpotText } from "@/spots/hooks/useSpotText";
@@ -63,7 +64,7 @@ export function MySpotRow({ spot, window, currentTime }: RankedSpot & { currentT
         <View style={styles.titles}>
           <Text variant="strong">{text.name}</Text>
           <Text variant="secondary" color="textMuted">
-            {subtitle.filter(Boolean).join(" · ")}
+            {joinTexts(subtitle)}
           </Text>
         </View>
         <Icon name="chevron-right" size={20} color="textMuted" />

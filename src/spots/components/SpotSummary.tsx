@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ShelterRose } from "@/forecast/components/ShelterRose";
+import { joinTexts } from "@/i18n/joinTexts";
 import type { Position } from "@/map/camera";
 import { SHELTER_STYLES } from "@/map/shelterStyles";
 import type { SpotReading } from "@/map/spotReadings";
@@ -36,7 +37,7 @@ export function SpotSummary({ reading, ownPosition, onShowForecast }: Props) {
             {text.name}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {subtitle.filter(Boolean).join(" · ")}
+            {joinTexts(subtitle)}
           </Text>
           <StatusBadge
             tone={SHELTER_STYLES[shelter].tone}

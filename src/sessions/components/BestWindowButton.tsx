@@ -13,7 +13,7 @@ import {
 import { useTimeFormatter } from "@/i18n/timeFormatter";
 import { useCurrentTime } from "@/state/useCurrentTime";
 import type { TimeRange } from "@/tides/curveGeometry";
-import { Chip } from "@/ui/Chip";
+import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 }
 
 /** Offers the forecast's best window on `date`. A No or a stale verdict offers nothing. */
-export function BestWindowChip({ areaId, date, mode, utcOffsetMinutes, onSelect }: Props) {
+export function BestWindowButton({ areaId, date, mode, utcOffsetMinutes, onSelect }: Props) {
   const { t } = useTranslation(["sessions", "forecast"]);
   const { formatTimeRange } = useTimeFormatter();
   const isPro = useIsPro();
@@ -43,9 +43,10 @@ export function BestWindowChip({ areaId, date, mode, utcOffsetMinutes, onSelect 
   const times = formatTimeRange(range.start, range.end, utcOffsetMinutes);
   return (
     <>
-      <Chip
+      <Button
         icon="star-four-points"
-        fill="primaryContainer"
+        variant="secondary"
+        size="small"
         label={t("plan.bestWindow", { times })}
         onPress={() => onSelect(range)}
       />
