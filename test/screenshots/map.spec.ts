@@ -2,6 +2,7 @@ import type { AppDriver } from "../e2e/AppDriver";
 import { expect, test } from "../e2e/fixtures";
 import { getPins, openMapAt, waitForSheet } from "../e2e/mapActions";
 import { captureScreen } from "./captureScreen";
+import { findProSpot, PLYMOUTH, signInAtWindyCoast } from "./windyCoast";
 
 const COASTS = {
   solent: { lat: 50.775, lon: -1.11 },
@@ -24,6 +25,21 @@ async function waitForSpots(app: AppDriver) {
     await expect.poll(() => pendingRequests.size).toBe(0);
     await app.page.waitForTimeout(NETWORK_IDLE_MS);
   } while (pendingRequests.size > 0);
+}
+
+const pressButton = (app: AppDriver, key: string) => app.getButton(app.translate(key)).click();
+const waitForText = (app: AppDriver, key: string) => app.getText(app.translate(key)).waitFor();
+
+async function showSeabedLayer(app: AppDriver) {
+  await pressButton(app, "map:layers.title");
+  await app.page
+    .getByRole("switch", { name: app.translate("map:layers.seabed") })
+    .dispatchEvent("click");
+}
+
+async function closeLayersPanel(app: AppDriver) {
+  await pressButton(app, "common:actions.close");
+  await app.getButton(app.translate("spots:list.title")).waitFor();
 }
 
 test.beforeEach(({ page }) => {
@@ -54,11 +70,10 @@ test("depth and seabed from imported charts", async ({ app }) => {
   );
   test.skip(!reef, "The server has no imported datasets.");
   await openMapAt(app, { lat: 25.765, lon: -80.115 }, 11.5);
-  await app.getButton(app.translate("map:layers.title")).click();
-  await app.page.getByRole("switch", { name: app.translate("map:layers.seabed") }).click();
+  await showSeabedLayer(app);
   await waitForSpots(app);
   await captureScreen(app, "map-imported-legend");
-  await app.getButton(app.translate("common:actions.close")).click();
+  await closeLayersPanel(app);
   await captureScreen(app, "map-imported");
 
   await app.openRoute(`/map?lat=${reef.lat}&lon=${reef.lon}&spotId=${reef.id}`);
@@ -67,38 +82,58 @@ test("depth and seabed from imported charts", async ({ app }) => {
 });
 
 test("map states", async ({ app }) => {
-  const weather = { radiusKm: 25, windKn: 25, windDirDeg: 225 };
-  await app.callApi("POST", "/dev/weather", { ...COASTS.solent, ...weather });
-  await app.signIn({ tier: "pro" });
+  await signInAtWindyCoast(app, "pro");
   await app.openRoute("/map");
   await waitForSpots(app);
   await captureScreen(app, "map-spots");
 
-  const { spots } = await app.callApi("GET", "/spots?bbox=-1.17,50.72,-1.13,50.745");
-  await app.openRoute(`/map?lat=${spots[0].lat}&lon=${spots[0].lon}&zoom=11&spotId=${spots[0].id}`);
+  const spot = await findProSpot(app);
+  await app.openRoute(`/map?lat=${spot.lat}&lon=${spot.lon}&zoom=11&spotId=${spot.id}`);
   await waitForSpots(app);
   await waitForSheet(app);
   await captureScreen(app, "map-selected");
 
-  await app.getButton(app.translate("map:layers.title")).click();
-  await app.page.getByRole("switch", { name: app.translate("map:layers.seabed") }).click();
+  await showSeabedLayer(app);
   await captureScreen(app, "map-layers");
 
-  await app.getButton(app.translate("common:actions.close")).click();
-  await app.getButton(app.translate("map:filter.now")).click();
+  await closeLayersPanel(app);
+  await pressButton(app, "map:filter.now");
   await app.getButton(new RegExp(`^${app.translate("map:time.now")} ·`)).click();
-  await app.getButton(app.translate("map:time.nextDay")).click();
+  await pressButton(app, "map:time.nextDay");
   await waitForSpots(app);
   await captureScreen(app, "map-scrubber");
 
   await app.setAirplaneMode(true);
   await openMapAt(app, COASTS.brest, ZOOMS.bay);
+  await waitForText(app, "map:status.offline");
   await captureScreen(app, "map-offline");
 });
 
-test("free tier", async ({ app }) => {
-  await app.signIn();
-  await app.openRoute("/map");
+test("free tier and map failures", async ({ app }) => {
+  await signInAtWindyCoast(app, "free");
+  await openMapAt(app, PLYMOUTH, ZOOMS.bay);
   await waitForSpots(app);
   await captureScreen(app, "map-locked");
+
+  await app.page.evaluate("leemark.services.location.permission.state = 'denied'");
+  await pressButton(app, "map:locate.action");
+  await waitForText(app, "map:locate.deniedTitle");
+  await captureScreen(app, "map-location-denied");
+  await pressButton(app, "common:actions.cancel");
+
+  await app.page.route("**/spots?*", () => {});
+  await openMapAt(app, COASTS.brest, ZOOMS.bay);
+  await waitForText(app, "map:status.loading");
+  await captureScreen(app, "map-loading");
+
+  await app.page.route("**/spots?*", (route) => route.abort());
+  await openMapAt(app, COASTS.bergen, ZOOMS.bay);
+  await waitForText(app, "map:status.error");
+  await captureScreen(app, "map-error");
+
+  await app.page.route("**/*.pmtiles*", (route) => route.abort());
+  await app.restart();
+  await app.openRoute("/map");
+  await waitForText(app, "map:baseMapError");
+  await captureScreen(app, "map-base-map-error");
 });
