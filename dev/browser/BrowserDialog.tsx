@@ -1,4 +1,4 @@
-import { Modal, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 import { proxy, ref } from "valtio";
 
 import type { Confirmation, DialogService } from "@/services/dialogs";
@@ -31,9 +31,13 @@ export function BrowserDialog() {
   return (
     <Modal transparent>
       <View role="alertdialog" style={styles.scrim}>
-        <Card>
+        <Card style={styles.card}>
           <Text variant="section">{dialog.title}</Text>
-          {!!dialog.message && <Text color="textMuted">{dialog.message}</Text>}
+          {!!dialog.message && (
+            <ScrollView>
+              <Text color="textMuted">{dialog.message}</Text>
+            </ScrollView>
+          )}
           <Button
             label={dialog.confirmLabel}
             variant={dialog.isDestructive ? "danger" : "primary"}
@@ -48,4 +52,5 @@ export function BrowserDialog() {
 
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: "center", padding: SPACING.xxl, backgroundColor: colors.scrim },
+  card: { flexShrink: 1 },
 }));

@@ -11,6 +11,10 @@ function Input({ label, value, onChange }: DateTimeInputProps) {
       value={new Date(value).toISOString().slice(0, 16)}
       onChange={({ target }) => target.value && onChange(target.valueAsNumber)}
       style={{
+        boxSizing: "border-box",
+        maxWidth: "100%",
+        // The text of this input cannot wrap or shrink.
+        textSizeAdjust: "100%",
         height: SIZE.touchTarget,
         paddingInline: SPACING.md,
         border: "none",

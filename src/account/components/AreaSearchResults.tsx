@@ -23,9 +23,10 @@ export function AreaSearchResults({ searchText, onSelect }: Props) {
     placeholderData: keepPreviousData,
   });
 
-  if (!search.data || (search.isPaused && search.isPlaceholderData)) {
-    return <QueryFallback query={search} skeletonHeights={[180]} />;
+  if (search.isPaused && (!search.data || search.isPlaceholderData)) {
+    return <Notice tone="info" icon="cloud-off-outline" message={t("area.searchOffline")} />;
   }
+  if (!search.data) return <QueryFallback query={search} skeletonHeights={[180]} />;
   if (search.data.length === 0) {
     return <Notice tone="info" title={t("area.noMatchTitle")} message={t("area.noMatch")} />;
   }

@@ -19,7 +19,7 @@ function QuestionChips({ questions, onAsk }: Props & { questions: string[] }) {
   return (
     <View style={styles.chips}>
       {questions.map((question) => (
-        <Chip key={question} label={question} onPress={() => onAsk(question)} />
+        <Chip key={question} label={question} isMultiline onPress={() => onAsk(question)} />
       ))}
     </View>
   );

@@ -28,6 +28,11 @@ export function BenefitList() {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.md, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
+  list: {
+    flexGrow: 0.3,
+    justifyContent: "space-evenly",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
 });

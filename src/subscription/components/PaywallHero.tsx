@@ -11,7 +11,7 @@ import { IconButton } from "@/ui/IconButton";
 import { closeScreen } from "@/ui/navigation";
 import { Text } from "@/ui/Text";
 
-const WAVE_HEIGHT = 48;
+const WAVE_HEIGHT = 40;
 
 export function PaywallHero({ feature }: { feature: ProFeature }) {
   const { t } = useTranslation(["subscription", "common"]);
