@@ -12,11 +12,14 @@ function buildCreation(table: string, values: object) {
 }
 
 /** Syncs a trip with a 58 cm bass at a new mark, as another phone of the account would. */
-export async function addTripAtMark(app: AppDriver, { isPrivate }: { isPrivate: boolean }) {
+export async function addTripAtMark(
+  app: AppDriver,
+  { isPrivate, sessionValues }: { isPrivate: boolean; sessionValues?: object },
+) {
   const { lat, lon } = MARK_VALUES;
   const mark = buildCreation("marks", { name: MARK_NAME, lat, lon, isPrivate });
   const spot = { spotId: mark.recordId, spotName: MARK_NAME };
-  const session = buildCreation("sessions", { ...SESSION_VALUES, ...spot });
+  const session = buildCreation("sessions", { ...SESSION_VALUES, ...spot, ...sessionValues });
   const bass = buildCreation("catches", {
     ...CATCH_VALUES,
     sessionId: session.recordId,

@@ -2,6 +2,7 @@ import type { AppDriver } from "../e2e/AppDriver";
 import { askQuestion, LYME_REGIS, signInWithWeather } from "../e2e/assistantActions";
 import { test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
+import { scrollToText } from "./scrollToText";
 
 const WICK = { lat: 58.44, lon: -3.09 };
 
@@ -20,6 +21,8 @@ test("assistant on Pro", async ({ app }) => {
   await app.getText(app.translate("assistant:empty.title")).waitFor();
   await captureScreen(app, "assistant-empty");
   await captureAnswer(app, "answer", "Bass on lures later this week?");
+  await scrollToText(app, app.translate("assistant:card.plan"));
+  await captureScreen(app, "assistant-answer-end");
   await app.getButton(app.translate("assistant:card.why")).click();
   await app.getText(app.translate("assistant:why.hours")).scrollIntoViewIfNeeded();
   await captureScreen(app, "assistant-why");
@@ -27,11 +30,16 @@ test("assistant on Pro", async ({ app }) => {
   await app.setAirplaneMode(true);
   await askQuestion(app, "And tomorrow?");
   await captureScreen(app, "assistant-offline");
+  await app.setAirplaneMode(false);
+  await app.page.route("**/assistant", () => {});
+  await app.getButton(app.translate("common:actions.retry")).click();
+  await captureScreen(app, "assistant-loading");
 });
 
 test("assistant on the free tier", async ({ app }) => {
   await signInWithWeather(app, "free", WICK, { windKn: 38 });
   await app.openRoute("/assistant");
+  await captureAnswer(app, "needs-pro", "Cod on Saturday?");
   await captureAnswer(app, "no", "Cod this week by moonlight");
   await captureAnswer(app, "limit", "And tomorrow?");
 });
@@ -57,7 +65,26 @@ test("coach", async ({ app }) => {
   await captureScreen(app, "coach-next");
   await captureSection("rig", "coach:next.rigAndBait");
   await captureSection("tips", "coach:yourSpecies");
+  await captureSection("level-tips", "coach:tips.title");
   await app.openRoute("/coach/species/dicentrarchus-labrax");
-  await captureSection("species", "coach:facts.ground");
+  await app.getText(app.translate("coach:rules.details")).waitFor();
+  await captureScreen(app, "coach-species");
+  await captureSection("season", "coach:season.title");
   await captureSection("methods", "coach:guide.methods");
+});
+
+test("coach without a next window", async ({ app }) => {
+  await signInWithWeather(app, "pro", WICK, { windKn: 38 });
+  await app.setAirplaneMode(true);
+  await app.openRoute("/coach");
+  await app.getText(app.translate("coach:next.offline")).waitFor();
+  await captureScreen(app, "coach-offline");
+  await app.page.route("**/coach?*", (route) => route.fulfill({ status: 500 }));
+  await app.setAirplaneMode(false);
+  await app.getText(app.translate("common:errors.unexpected")).waitFor();
+  await captureScreen(app, "coach-error");
+  await app.page.unroute("**/coach?*");
+  await app.getButton(app.translate("common:actions.retry")).click();
+  await app.getText(app.translate("coach:next.none")).waitFor();
+  await captureScreen(app, "coach-no-window");
 });
