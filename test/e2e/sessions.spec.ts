@@ -50,3 +50,19 @@ test("a session is planned on the curve, recorded across a restart, and synced",
   expect(sessions[0].record.conditions.length).toBeGreaterThanOrEqual(3);
   expect(trackChunks.flatMap(({ record }) => record.points).at(-1)).toMatchObject({ lat, lon });
 });
+
+test("a mark added during a session has the current position", async ({ app }) => {
+  await app.signIn();
+  await app.openRoute("/sessions/recording");
+  await app.getButton("Start a session").last().click();
+  await expect(app.page.getByLabel("My position", { exact: true })).toBeAttached();
+
+  await app.getButton("Add a mark here").click();
+
+  await expect(app.page.getByLabel("Position", { exact: true })).toHaveValue(
+    "50°46.710'N 001°05.262'W",
+  );
+  await app.page.getByLabel("Name", { exact: true }).fill("The Gully");
+  await app.getButton("Save").click();
+  await expect(app.getButton("Stop")).toBeVisible();
+});

@@ -112,3 +112,17 @@ test("deleting a mark from its own screen returns to My Spots", async ({ app }) 
 
   await expect(app.getText("Long-press the map to add a mark")).toBeVisible();
 });
+
+test("the sheet's Forecast link shows the spot's forecast above its actions", async ({ app }) => {
+  await app.signIn({ tier: "pro" });
+  const { spots } = await app.callApi("GET", "/spots?bbox=-1.1,50.77,-1.07,50.79");
+  await app.openRoute(`/map?lat=${spots[0].lat}&lon=${spots[0].lon}&spotId=${spots[0].id}`);
+  await waitForSheet(app);
+  const link = app.getButton("Forecast");
+  await expect(link).toBeInViewport({ ratio: 1 });
+
+  await link.click();
+
+  await expect(app.getText("Hour by hour")).toBeVisible();
+  await expect(app.getButton("Navigate")).toBeInViewport({ ratio: 1 });
+});
