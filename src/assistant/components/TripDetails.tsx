@@ -4,6 +4,7 @@ import { View } from "react-native";
 import type { TripCard } from "@/api/generated";
 import { useMethodText } from "@/assistant/hooks/useMethodText";
 import { joinTexts } from "@/i18n/joinTexts";
+import { useRegulationText } from "@/regulations/hooks/useRegulationText";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { formatSpotName } from "@/spots/spotName";
 import { RADIUS, SPACING } from "@/theme/metrics";
@@ -44,6 +45,7 @@ export function TripDetails({ card, hasTechnique }: { card: TripCard; hasTechniq
   const { t } = useTranslation(["assistant", "common", "map"]);
   const units = useUnitFormatter();
   const { getSpeciesName } = useCatalogueNames();
+  const { formatSize } = useRegulationText();
   const method = useMethodText(card.technique);
   const { limits, window } = card;
   const isProtected = limits.isClosedSeason || limits.isRetentionProhibited;
@@ -70,7 +72,7 @@ export function TripDetails({ card, hasTechnique }: { card: TripCard; hasTechniq
           t(card.isInSeason ? "card.inSeason" : "card.outOfSeason"),
           !isProtected &&
             limits.minSizeCm !== null &&
-            t("card.minimumSize", { size: units.formatQuantity("length", limits.minSizeCm).text }),
+            t("card.minimumSize", { size: formatSize(limits.minSizeCm, "minSizeCm").text }),
         ]}
       />
       {isProtected && (
