@@ -39,7 +39,6 @@ export function PostLocation({ whereabouts }: { whereabouts: Whereabouts | null 
         <Text variant="secondaryStrong" color="primary" style={styles.title}>
           {title}
         </Text>
-        <Icon name="chevron-right" size={20} color="textMuted" />
       </Touchable>
       {isMapOpen && (
         <ModalScreen
