@@ -1,10 +1,10 @@
-import { sql } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { fireEvent, screen } from "expo-router/testing-library";
 
 import { findCatch } from "@/catches/queries";
 import { readDatabase, writeDatabase } from "@/database/accountStorage";
 import { selectTotals } from "@/logbook/queries";
-import { conflicts } from "@/sync/tables";
+import { conflicts, outbox } from "@/sync/tables";
 import { buildArea } from "@/test/account/factories";
 import { api, services } from "@/test/environment";
 import { storeTrip } from "@/test/logbook/factories";
@@ -95,4 +95,17 @@ test("a conflict shows the losing value, which can be restored", async () => {
 
   expect(await screen.findByText("Nothing to check")).toBeOnTheScreen();
   expect((await readDatabase((reader) => findCatch(reader, id)))?.lengthCm).toBe(46);
+});
+
+test("a rejected value can be edited from its card", async () => {
+  const [{ id }] = (await storeTrip({}, [{ lengthCm: 44 }])).catches;
+  const rejection = { code: "invalid", detail: "", fields: { lengthCm: ["max_value"] } };
+  await writeDatabase(async (transaction) =>
+    transaction.update(outbox).set({ rejection }).where(eq(outbox.recordId, id)),
+  );
+  await renderApp("/logbook/review");
+
+  fireEvent.press(await screen.findByText("Edit"));
+
+  expect(await screen.findByText("Edit catch")).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { useDeletion } from "@/catches/hooks/useDeletion";
@@ -15,6 +16,16 @@ type RecordAction = (transaction: Transaction, recordId: string) => Promise<void
 const removePhoto: RecordAction = (transaction, recordId) =>
   updateRecord(transaction, "catches", recordId, { photoId: null });
 
+/** The form in which a rejected value can be corrected, if the record has one. */
+function findEditPath({ table, recordId, row }: SyncIssue): Href | null {
+  const params = { id: recordId };
+  if (!row) return null;
+  if (table === "catches") return { pathname: "/catches/edit", params };
+  if (table === "marks") return { pathname: "/spots/edit", params };
+  if (table !== "sessions" || row.status === "recording") return null;
+  return { pathname: row.status === "planned" ? "/sessions/plan" : "/sessions/edit", params };
+}
+
 /** The buttons that resolve `issue`, the recommended one first. */
 export function IssueActions({ issue }: { issue: SyncIssue }) {
   const { t } = useTranslation(["logbook", "catches", "common"]);
@@ -26,6 +37,7 @@ export function IssueActions({ issue }: { issue: SyncIssue }) {
     { title: t("issues.discardTitle"), message: t("issues.discardMessage") },
     () => writeRecord(discardRejectedChanges),
   );
+  const editPath = issue.rejection?.fields && findEditPath(issue);
   const buttonsByKind = {
     conflict: [
       { label: t("issues.keep"), onPress: () => resolution.mutate(dismissConflicts) },
@@ -33,6 +45,9 @@ export function IssueActions({ issue }: { issue: SyncIssue }) {
     ],
     deleted: [{ label: t("issues.dismiss"), onPress: () => resolution.mutate(dismissConflicts) }],
     rejected: [
+      ...(editPath
+        ? [{ label: t("common:actions.edit"), onPress: () => router.push(editPath) }]
+        : []),
       { label: t("common:actions.retry"), onPress: () => resolution.mutate(retryRejectedChanges) },
       { label: t("issues.discard"), onPress: confirmDiscard },
     ],
