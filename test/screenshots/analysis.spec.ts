@@ -9,6 +9,7 @@ import {
   syncAsOtherPhone,
 } from "../e2e/logbookActions";
 import { captureScreen } from "./captureScreen";
+import { captureFrom } from "./logbookCaptures";
 
 const RAGWORM_FISH_PER_TRIP = 12;
 
@@ -28,6 +29,8 @@ async function addBaitPattern(app: AppDriver) {
 test("analysis", async ({ app }) => {
   test.slow();
   const getText = (key: string) => app.getText(app.translate(`analysis:${key}`));
+  const getHeading = (key: string) =>
+    app.page.getByRole("heading", { name: app.translate(`analysis:${key}`), exact: true });
   await suppressTrophies(app);
   await app.signIn({ tier: "pro" });
   await app.setAirplaneMode(true);
@@ -49,10 +52,7 @@ test("analysis", async ({ app }) => {
   await addBaitPattern(app);
   await expect(getText("pattern.none")).toBeHidden();
   await captureScreen(app, "analysis-pattern");
-  await getText("dimensions.verdict").scrollIntoViewIfNeeded();
-  await app.page.mouse.move(8, 300);
-  await app.page.mouse.wheel(0, -250);
-  await captureScreen(app, "analysis-tackle");
+  await captureFrom(app, getHeading("dimensions.technique"), "analysis-tackle");
   await getText("method").scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-bottom");
 
@@ -64,4 +64,5 @@ test("analysis", async ({ app }) => {
     .getButton(app.translate("analysis:filter.remove", { name: "The Pier" }))
     .scrollIntoViewIfNeeded();
   await captureScreen(app, "analysis-filtered");
+  await captureFrom(app, getHeading("dimensions.light"), "analysis-filtered-scrolled");
 });

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { CatchValues } from "@/catches/catchActions";
 import { CatchPhoto } from "@/catches/components/CatchPhoto";
+import { PhotoDimmer } from "@/catches/components/PhotoDimmer";
 import { useCatchPhoto } from "@/sync/hooks/useCatchPhoto";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { ModalScreen } from "@/ui/ModalScreen";
@@ -43,6 +44,7 @@ export function CatchHero({ record, heightFraction, children }: Props) {
       {isEnlarged && (
         <ModalScreen title="" isScrollable={false} onClose={() => setIsEnlarged(false)}>
           <Image source={uri} contentFit="contain" style={StyleSheet.absoluteFill} />
+          <PhotoDimmer />
         </ModalScreen>
       )}
     </View>

@@ -24,6 +24,7 @@ export function CatchRow({ entry, hasDate = false }: Props) {
   const { formatDate, formatTime } = useTimeFormatter();
   const { describeSpecies, describeSize } = useCatchText();
   const { time, utcOffsetMinutes, conditions, isDraft } = entry;
+  const size = describeSize(entry);
   const details = [
     hasDate && capitalizeText(formatDate(getLocalDate(time, utcOffsetMinutes), "dayMonth")),
     formatTime(time, utcOffsetMinutes),
@@ -37,7 +38,10 @@ export function CatchRow({ entry, hasDate = false }: Props) {
     <Touchable style={styles.row} onPress={() => openCatch(entry)}>
       <CatchPhoto record={entry} size={52} />
       <View style={styles.texts}>
-        <Text variant="strong">{joinTexts([describeSpecies(entry), describeSize(entry)])}</Text>
+        <View style={styles.heading}>
+          <Text variant="strong">{describeSpecies(entry)}</Text>
+          {size !== "" && <Text>{size}</Text>}
+        </View>
         <Text variant="secondary" color="textMuted">
           {joinTexts(details)}
         </Text>
@@ -51,4 +55,5 @@ export function CatchRow({ entry, hasDate = false }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.md, paddingVertical: SPACING.sm },
   texts: { flex: 1 },
+  heading: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });

@@ -6,8 +6,6 @@ import { joinTexts } from "@/i18n/joinTexts";
 import { useCatalogueNames } from "@/species/hooks/useCatalogueNames";
 import { useUnitFormatter } from "@/units/unitFormatter";
 
-export { joinTexts };
-
 export function useCatchText() {
   const { t } = useTranslation("catches");
   const { getSpeciesName } = useCatalogueNames();
