@@ -6,6 +6,7 @@ import { useAnalysisText } from "@/analysis/hooks/useAnalysisText";
 import type { Dimension } from "@/analysis/tripSplitting";
 import type { VerdictResult } from "@/api/generated";
 import { getVerdictTone } from "@/forecast/verdictDays";
+import { joinTexts } from "@/i18n/joinTexts";
 import { RADIUS, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { TONES } from "@/theme/tones";
@@ -24,7 +25,7 @@ export function BucketRow({ dimension, bucket, maxRate }: Props) {
   const colors = useColors();
   const { key, rate, fishCount, fishingMs } = bucket;
   const name = getBucketName(dimension, key);
-  const totals = `${t("fishCount", { count: fishCount })}, ${formatHours(fishingMs)}`;
+  const totals = joinTexts([t("fishCount", { count: fishCount }), formatHours(fishingMs)]);
   const result = rate === null ? t("notEnoughData") : `${formatRate(rate)} ${t("fishPerHour")}`;
   const isVerdict = dimension === "verdict";
   const tone = isVerdict ? getVerdictTone(key as VerdictResult, false) : "info";

@@ -26,7 +26,7 @@ export function TotalsCard({ filter }: { filter: LogbookFilter }) {
   );
   return (
     <Card testID="logbook-totals" style={styles.card}>
-      <View style={styles.pair}>
+      <View style={[styles.pair, styles.firstPair]}>
         {renderTotal("tripCount")}
         {renderTotal("fishingHours")}
       </View>
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
   },
   // With large text the two pairs wrap into a grid.
   pair: { flexDirection: "row", flexGrow: 1, gap: SPACING.md },
+  firstPair: { flexGrow: 2 },
   firstColumn: { minWidth: "40%" },
   best: {
     flexDirection: "row",

@@ -82,7 +82,7 @@ export function useRegulationText() {
       message: t(`findings.${finding.kind}.message`, { limit: formatFindingLimit(finding) }),
     }),
     describeSource: (rule: Regulation) =>
-      joinTexts([rule.source, formatSourceDate(rule.sourceDate)]),
+      joinTexts([rule.source, preventLineBreaks(formatSourceDate(rule.sourceDate))]),
     getNotes: (rule: Regulation) => rule.noteTranslations[language] ?? rule.notes,
   };
 }
