@@ -44,7 +44,7 @@ test("a fish below the minimum size is undersize", { tag: "@check-06" }, async (
   await expect(app.getText("Undersize")).toBeVisible();
   await expect(app.getText(/The minimum here is 38\scm/)).toBeVisible();
   await app.getButton("Save as released").click();
-  await expect(app.getButton(/Cuckoo wrasse · 30\scm.*released/)).toBeVisible();
+  await expect(app.getButton(/Cuckoo wrasse 30\scm.*released/)).toBeVisible();
 });
 
 test("a second phone finds a catch with its photo", async ({ app, secondApp }) => {

@@ -13,5 +13,5 @@ test("the home region's rules are readable offline without a previous visit", as
   await app.getText("European bass").click();
 
   await expect(app.getText("Rules on file")).toBeVisible();
-  await expect(app.getText(/^Min\. 42\scm/).first()).toBeVisible();
+  await expect(app.getText(/^Min\.\s42\scm/).first()).toBeVisible();
 });
