@@ -38,7 +38,12 @@ function DepthLegend() {
         const { value, text } = units.formatQuantity("height", depthM, 0);
         return (
           <View key={depthM} style={styles.depthStep}>
-            <View style={[styles.swatch, { backgroundColor: palette.getDepthColor(depthM) }]} />
+            <View
+              style={[
+                styles.swatch,
+                { backgroundColor: palette.getDepthColor(depthM), borderColor: palette.contour },
+              ]}
+            />
             <Text
               variant="caption"
               color="textMuted"
@@ -140,5 +145,5 @@ const styles = StyleSheet.create({
   item: { flexDirection: "row", alignItems: "center", gap: 6 },
   depthLegend: { flexDirection: "row" },
   depthStep: { flex: 1, gap: 2 },
-  swatch: { height: 14 },
+  swatch: { height: 14, borderLeftWidth: 1 },
 });

@@ -20,8 +20,8 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { useLocalAction } from "@/ui/useLocalAction";
 
-/** A narrower screen has room for the tackle chips only. */
-const TACKLE_LABEL_MIN_WIDTH = 400;
+/** A narrower screen omits the tackle chips' label, and has smaller text on Log catch. */
+const WIDE_SCREEN_MIN_WIDTH = 380;
 
 interface Props extends Recording, Pick<ViewProps, "onLayout"> {
   onStop: () => void;
@@ -31,7 +31,7 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
   const { t } = useTranslation("sessions");
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
-  const hasTackleLabel = useWindowDimensions().width >= TACKLE_LABEL_MIN_WIDTH;
+  const isWide = useWindowDimensions().width >= WIDE_SCREEN_MIN_WIDTH;
   const [isExpanded, setIsExpanded] = useState(false);
   const isSessionPaused = isPaused(session);
   const pauseToggle = useLocalAction(isSessionPaused ? resumeRecording : pauseRecording);
@@ -63,7 +63,7 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
         </>
       )}
       <View style={[styles.row, styles.tackleRow]}>
-        {hasTackleLabel && (
+        {isWide && (
           <Text variant="secondary" color="textMuted" style={styles.tackleLabel}>
             {t("fishingWith")}
           </Text>
@@ -81,7 +81,7 @@ export function RecordingPanel({ session, catches, onStop, onLayout }: Props) {
           onPress={() => pauseToggle.mutate()}
         />
         <Button
-          size="large"
+          size={isWide ? "large" : "regular"}
           icon="camera"
           label={t("logCatch")}
           style={styles.logButton}
@@ -124,5 +124,5 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   tackleRow: { flexWrap: "wrap" },
   tackleLabel: { flexShrink: 0 },
-  logButton: { flex: 1, paddingHorizontal: SPACING.xs },
+  logButton: { flex: 1, minHeight: SIZE.buttonLarge, paddingHorizontal: SPACING.sm },
 }));

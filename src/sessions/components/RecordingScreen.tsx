@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,7 @@ import { findCurrentFix } from "@/location/locationFeed";
 import { RecordingPanel } from "@/sessions/components/RecordingPanel";
 import { RecordingReadings } from "@/sessions/components/RecordingReadings";
 import { StartSessionButton } from "@/sessions/components/StartSessionButton";
-import { TrackChart } from "@/sessions/components/TrackChart";
+import { TrackChart, type TrackChartHandle } from "@/sessions/components/TrackChart";
 import { TrackNotice } from "@/sessions/components/TrackNotice";
 import { isPaused } from "@/sessions/fishingTime";
 import { useRecording } from "@/sessions/hooks/useRecording";
@@ -34,12 +34,15 @@ function RunningSession({ recording, onStop }: { recording: Recording; onStop: (
   const paddingTop = useSafeAreaInsets().top + SPACING.md;
   const [top, setTop] = useState<number | null>(null);
   const [bottom, setBottom] = useState<number | null>(null);
+  const chartRef = useRef<TrackChartHandle>(null);
   const homeArea = useHomeArea();
   const isPro = useIsPro();
   const { session } = recording;
   return (
     <View style={styles.screen}>
-      {top !== null && bottom !== null && <TrackChart {...recording} insets={{ top, bottom }} />}
+      {top !== null && bottom !== null && (
+        <TrackChart ref={chartRef} {...recording} insets={{ top, bottom }} />
+      )}
       <ScrollView
         style={styles.header}
         contentContainerStyle={[styles.cards, { paddingTop }]}
@@ -51,27 +54,29 @@ function RunningSession({ recording, onStop }: { recording: Recording; onStop: (
         {!isPaused(session) && <TrackNotice sessionId={session.id} />}
       </ScrollView>
       <View style={styles.controls}>
-        <IconButton
-          isFloating
-          icon="chevron-down"
-          label={t("minimize")}
-          style={styles.minimize}
-          onPress={closeScreen}
-        />
-        <IconButton
-          isFloating
-          icon="map-marker-plus-outline"
-          label={t("addMark")}
-          onPress={openNewMark}
-        />
-        {(isPro || session.mode === "boat") && (
+        <IconButton isFloating icon="chevron-down" label={t("minimize")} onPress={closeScreen} />
+        <View style={styles.mapButtons}>
           <IconButton
             isFloating
-            icon="anchor"
-            label={t("guidance:lock.title")}
-            onPress={() => router.push("/navigate")}
+            icon="map-marker-plus-outline"
+            label={t("addMark")}
+            onPress={openNewMark}
           />
-        )}
+          {(isPro || session.mode === "boat") && (
+            <IconButton
+              isFloating
+              icon="anchor"
+              label={t("guidance:lock.title")}
+              onPress={() => router.push("/navigate")}
+            />
+          )}
+          <IconButton
+            isFloating
+            icon="crosshairs-gps"
+            label={t("recenter")}
+            onPress={() => chartRef.current?.recenter()}
+          />
+        </View>
       </View>
       <RecordingPanel
         {...recording}
@@ -107,11 +112,21 @@ const styles = StyleSheet.create({
   cards: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   controls: {
     flexGrow: 1,
-    flexDirection: "row",
-    gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.sm,
     pointerEvents: "box-none",
   },
-  minimize: { marginRight: "auto" },
+  // A column at the bottom right, which continues leftwards when the cards leave little height.
+  mapButtons: {
+    position: "absolute",
+    top: 0,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: SPACING.sm,
+    flexWrap: "wrap-reverse",
+    alignContent: "flex-start",
+    justifyContent: "flex-end",
+    gap: SPACING.md,
+    pointerEvents: "box-none",
+  },
 });

@@ -1,6 +1,5 @@
 import { getDistance } from "geolib";
-import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { type Ref, useEffect, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useHomeArea } from "@/account/accountState";
@@ -13,20 +12,22 @@ import { Chart, type ChartHandle } from "@/map/components/Chart";
 import { ChartPinSymbol } from "@/map/components/ChartPinSymbol";
 import type { Recording } from "@/sessions/queries";
 import { selectTrack } from "@/sync/tracks";
-import { SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
-import { IconButton } from "@/ui/IconButton";
 
 const INITIAL_ZOOM = 14;
 /** The chart is centred again after a move of this distance, so that a pan is not undone at once. */
 const FOLLOW_DISTANCE_M = 200;
 
+export interface TrackChartHandle {
+  recenter(): void;
+}
+
 interface Props extends Recording {
+  ref: Ref<TrackChartHandle>;
   insets: { top: number; bottom: number };
 }
 
-export function TrackChart({ session, catches, insets }: Props) {
-  const { t } = useTranslation("sessions");
+export function TrackChart({ session, catches, insets, ref }: Props) {
   const colors = useColors();
   const homeArea = useHomeArea();
   const fix = useCurrentFix();
@@ -41,6 +42,8 @@ export function TrackChart({ session, catches, insets }: Props) {
   const [initialCenter] = useState(position);
   const chartRef = useRef<ChartHandle>(null);
   const centerRef = useRef(position);
+
+  useImperativeHandle(ref, () => ({ recenter: () => chartRef.current?.moveTo(position) }));
 
   useEffect(() => {
     if (!chartRef.current || getDistance(centerRef.current, position) < FOLLOW_DISTANCE_M) return;
@@ -61,15 +64,6 @@ export function TrackChart({ session, catches, insets }: Props) {
         pins={[...spotPins, ...catchPins]}
         ownPosition={fix}
       />
-      <IconButton
-        isFloating
-        icon="crosshairs-gps"
-        label={t("recenter")}
-        style={[styles.recenter, { bottom: insets.bottom + SPACING.md }]}
-        onPress={() => chartRef.current?.moveTo(position)}
-      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ recenter: { position: "absolute", right: SPACING.lg } });
