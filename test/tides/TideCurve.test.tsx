@@ -63,12 +63,12 @@ test("a drag reads out the time, the height and the stage", async () => {
   expect(screen.getByTestId("tide-curve-readout")).toHaveTextContent(/06:00 · 2.5\smFlood/);
 });
 
-test("the read-out replaces the labels of the high waters", async () => {
+test("the read-out replaces the labels of the extremes", async () => {
   renderCurve();
 
   await dragThroughHours(4, 6);
 
-  expect(screen.queryByLabelText(/^High water/)).toBeNull();
+  expect(screen.queryByLabelText(/^(High|Low) water/)).toBeNull();
 });
 
 test("a drag ticks once for each extreme that it crosses", async () => {

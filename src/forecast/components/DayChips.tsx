@@ -6,7 +6,7 @@ import { useFormatters } from "@/forecast/hooks/useFormatters";
 import { getVerdictTone, isDayLocked, isDayOver } from "@/forecast/verdictDays";
 import { capitalizeText } from "@/i18n/timeFormatter";
 import { openPaywall } from "@/subscription/openPaywall";
-import { SIZE, SPACING } from "@/theme/metrics";
+import { MAX_BAR_FONT_SCALE, SIZE, SPACING } from "@/theme/metrics";
 import { createThemedStyles } from "@/theme/theme";
 import { TONES } from "@/theme/tones";
 import { Icon } from "@/ui/Icon";
@@ -59,12 +59,17 @@ export function DayChips({ verdicts, selectedDate, isStale, currentTime, onSelec
             style={[styles.chip, { minWidth }, date === selectedDate && styles.selectedChip]}
             onPress={() => (isLocked ? openPaywall("forecast") : onSelect(date))}
           >
-            <Text variant="label" color="textMuted" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {index === 0
                 ? t("home.today")
                 : capitalizeText(time.formatDate(date, "shortWeekday")).slice(0, 3)}
             </Text>
-            <Text variant="section" color={color}>
+            <Text variant="section" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {isOver ? UNKNOWN_VALUE : score}
             </Text>
             <Icon

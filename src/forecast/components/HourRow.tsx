@@ -81,7 +81,8 @@ export function HourRow({ hour, isStale, isExpanded, onPress }: Props) {
     >
       <View style={styles.time}>
         <CellText variant="secondaryStrong" color={hour.isEligible ? "text" : "textMuted"}>
-          {timeText}
+          {/* "10:00am" becomes "10am", and "10:00" stays. */}
+          {timeText.replace(/:00(?=[ap]m)/, "")}
         </CellText>
       </View>
       <View style={styles.tide}>

@@ -8,6 +8,8 @@ import { EventGrid } from "@/tides/components/EventGrid";
 import { SkyTimes } from "@/tides/components/SkyTimes";
 import { useTableTime } from "@/tides/hooks/useTableTime";
 import type { DaySummary } from "@/tides/months";
+import { selectPrincipalExtremes } from "@/tides/principalExtremes";
+import { getDayRange } from "@/tides/tableLookup";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { useUnitFormatter } from "@/units/unitFormatter";
@@ -31,14 +33,16 @@ export function DayRow({ table, summary, isToday, isExpanded, onPress }: Props) 
     day.springNeap && t(`table.${day.springNeap}`),
     !day.springNeap && day.moonQuarter && t(`sky.${day.moonQuarter}`),
   ];
-  const events = extremes.map(({ time, type, heightM }) => {
+  const principalExtremes = selectPrincipalExtremes(table.extremes, getDayRange(day));
+  const events = extremes.map((extreme) => {
+    const { time, type, heightM } = extreme;
     const height = formatQuantity("height", heightM).text;
     return {
       key: time,
       time: formatTime(time),
       caption: `${type === "high" ? "▲" : "▽"}\u00A0${height}`,
       label: `${t(`common:tideStages.${type}`)} ${formatTime(time)}, ${height}`,
-      isEmphasized: type === "high",
+      isEmphasized: type === "high" && principalExtremes.includes(extreme),
     };
   });
 

@@ -61,8 +61,8 @@ export function MarkersScreen() {
         )
       }
     >
-      {markers?.some(({ isAlarmOn }) => isAlarmOn) && <NotificationsBlockedNotice />}
       <DepartureBanner areaId={areaId} />
+      {markers?.some(({ isAlarmOn }) => isAlarmOn) && <NotificationsBlockedNotice />}
       {!table && <QueryFallback query={query} skeletonHeights={[260, 120]} />}
       {table && !station && (
         <EmptyState picture="waves" title={t("station.none")} message={t("station.noneMessage")} />

@@ -48,7 +48,7 @@ export function TideCurve(props: Props) {
   const formatTime = useTableTime(table);
   const { formatQuantity } = useUnitFormatter();
   const [themeColors, heroColors] = [useColors(), useHeroColors()];
-  const isLightTheme = useThemeName() === "light";
+  const themeName = useThemeName();
   const gradientId = useId();
   const [width, setWidth] = useState(0);
   const [isReadoutVisible, setIsReadoutVisible] = useState(false);
@@ -66,7 +66,9 @@ export function TideCurve(props: Props) {
   const colors = isOnHero ? heroColors : themeColors;
   const lineColor = isOnHero ? colors.onHeroMuted : colors.primary;
   const waterColor = isOnHero ? themeColors.waveDeep : colors.waveLight;
-  const nightOpacity = isLightTheme ? 0.12 : 0.25;
+  const nightOpacity = themeName === "light" ? 0.12 : 0.25;
+  // The night theme's labels have nearly the colour of the highlight behind them.
+  const highlightOpacity = themeName === "night" ? 0.3 : 0.7;
   const highlightColor = colors[TONES[highlight?.tone ?? "info"].color];
 
   function describeTime(time: number): [string, string] {
@@ -89,7 +91,7 @@ export function TideCurve(props: Props) {
             />
           </LinearGradient>
           <LinearGradient id={`${gradientId}window`} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={highlightColor} stopOpacity={0.7} />
+            <Stop offset={0} stopColor={highlightColor} stopOpacity={highlightOpacity} />
             <Stop offset={1} stopColor={highlightColor} stopOpacity={0.06} />
           </LinearGradient>
         </Defs>
@@ -151,8 +153,8 @@ export function TideCurve(props: Props) {
       {width > 0 && (
         <TideCurveLabels
           geometry={geometry}
-          // The read-out lies over the labels of the high waters.
-          extremes={isReadoutVisible ? extremes.filter(({ type }) => type === "low") : extremes}
+          // The read-out and its rule would overlap these labels.
+          extremes={isReadoutVisible ? [] : extremes}
           markers={visibleMarkers}
           isOnHero={isOnHero}
           formatTime={formatTime}

@@ -10,6 +10,9 @@ import { closeTour, showTourStep } from "@/tour/tourState";
 import { Button } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 
+/** The card has only the space beside its highlight. */
+const MAX_FONT_SCALE = 1.3;
+
 export function TourCard({ stepIndex }: { stepIndex: number }) {
   const { t } = useTranslation("tour");
   const styles = useStyles();
@@ -34,7 +37,9 @@ export function TourCard({ stepIndex }: { stepIndex: number }) {
         <Text role="heading" variant="section">
           {title}
         </Text>
-        <Text color="textMuted">{text}</Text>
+        <Text color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {text}
+        </Text>
         {key === "alerts" && <AlertsRow />}
       </ScrollView>
       <View style={styles.actions}>
