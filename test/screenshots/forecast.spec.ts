@@ -1,8 +1,13 @@
+import type { Locator } from "@playwright/test";
+
 import type { AppDriver } from "../e2e/AppDriver";
 import { expect, test } from "../e2e/fixtures";
 import { captureScreen } from "./captureScreen";
+import { scrollToText } from "./scrollToText";
 
 const DAY_MS = 86_400_000;
+const SWANAGE = { lat: 50.609, lon: -1.958 };
+const VARNA = { lat: 43.2, lon: 27.9 };
 
 /** Each project has its own town, because the weather is set for everyone near a position. */
 const TOWNS: Record<string, { lat: number; lon: number }> = {
@@ -27,13 +32,13 @@ async function showWeather(app: AppDriver, weather: object) {
   await expect(app.page.getByTestId("tide-curve")).toBeVisible();
 }
 
-async function captureBelow(app: AppDriver, name: string, distance: number) {
-  await app.page.mouse.move(180, 500);
-  await app.page.mouse.wheel(0, distance);
+async function captureFrom(app: AppDriver, name: string, topElement: Locator) {
+  await topElement.evaluate((element) => element.scrollIntoView({ block: "start" }));
   await captureScreen(app, name);
 }
 
-test.describe.configure({ mode: "serial" });
+// The tests of one project share its town, so they run in order.
+test.describe.configure({ mode: "default" });
 
 test("home and day detail", async ({ app }) => {
   test.slow();
@@ -42,13 +47,17 @@ test("home and day detail", async ({ app }) => {
   await app.signIn(town);
   await showWeather(app, { windKn: 9, windDirDeg: 225, swellM: 0.6, pressureChangeHpa: -1 });
   await captureScreen(app, "forecast-1-home-go");
+  await captureFrom(app, "forecast-1-home-readings", app.page.getByTestId("current-readings"));
 
   await app.page.getByTestId("day-chip-2").click();
   await expect(app.page.getByTestId("hour-details")).toBeVisible();
   await captureScreen(app, "forecast-2-day");
-  await app.page.getByTestId("hour-details").scrollIntoViewIfNeeded();
-  await captureBelow(app, "forecast-3-day-hours", 60);
-  await captureBelow(app, "forecast-4-day-end", 3000);
+  await captureFrom(app, "forecast-3-day-hours", app.page.getByTestId("hour-table"));
+  await captureFrom(app, "forecast-3-day-hour-details", app.page.getByTestId("hour-details"));
+  await scrollToText(app, app.translate("forecast:breakdown.title", { score: "" }));
+  await captureScreen(app, "forecast-3-day-breakdown");
+  const footer = app.getText(app.translate("forecast:breakdown.footer"));
+  await captureFrom(app, "forecast-4-day-end", footer);
 
   await app.advanceClock(DAY_MS * 0.7);
   await showWeather(app, { windKn: null, swellM: null, cloudPct: 0 });
@@ -63,9 +72,10 @@ test("home in bad weather", async ({ app }) => {
   await app.callApi("PATCH", "/me", { style: "both" });
   const windDirDeg = area.seawardBearingDeg;
   await showWeather(app, { windKn: 26, windDirDeg, swellM: 2.3, cloudPct: 100, precipMm: 2 });
+  await expect(app.page.getByTestId("sheltered-spots")).toBeVisible();
   await app.setAirplaneMode(true);
   await captureScreen(app, "forecast-6-home-no");
-  await captureBelow(app, "forecast-7-home-sheltered", 420);
+  await captureFrom(app, "forecast-7-home-sheltered", app.page.getByTestId("day-chip-1"));
 
   await app.setAirplaneMode(false);
   await app.page.getByTestId("sheltered-spots").getByRole("button").first().click();
@@ -98,4 +108,43 @@ test("home while requests are slow or fail", async ({ app }) => {
   await retryButton.click();
   await expect(app.page.getByTestId("tide-curve-placeholder")).toBeVisible();
   await captureScreen(app, "forecast-12-home-curve-loading");
+});
+
+test("day detail without its data", async ({ app }) => {
+  await app.page.route("**/forecast?*", (route) => route.abort());
+  await app.signIn();
+  await app.page.getByTestId("day-chip-2").click();
+  await scrollToText(app, app.translate("common:states.offlineTitle"));
+  await captureScreen(app, "forecast-13-day-hours-unreachable");
+
+  await app.openRoute("/day/2020-01-01");
+  await expect(app.getText(app.translate("forecast:day.missingTitle"))).toBeVisible();
+  await captureScreen(app, "forecast-13-day-missing");
+});
+
+test("a double high water", async ({ app }) => {
+  await app.setTime("2027-05-17T07:02:00Z");
+  await app.signIn(SWANAGE);
+  await expect(app.page.getByTestId("tide-curve")).toBeVisible();
+  await captureScreen(app, "forecast-14-home-double-high");
+
+  await app.openRoute("/tides");
+  const rows = app.page.getByRole("button", { expanded: false });
+  await rows.filter({ hasText: app.translate("tides:table.today") }).click();
+  await captureScreen(app, "tides-10-double-high");
+});
+
+test("an area without a tide station", async ({ app }) => {
+  await app.setTime("2027-05-17T07:02:00Z");
+  await app.signIn(VARNA);
+  await expect(app.getText(app.translate("forecast:notices.noStation"))).toBeVisible();
+  await captureScreen(app, "forecast-15-home-no-station");
+
+  await app.page.getByTestId("day-chip-2").click();
+  await expect(app.page.getByTestId("hour-row").first()).toBeVisible();
+  await captureScreen(app, "forecast-15-day-no-station");
+
+  await app.openRoute("/tides");
+  await expect(app.getText(app.translate("tides:station.noneMessage"))).toBeVisible();
+  await captureScreen(app, "tides-11-no-station");
 });

@@ -7,6 +7,7 @@ const STEP_KEYS = ["verdict", "days", "map", "logbook", "assistant"];
 
 test("guided tour and alerts", async ({ app }) => {
   await app.signIn();
+  await expect(app.page.getByTestId("tide-curve")).toBeVisible();
   await app.openRoute("/settings");
   await app.getText(app.translate("tour:repeat")).click();
   await expect(app.page.getByTestId("tour-highlight")).toBeVisible();
