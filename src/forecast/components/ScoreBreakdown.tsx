@@ -16,12 +16,13 @@ const TERM_LABEL_KEYS = {
   swell: "fields.swell",
 } as const;
 const TERMS = Object.keys(TERM_LABEL_KEYS) as (keyof typeof TERM_LABEL_KEYS)[];
-const FULL_BAR_POINTS = 35;
+const MIN_FULL_BAR_POINTS = 35;
 
 export function ScoreBreakdown({ hour }: { hour: ConditionHour }) {
   const { t, units } = useFormatters();
   const styles = useStyles();
   const { breakdown, scoreLimit, scoreLimitCause } = hour;
+  const fullBarPoints = Math.max(MIN_FULL_BAR_POINTS, ...Object.values(breakdown).map(Math.abs));
   return (
     <View style={styles.breakdown}>
       <Text variant="label" color="textMuted">
@@ -29,7 +30,7 @@ export function ScoreBreakdown({ hour }: { hour: ConditionHour }) {
       </Text>
       {TERMS.filter((term) => breakdown[term] !== 0).map((term) => {
         const points = breakdown[term];
-        const width = `${Math.min(100, (100 * Math.abs(points)) / FULL_BAR_POINTS)}%` as const;
+        const width = `${(100 * Math.abs(points)) / fullBarPoints}%` as const;
         return (
           <View key={term} accessible style={styles.term}>
             <View style={styles.row}>

@@ -41,6 +41,8 @@ interface Props {
 }
 
 export const TIDE_CURVE_HEIGHT = 188;
+/** Low enough for the label of a low water to stay readable on the highlight. */
+const HIGHLIGHT_OPACITIES = { light: 0.6, dark: 0.5, night: 0.3 };
 
 export function TideCurve(props: Props) {
   const { table, range, isOnHero = false, highlight, markers = [], catchTimes = [] } = props;
@@ -67,8 +69,6 @@ export function TideCurve(props: Props) {
   const lineColor = isOnHero ? colors.onHeroMuted : colors.primary;
   const waterColor = isOnHero ? themeColors.waveDeep : colors.waveLight;
   const nightOpacity = themeName === "light" ? 0.12 : 0.25;
-  // The night theme's labels have nearly the colour of the highlight behind them.
-  const highlightOpacity = themeName === "night" ? 0.3 : 0.7;
   const highlightColor = colors[TONES[highlight?.tone ?? "info"].color];
 
   function describeTime(time: number): [string, string] {
@@ -91,7 +91,11 @@ export function TideCurve(props: Props) {
             />
           </LinearGradient>
           <LinearGradient id={`${gradientId}window`} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={highlightColor} stopOpacity={highlightOpacity} />
+            <Stop
+              offset={0}
+              stopColor={highlightColor}
+              stopOpacity={HIGHLIGHT_OPACITIES[themeName]}
+            />
             <Stop offset={1} stopColor={highlightColor} stopOpacity={0.06} />
           </LinearGradient>
         </Defs>

@@ -31,6 +31,7 @@ export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatT
   const { t } = useTranslation();
   const { formatQuantity } = useUnitFormatter();
   const colors = useColors();
+  const textColor = isOnHero ? "onHero" : "text";
   const mutedColor = isOnHero ? "onHero" : "textMuted";
   const labels = extremes.map(({ time, type, heightM }) => {
     const x = geometry.getX(Date.parse(time));
@@ -54,14 +55,10 @@ export function TideCurveLabels({ geometry, extremes, markers, isOnHero, formatT
           aria-label={`${t(`tideStages.${type}`)} ${time}, ${formatQuantity("height", heightM).text}`}
           style={[styles.extreme, styles[type], { left, top }]}
         >
-          <Text
-            variant="secondaryStrong"
-            color={isOnHero ? "onHero" : "text"}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
+          <Text variant="secondaryStrong" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {time}
           </Text>
-          <Text variant="caption" color={mutedColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="caption" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {formatQuantity("height", heightM).text}
           </Text>
         </View>
