@@ -1,4 +1,4 @@
-import { type Camera, convertWorldToPosition,getMetresPerPoint } from "@/map/camera";
+import { type Camera, convertWorldToPosition, getMetresPerPoint } from "@/map/camera";
 import type { UnitFormatter } from "@/units/unitFormatter";
 
 const MAX_WIDTH = 96;

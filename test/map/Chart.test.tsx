@@ -7,7 +7,7 @@ import { GestureHandlerRootView, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { queryClient } from "@/api/queryClient";
-import { convertPositionToWorld,getWorldSize } from "@/map/camera";
+import { convertPositionToWorld, getWorldSize } from "@/map/camera";
 import { Chart } from "@/map/components/Chart";
 import { BERGEN } from "@/test/map/factories";
 
