@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "@/theme/metrics";
+import { FLOATING_SHADOW, RADIUS, SPACING } from "@/theme/metrics";
 import { useColors } from "@/theme/theme";
 import { type Tone, TONES } from "@/theme/tones";
 import { Icon, type IconName } from "@/ui/Icon";
@@ -13,15 +13,21 @@ interface Props {
   message?: string;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Adds a shadow, for use over the map. */
+  isFloating?: boolean;
 }
 
-export function Notice({ tone, title, message, icon, action }: Props) {
+export function Notice({ tone, title, message, icon, action, isFloating = false }: Props) {
   const { color, container } = TONES[tone];
   const isAlert = tone === "warning" || tone === "danger";
   return (
     <View
       role={isAlert ? "alert" : "status"}
-      style={[styles.notice, { backgroundColor: useColors()[container] }]}
+      style={[
+        styles.notice,
+        isFloating && styles.floating,
+        { backgroundColor: useColors()[container] },
+      ]}
     >
       <Icon name={icon ?? (isAlert ? "alert" : TONES[tone].icon)} size={22} color={color} />
       <View style={styles.content}>
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
+  floating: { boxShadow: FLOATING_SHADOW },
   content: { flex: 1, gap: 2 },
   // The padding makes a touch target, and the margin takes most of it back from the layout.
   action: { paddingVertical: SPACING.md, marginVertical: -SPACING.sm },

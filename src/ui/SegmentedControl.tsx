@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { getServices } from "@/services/services";
-import { SPACING } from "@/theme/metrics";
+import { SIZE, SPACING } from "@/theme/metrics";
 import type { ColorName } from "@/theme/palettes";
 import { Chip } from "@/ui/Chip";
 import type { IconName } from "@/ui/Icon";
@@ -41,5 +41,5 @@ export function SegmentedControl<Value extends string>(props: Props<Value>) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  segment: { flexGrow: 1 },
+  segment: { flexGrow: 1, minWidth: SIZE.touchTarget, paddingHorizontal: SPACING.sm },
 });
