@@ -11,8 +11,14 @@ async function enableLocation(): Promise<void> {
   else await requestLocationPermission();
 }
 
-/** Says why there are no fixes. `consequence` names what does not work without them. */
-export function LocationNotice({ consequence }: { consequence: string }) {
+interface Props {
+  /** Names what does not work without fixes. */
+  consequence: string;
+  isFloating?: boolean;
+}
+
+/** Says why there are no fixes. */
+export function LocationNotice({ consequence, isFloating }: Props) {
   const { t } = useTranslation(["sessions", "common"]);
   const status = useFeedStatus();
   if (status !== "noPermission" && status !== "unavailable") return null;
@@ -27,6 +33,7 @@ export function LocationNotice({ consequence }: { consequence: string }) {
       title={t(`location.${status}`)}
       message={consequence}
       action={action}
+      isFloating={isFloating}
     />
   );
 }

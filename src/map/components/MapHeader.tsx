@@ -109,6 +109,7 @@ export function MapHeader({ mapTime, spots, isFiltered, onFilterChange }: Props)
       </View>
       {status === "error" && (
         <Notice
+          isFloating
           tone="warning"
           message={t("status.error")}
           action={{ label: t("common:actions.retry"), onPress: spots.retry }}

@@ -28,11 +28,21 @@ export function TrackNotice({ sessionId }: { sessionId: string }) {
       void requestLocationPermission();
     };
     const action = { label: t("track.recordHere"), onPress: trackHere };
-    return <Notice tone="info" icon="cellphone" message={t("track.otherPhone")} action={action} />;
+    return (
+      <Notice
+        isFloating
+        tone="info"
+        icon="cellphone"
+        message={t("track.otherPhone")}
+        action={action}
+      />
+    );
   }
-  if (status !== "foreground") return <LocationNotice consequence={t("track.missing")} />;
+  if (status !== "foreground")
+    return <LocationNotice isFloating consequence={t("track.missing")} />;
   return (
     <Notice
+      isFloating
       tone="warning"
       message={t("track.foregroundOnly")}
       action={{ label: t("track.allowAlways"), onPress: enableBackgroundLocation }}
