@@ -148,14 +148,14 @@ test("conflicts and rejections", async ({ app }) => {
   const [edited, deleted, invalid] = (await syncAsOtherPhone(app)).catches;
 
   await app.setAirplaneMode(true);
-  await syncAsOtherPhone(app, [
-    buildCatchChange(edited, { lengthCm: 51 }),
-    buildCatchChange(deleted),
-  ]);
   for (const { record } of [edited, deleted, invalid]) await editLength(app, record.id, "19");
   await app.openRoute("/catches/new");
   await takePhoto(app);
   await getSaveButton(app).click();
+  await syncAsOtherPhone(app, [
+    buildCatchChange(edited, { lengthCm: 51 }),
+    buildCatchChange(deleted),
+  ]);
   // The form accepts only valid input, so the requests are altered for the server to reject them.
   await app.page.route(`${API_URL}/sync`, (route) => {
     const body = route.request().postDataJSON();
