@@ -28,7 +28,7 @@ export function Conversation({ exchanges, openQuestion, error, onAsk }: Props) {
 
   useEffect(() => {
     scrollView.current?.scrollTo({ y: latestOffset, animated: false });
-  }, [latestOffset, viewportHeight]);
+  }, [latestOffset, viewportHeight, exchanges]);
 
   if (exchanges.length === 0 && !openQuestion) {
     return (
