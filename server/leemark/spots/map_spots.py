@@ -51,15 +51,13 @@ class MapSpot(msgspec.Struct, rename="camel", gc=False):
 
 def encode_rows(matrix: FloatArray, decimal_count: int) -> list[msgspec.Raw]:
     """Return each row as a JSON list. Integers encode four times faster, but cannot be NaN."""
-    values = matrix.round(decimal_count)
-    is_integral = decimal_count == 0 and not np.isnan(values).any()
-    encoded = encode_json(values.astype(np.int16) if is_integral else values)
+    is_integral = decimal_count == 0 and not np.isnan(matrix).any()
+    values = matrix.round(decimal_count).astype(np.int16 if is_integral else np.float32)
+    encoded = encode_json(values)
     return [msgspec.Raw(b"[%b]" % row) for row in encoded[2:-2].split(b"],[")]
 
 
-def describe_spots(
-    rows: list[Row], day: ShelterDay, first_weather_index: int = 0
-) -> tuple[list[MapSpot], list[Json]]:
+def describe_spots(rows: list[Row], day: ShelterDay) -> tuple[list[MapSpot], list[Json]]:
     """Return the spots for rows of `COLUMNS`, and the weather that they index."""
     if not rows:
         return [], []
@@ -83,6 +81,6 @@ def describe_spots(
         "shelter_score_by_hour": encode_rows(shelter.scores, 0),
         "effective_wind_kn_by_hour": encode_rows(shelter.effective_wind_kn, 1),
         "effective_swell_m_by_hour": encode_rows(shelter.effective_swell_m, 2),
-        "weather_index": [first_weather_index + index for index in shelter.weather_indices],
+        "weather_index": shelter.weather_indices,
     }
     return list(map(MapSpot, *(columns[name] for name in MapSpot.__struct_fields__))), weather

@@ -66,6 +66,14 @@ def test_box_over_the_limit_gives_clusters_and_still_own_marks(pro_client, pro_u
     ]
 
 
+def test_row_limit_drops_marks_before_catalogue_spots(pro_client, pro_user, monkeypatch):
+    monkeypatch.setattr(map_responses, "MAX_ROW_COUNT", 2)
+    MarkFactory.create_batch(2, name="own", owner=pro_user)
+    SpotFactory(name="catalogue")
+
+    assert list_names(get_spots(pro_client)) == ["catalogue", "own"]
+
+
 def test_counts_include_a_spot_added_after_the_first_request(api_client):
     SpotFactory()
     get_spots(api_client)
