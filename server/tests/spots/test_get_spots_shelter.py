@@ -121,3 +121,22 @@ def test_hours_span_the_local_day(pro_client, time_zone, hour, expected):
     hours = get_spots(pro_client, hour=hour)["hours"]
 
     assert (hours[0], len(hours)) == expected
+
+
+def test_new_weather_replaces_unknown_shelter(pro_client):
+    SpotFactory()
+    assert get_spots(pro_client)["spots"][0]["shelter"] is None
+
+    store_weather(**CALM_WEATHER)
+
+    assert get_spots(pro_client)["spots"][0]["shelter"] == "green"
+
+
+def test_mark_indexes_the_weather_of_its_own_position(pro_client, pro_user):
+    SpotFactory()
+    MarkFactory(owner=pro_user, lat=50.85)
+
+    body = get_spots(pro_client)
+
+    assert [spot["weatherIndex"] for spot in body["spots"]] == [0, 1]
+    assert len(body["weather"]) == 2
