@@ -1,6 +1,8 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { synchronizeProfile } from "@/account/profile";
+import { setLanguage } from "@/i18n/language";
 import { unavailableBilling } from "@/services/billing";
 import { buildArea } from "@/test/account/factories";
 import { api, services } from "@/test/environment";
@@ -39,6 +41,22 @@ describe("area picker", () => {
     await pressText("Use my location");
 
     expect(await screen.findByText(/nearest coastal town is (113.km|70.mi)/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["Scotland", "GB", "Écosse, Royaume-Uni"],
+    ["Finistère", "FR", "Finistère, France"],
+  ])("localizes the subdivision %s in %s", async (subdivision, countryCode, expectedText) => {
+    setLanguage("fr");
+    api.setResponse("GET /areas", {
+      areas: [buildArea({ subdivision, countryCode, distanceKm: 113 })],
+    });
+    api.setResponse("GET /areas/nearest", buildArea());
+    await renderApp("/onboarding/area");
+
+    await pressText("Utiliser ma position");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
 
@@ -81,6 +99,21 @@ test("Settings refuses an email address as the display name", async () => {
 
   expect(screen.getByText(/without @/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Save" })).toBeDisabled();
+});
+
+test("Settings omits the training consent without tokens", async () => {
+  await signIn({ email: "angler@example.com" });
+  await renderApp("/settings");
+  expect(screen.getByText("Help recognise fish")).toBeOnTheScreen();
+  api.setError("GET /me", 401, "token_not_valid");
+  api.setError("POST /auth/refresh", 401, "refresh_token_invalid");
+  await act(synchronizeProfile);
+  await pressText("Continue offline");
+
+  await act(async () => router.push("/settings"));
+
+  expect(screen.getByText("Sign in")).toBeOnTheScreen();
+  expect(screen.queryByText("Help recognise fish")).toBeNull();
 });
 
 describe("subscription", () => {

@@ -15,8 +15,15 @@ export function AreaList({ title, areas, onSelect }: Props) {
   const { t } = useTranslation("account");
   const { formatDistance } = useUnitFormatter();
   const countryNames: Partial<Record<string, string>> = t("countries", { returnObjects: true });
-  const describeRegion = ({ name, subdivision, countryCode }: Area) =>
-    [subdivision !== name && subdivision, countryNames[countryCode]].filter(Boolean).join(", ");
+  const subdivisionNames: Partial<Record<string, string>> = t("subdivisions", {
+    returnObjects: true,
+  });
+  function describeRegion({ name, subdivision, countryCode }: Area) {
+    const subdivisionName = subdivisionNames[subdivision] ?? subdivision;
+    return [subdivision !== name && subdivisionName, countryNames[countryCode]]
+      .filter(Boolean)
+      .join(", ");
+  }
   return (
     <ListSection title={title}>
       {areas.map((area) => (

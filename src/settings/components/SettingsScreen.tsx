@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { AlertsSection } from "@/alerts/components/AlertsSection";
+import { tokenState } from "@/api/tokens";
 import { TrainingConsentSection } from "@/identification/components/TrainingConsentSection";
 import { ExportSection } from "@/logbook/components/ExportSection";
 import { AboutSection } from "@/settings/components/AboutSection";
@@ -9,10 +10,12 @@ import { AccountSection } from "@/settings/components/AccountSection";
 import { DisplaySection } from "@/settings/components/DisplaySection";
 import { FishingSection } from "@/settings/components/FishingSection";
 import { SubscriptionSection } from "@/settings/components/SubscriptionSection";
+import { useStoreSnapshot } from "@/state/useStoreSnapshot";
 import { Screen } from "@/ui/Screen";
 
 export function SettingsScreen() {
   const { t } = useTranslation("settings");
+  const { hasTokens } = useStoreSnapshot(tokenState);
   return (
     <Screen title={t("title")}>
       <SubscriptionSection />
@@ -21,7 +24,7 @@ export function SettingsScreen() {
       <DisplaySection />
       <AccountSection />
       <ExportSection />
-      <TrainingConsentSection />
+      {hasTokens && <TrainingConsentSection />}
       <AboutSection />
       <AccountRemovalSection />
     </Screen>
