@@ -16,6 +16,8 @@ import { Notice } from "@/ui/Notice";
 import { StatusBadge } from "@/ui/StatusBadge";
 import { Text } from "@/ui/Text";
 
+const MAX_SCORE = 100;
+
 interface Props {
   card: TripCard;
   label: string;
@@ -65,7 +67,7 @@ export function TripWindow({ card, label }: Props) {
           </Text>
           <StatusBadge
             tone={getVerdictTone(result, isStale || hasPassed)}
-            label={`${t(`forecast:results.${result}`)} ${window.score}`}
+            label={joinTexts([t(`forecast:results.${result}`), `${window.score}/${MAX_SCORE}`])}
           />
         </View>
       </View>
