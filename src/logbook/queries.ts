@@ -92,8 +92,10 @@ export async function selectTotals(reader: Reader, filter: LogbookFilter) {
     julianday(coalesce(value ->> 'end', ${sessions.end})) - julianday(value ->> 'start')
   ) from json_each(${sessions.pauses}))`;
   const fishingDays = sql`julianday(${sessions.end}) - julianday(${sessions.start}) - ${pausedDays}`;
+  // julianday() is a float, so 2.5 hours can sum to 2.4999999.
+  const fishingHours = sql<number>`round(24 * total(${fishingDays}), 3)`;
   const [tripTotals] = await reader
-    .select({ tripCount: count(), fishingHours: sql<number>`24 * total(${fishingDays})` })
+    .select({ tripCount: count(), fishingHours })
     .from(sessions)
     .where(and(IS_COMPLETED_TRIP, matchSessions(reader, filter)));
   const [catchTotals] = await reader

@@ -69,7 +69,7 @@ test("totals leave out pauses, drafts and implicit sessions", async () => {
 
   expect(await readDatabase((reader) => selectTotals(reader, {}))).toEqual({
     tripCount: 1,
-    fishingHours: expect.closeTo(2.5),
+    fishingHours: 2.5,
     fishCount: 7,
     longestCm: 41,
   });
