@@ -117,6 +117,14 @@ test("choosing a distant station says that its times are approximate", async () 
   expect(screen.getByText(/Times are approximate/)).toBeOnTheScreen();
 });
 
+test("the summary of a distant station includes the navigation warning", async () => {
+  api.setResponse("GET /tides", buildTideTable({ station: BOURNEMOUTH }));
+
+  await renderApp("/tides");
+
+  expect(await screen.findByText(/Times are approximate.*Not for navigation/)).toBeOnTheScreen();
+});
+
 test("a station whose tides cannot be downloaded is not chosen", async () => {
   api.setError("GET /tides", 503, "unavailable");
   await renderApp("/tides/stations");

@@ -12,8 +12,9 @@ export function StationSummary({ areaId }: { areaId: string }) {
   const getStationLabel = useStationLabel();
   const station = useTideTable(areaId).data?.station;
   if (!station) return null;
+  const notes = [station.isApproximate && t("station.approximate"), t("station.weather")];
   return (
-    <ListSection footer={t(station.isApproximate ? "station.approximate" : "station.weather")}>
+    <ListSection footer={notes.filter(Boolean).join(" ")}>
       <ListRow
         icon="map-marker-radius-outline"
         title={getStationLabel(station)}
