@@ -100,5 +100,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginTop: SPACING.xs,
   },
 });
