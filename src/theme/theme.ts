@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { Appearance, StyleSheet, useColorScheme } from "react-native";
 
 import { createPersistedState } from "@/state/persistedState";
@@ -20,10 +21,14 @@ export function applyNativeColorScheme(choice: ThemeChoice): void {
   Appearance.setColorScheme?.(schemes[choice]);
 }
 
+/** A non-null value replaces the chosen theme in a subtree. */
+export const ThemeOverrideContext = createContext<ThemeName | null>(null);
+
 export function useThemeName(): ThemeName {
+  const override = useContext(ThemeOverrideContext);
   const { choice } = useStoreSnapshot(themeState);
   const systemThemeName = useColorScheme() === "dark" ? "dark" : "light";
-  return choice === "system" ? systemThemeName : choice;
+  return override ?? (choice === "system" ? systemThemeName : choice);
 }
 
 export function useColors(): Palette {

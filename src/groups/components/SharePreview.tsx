@@ -1,19 +1,18 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { describeError, isNetworkError } from "@/api/errors";
 import type { SharePreview as Preview } from "@/api/generated";
-import { exportCatchCard } from "@/groups/catchCard";
 import { PostCard } from "@/groups/components/PostCard";
+import { useCatchCardExport } from "@/groups/hooks/useCatchCardExport";
 import { SPACING } from "@/theme/metrics";
-import { createThemedStyles } from "@/theme/theme";
+import { PALETTES } from "@/theme/palettes";
+import { ThemeOverrideContext } from "@/theme/theme";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Skeleton } from "@/ui/Skeleton";
 import { Text } from "@/ui/Text";
-import { useLocalAction } from "@/ui/useLocalAction";
 
 interface Props {
   query: UseQueryResult<Preview>;
@@ -23,9 +22,7 @@ interface Props {
 
 export function SharePreview({ query, displayName }: Props) {
   const { t } = useTranslation(["groups", "common"]);
-  const styles = useStyles();
-  const cardRef = useRef<View>(null);
-  const cardExport = useLocalAction(() => exportCatchCard(cardRef));
+  const { cardRef, cardThemeName, isExporting, startExport } = useCatchCardExport();
   const post = query.data?.post;
 
   if (!post && (query.isPaused || isNetworkError(query.error))) {
@@ -38,6 +35,7 @@ export function SharePreview({ query, displayName }: Props) {
   if (!post) return <Skeleton heights={[420]} />;
 
   const author = { ...post.author, displayName: displayName ?? post.author.displayName };
+  const backgroundColor = PALETTES[cardThemeName].background;
   const wordmark = (
     <Text variant="label" color="primary" style={styles.wordmark}>
       Leemark
@@ -45,22 +43,24 @@ export function SharePreview({ query, displayName }: Props) {
   );
   return (
     <>
-      <View ref={cardRef} collapsable={false} style={styles.frame}>
-        <PostCard post={{ ...post, author }} accessory={wordmark} />
+      <View ref={cardRef} collapsable={false} style={[styles.frame, { backgroundColor }]}>
+        <ThemeOverrideContext value={cardThemeName}>
+          <PostCard post={{ ...post, author }} accessory={wordmark} />
+        </ThemeOverrideContext>
       </View>
       <Button
         variant="secondary"
         icon="image-outline"
         label={t("share.exportCard")}
-        isLoading={cardExport.isPending}
-        onPress={() => cardExport.mutate()}
+        isLoading={isExporting}
+        onPress={startExport}
       />
     </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   // The exported picture gets a margin, and no transparent corners.
-  frame: { margin: -SPACING.sm, padding: SPACING.sm, backgroundColor: colors.background },
+  frame: { margin: -SPACING.sm, padding: SPACING.sm },
   wordmark: { flexShrink: 0, paddingRight: SPACING.md },
-}));
+});
