@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useLiveQuery } from "@/database/useLiveQuery";
 import type { LogbookFilter } from "@/logbook/filters";
@@ -12,33 +12,40 @@ import { Reading } from "@/ui/Reading";
 import { Touchable } from "@/ui/Touchable";
 import { UNKNOWN_VALUE, useUnitFormatter } from "@/units/unitFormatter";
 
+const MIN_PAIR_WIDTH = 136;
+const CHEVRON_SIZE = 20;
+
 export function TotalsCard({ filter }: { filter: LogbookFilter }) {
   const { t } = useTranslation("logbook");
   const { formatNumber, formatQuantity } = useUnitFormatter();
   const { data: totals } = useLiveQuery(selectTotals, filter);
   const { value, unit } = formatQuantity("length", totals?.longestCm);
+  // With large text the two pairs wrap into a grid.
+  const pairStyle = [styles.pair, { flexBasis: MIN_PAIR_WIDTH * useWindowDimensions().fontScale }];
   const renderTotal = (name: "tripCount" | "fishingHours" | "fishCount") => (
     <Reading
       label={t(`totals.${name}`)}
       value={totals ? formatNumber(totals[name]) : UNKNOWN_VALUE}
-      style={name !== "fishingHours" && styles.firstColumn}
+      style={styles.column}
     />
   );
   return (
     <Card testID="logbook-totals" style={styles.card}>
-      <View style={[styles.pair, styles.firstPair]}>
+      <View style={pairStyle}>
         {renderTotal("tripCount")}
         {renderTotal("fishingHours")}
       </View>
-      <View style={styles.pair}>
+      <View style={pairStyle}>
         {renderTotal("fishCount")}
         <Touchable
           aria-label={t("bests.title")}
-          style={styles.best}
+          style={styles.column}
           onPress={() => router.push("/logbook/bests")}
         >
           <Reading label={t("totals.best")} value={value} unit={unit} />
-          <Icon name="chevron-right" size={20} color="textMuted" />
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" size={CHEVRON_SIZE} color="textMuted" />
+          </View>
         </Touchable>
       </View>
     </Card>
@@ -49,17 +56,12 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: "row",
     flexWrap: "wrap",
+    columnGap: 0,
     paddingVertical: SPACING.md,
-    paddingRight: SPACING.sm,
+    paddingRight: SPACING.sm + CHEVRON_SIZE,
   },
-  // With large text the two pairs wrap into a grid.
-  pair: { flexDirection: "row", flexGrow: 1, gap: SPACING.md },
-  firstPair: { flexGrow: 2 },
-  firstColumn: { minWidth: "40%" },
-  best: {
-    flexDirection: "row",
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  pair: { flexDirection: "row", flexGrow: 1, minWidth: "auto" },
+  column: { flex: 1 },
+  // In the card's padding, so that the four columns have the same width.
+  chevron: { position: "absolute", top: 0, bottom: 0, left: "100%", justifyContent: "center" },
 });
