@@ -56,3 +56,17 @@ test("Log Catch", async ({ app }) => {
   await getText(app, "catches:saved").waitFor({ state: "hidden" });
   await captureScreen(app, "catch-camera-denied");
 });
+
+test("a camera failure", async ({ app }) => {
+  await app.signIn();
+  await app.page.evaluate(() => {
+    leemark.services.camera.Viewfinder = ({ onError }: any) => {
+      leemark.services.camera.Viewfinder = () => null;
+      setTimeout(onError);
+      return null;
+    };
+  });
+  await app.openRoute("/catches/new");
+  await getText(app, "catches:camera.failed").waitFor();
+  await captureScreen(app, "catch-camera-failed");
+});
