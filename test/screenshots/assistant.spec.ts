@@ -64,7 +64,7 @@ test("coach", async ({ app }) => {
   await app.page.getByTestId("next-trip").waitFor();
   await captureScreen(app, "coach-next");
   await captureSection("rig", "coach:next.rigAndBait");
-  await captureSection("tips", "coach:yourSpecies");
+  await captureSection("preferred-species", "coach:yourSpecies");
   await captureSection("level-tips", "coach:tips.title");
   await app.openRoute("/coach/species/dicentrarchus-labrax");
   await app.getText(app.translate("coach:rules.details")).waitFor();

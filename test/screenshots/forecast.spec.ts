@@ -114,6 +114,7 @@ test("day detail without its data", async ({ app }) => {
   await app.page.route("**/forecast?*", (route) => route.abort());
   await app.signIn();
   await app.page.getByTestId("day-chip-2").click();
+  await expect(app.page.getByTestId("tide-curve").filter({ visible: true })).toBeVisible();
   await scrollToText(app, app.translate("common:states.offlineTitle"));
   await captureScreen(app, "forecast-13-day-hours-unreachable");
 
