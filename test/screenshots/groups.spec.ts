@@ -65,6 +65,7 @@ test("feed and members", async ({ app }) => {
   await page.getByTestId("post").locator("img").first().waitFor();
   await captureScreen(app, "groups-feed");
   await getButton(app, "catches:photo.enlarge").first().click();
+  await page.getByRole("dialog").locator("img").waitFor();
   await captureScreen(app, "groups-photo");
   await getButton(app, "common:actions.close").click();
   await page
