@@ -84,6 +84,9 @@ test("planning and recording without signal or location", async ({ app }) => {
   await pressButton(app, "sessions:start");
   await waitForText(app, "sessions:location.noPermission");
   await captureScreen(app, "session-location-denied");
+  const buttonBox = (await app.getButton(app.translate("sessions:recenter")).boundingBox())!;
+  const attributionBox = (await app.getText("OpenStreetMap").last().boundingBox())!;
+  expect(buttonBox.y + buttonBox.height).toBeLessThanOrEqual(attributionBox.y);
   await pressButton(app, "catches:fields.bait");
   await captureScreen(app, "session-tackle");
   await pressButton(app, "common:actions.close");

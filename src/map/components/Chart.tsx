@@ -3,14 +3,11 @@ import { type LayoutChangeEvent, View } from "react-native";
 
 import { createCamera, type Size } from "@/map/camera";
 import { ChartContent } from "@/map/components/ChartContent";
-import { ChartFooter } from "@/map/components/ChartFooter";
+import { ATTRIBUTION_HEIGHT, ChartFooter } from "@/map/components/ChartFooter";
 import { InteractiveChart, type InteractiveChartProps } from "@/map/components/InteractiveChart";
 import { createThemedStyles } from "@/theme/theme";
 
 export type { ChartHandle } from "@/map/components/InteractiveChart";
-
-/** Fitted positions stay above the attribution. */
-const ATTRIBUTION_HEIGHT = 20;
 
 function StaticChart({
   view,
@@ -19,6 +16,7 @@ function StaticChart({
   ...props
 }: InteractiveChartProps & { size: Size }) {
   const bottom = insets.bottom ?? 0;
+  // Fitted positions stay above the attribution.
   const cameraInsets = "fit" in view ? { ...insets, bottom: bottom + ATTRIBUTION_HEIGHT } : insets;
   const viewport = { ...createCamera(view, size, cameraInsets), ...size };
   const { lines, circles, pins, ownPosition, isBaseMapOnly } = props;

@@ -15,6 +15,9 @@ interface Props {
   notes?: string[];
 }
 
+/** The height in points of the attribution line, including its gap. */
+export const ATTRIBUTION_HEIGHT = 20;
+
 /** The longest attribution then fits one line beside the buttons of a small phone. */
 const MAX_FONT_SCALE = 1.1;
 

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useHomeArea, useIsPro } from "@/account/accountState";
 import { RecordFallback } from "@/catches/components/RecordFallback";
 import { findCurrentFix } from "@/location/locationFeed";
+import { ATTRIBUTION_HEIGHT } from "@/map/components/ChartFooter";
 import { RecordingPanel } from "@/sessions/components/RecordingPanel";
 import { RecordingReadings } from "@/sessions/components/RecordingReadings";
 import { StartSessionButton } from "@/sessions/components/StartSessionButton";
@@ -113,16 +114,16 @@ const styles = StyleSheet.create({
   controls: {
     flexGrow: 1,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.sm + ATTRIBUTION_HEIGHT,
     pointerEvents: "box-none",
   },
-  // A column at the bottom right, which continues leftwards when the cards leave little height.
+  // A column above the attribution, which continues leftwards when the cards leave little height.
   mapButtons: {
     position: "absolute",
     top: 0,
     left: SPACING.lg,
     right: SPACING.lg,
-    bottom: SPACING.sm,
+    bottom: SPACING.sm + ATTRIBUTION_HEIGHT,
     flexWrap: "wrap-reverse",
     alignContent: "flex-start",
     justifyContent: "flex-end",
