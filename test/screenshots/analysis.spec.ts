@@ -66,3 +66,12 @@ test("analysis", async ({ app }) => {
   await captureScreen(app, "analysis-filtered");
   await captureFrom(app, getHeading("dimensions.light"), "analysis-filtered-scrolled");
 });
+
+test("analysis without Pro", async ({ app }) => {
+  await suppressTrophies(app);
+  await app.signIn();
+  await addDemoLogbook(app, 3);
+  await app.openRoute("/analysis");
+  await app.getButton(app.translate("subscription:startTrial")).waitFor();
+  await captureScreen(app, "analysis-locked");
+});
