@@ -40,7 +40,8 @@ export function BestWindowButton({ areaId, date, mode, utcOffsetMinutes, onSelec
   );
   const range = verdict && getWindowRange(verdict);
   if (!range || verdict.result === "no" || isDayOver(verdict, currentTime)) return null;
-  const times = formatTimeRange(range.start, range.end, utcOffsetMinutes);
+  // U+2060 prevents a line break after the dash, so that the label wraps before the range.
+  const times = formatTimeRange(range.start, range.end, utcOffsetMinutes).replace("–", "–\u2060");
   return (
     <>
       <Button
