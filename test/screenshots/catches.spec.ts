@@ -60,8 +60,7 @@ test("Log Catch", async ({ app }) => {
 test("a camera failure", async ({ app }) => {
   await app.signIn();
   await app.page.evaluate(() => {
-    leemark.services.camera.Viewfinder = ({ onError }: any) => {
-      leemark.services.camera.Viewfinder = () => null;
+    leemark.services.camera.Viewfinder = function FailingViewfinder({ onError }: any) {
       setTimeout(onError);
       return null;
     };
