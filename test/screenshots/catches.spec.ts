@@ -60,8 +60,9 @@ test("Log Catch", async ({ app }) => {
 test("a camera failure", async ({ app }) => {
   await app.signIn();
   await app.page.evaluate(() => {
+    let timer: unknown;
     leemark.services.camera.Viewfinder = function FailingViewfinder({ onError }: any) {
-      setTimeout(onError);
+      timer ??= setTimeout(onError);
       return null;
     };
   });
