@@ -1,9 +1,10 @@
 """A k-d tree of the areas' positions, built once per process."""
 
-from functools import cache
+import threading
 from typing import Any, NamedTuple
 from uuid import UUID
 
+from cachetools import LRUCache, cached
 from django.db.models.signals import post_delete, post_save
 from django.dispatch import receiver
 from scipy.spatial import KDTree
@@ -17,7 +18,7 @@ class IndexedArea(NamedTuple):
     time_zone: str
 
 
-@cache
+@cached(LRUCache(maxsize=1), condition=threading.Condition())
 def build_spatial_index() -> tuple[list[IndexedArea], KDTree]:
     """Raise `Area.DoesNotExist` for an empty table, so that an empty index is never cached."""
     rows = list(Area.objects.values_list("id", "time_zone", "lat", "lon"))

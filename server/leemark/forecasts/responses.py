@@ -29,8 +29,8 @@ from leemark.spots.models import Spot
 from leemark.tide_tables.selectors import describe_station
 from leemark.weather.selectors import get_weather_version
 
-# A ten-day forecast is about 170 kB, so the cache holds at most 22 MB per process.
-CACHED_BODY_COUNT = 128
+# A ten-day forecast is about 170 kB, so the cache holds at most 11 MB per process.
+CACHED_BODY_COUNT = 64
 # Local hours begin on a half hour in Newfoundland and on the hour elsewhere.
 CACHE_PERIOD_S = HOUR_S // 2
 

@@ -1,11 +1,11 @@
 """Turns a photo into a MobileNet feature vector."""
 
 import threading
-from functools import cache
 from pathlib import Path
 from typing import Any, cast
 
 import numpy as np
+from cachetools import LRUCache, cached
 from django.conf import settings
 
 from leemark.identification.classifier import Vectors
@@ -43,7 +43,7 @@ def decode_pixels(content: bytes) -> np.ndarray:
     return np.asarray(decode_photo(content, DECODED_SIZE).resize(INPUT_SIZE))
 
 
-@cache
+@cached(LRUCache(maxsize=1), condition=threading.Condition(), info=True)
 def load_embedder(model_path: Path) -> Embedder:
     return Embedder(model_path)
 

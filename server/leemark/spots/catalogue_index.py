@@ -1,10 +1,11 @@
 """The positions of all catalogue spots in memory, for counting and clustering any box."""
 
+import threading
 import uuid
-from functools import lru_cache
 from typing import Any, NamedTuple
 
 import numpy as np
+from cachetools import LRUCache, cached
 from django.db.models.signals import post_save
 from django.dispatch import receiver
 
@@ -30,9 +31,9 @@ def handle_spot_save(instance: Spot, **kwargs: Any) -> None:
         invalidate_catalogue_index()
 
 
-@lru_cache(maxsize=1)
+@cached(LRUCache(maxsize=1), condition=threading.Condition())
 def load_catalogue_index(tokens: tuple[uuid.UUID, ...]) -> CatalogueIndex:
-    """`tokens` is the cache key."""
+    """`tokens` is the cache key. Concurrent callers wait for one load, which takes 15 MB."""
     rows = Spot.objects.filter(owner=None).values_list("lat", "lon", "free_tier")
     values = np.fromiter(rows.iterator(chunk_size=10_000), dtype=(np.float64, 3))
     lats, lons, is_free = values[values[:, 0].argsort()].T.copy()

@@ -1,10 +1,11 @@
 """Finds the name of a town or of one of the user's marks among a question's terms."""
 
+import threading
 from collections import defaultdict
 from collections.abc import Iterator
-from functools import cache
 from typing import Any, NamedTuple
 
+from cachetools import LRUCache, cached
 from django.db.models.signals import post_delete, post_save
 from django.dispatch import receiver
 
@@ -60,7 +61,7 @@ def list_short_keys(name: str) -> list[str]:
     return [key for key in keys if len(key) >= MIN_SHORT_NAME_LENGTH]
 
 
-@cache
+@cached(LRUCache(maxsize=1), condition=threading.Condition())
 def get_town_index() -> dict[str, list[Town]]:
     """Return the towns by each spelling of their names."""
     index = defaultdict(list)
