@@ -17,6 +17,8 @@ export function useFreeUsage(): { count: number; limit: number; isExhausted: boo
     queryKey: USAGE_QUERY_KEY,
     queryFn: async () => (await getAssistantUsage()).data,
     enabled: !isPro,
+    // The persisted count can miss the last answer before the app was killed, or another phone's.
+    staleTime: 0,
   });
   if (isPro || !data) return null;
   // The cached response has no limit on the day that Pro expires.
